@@ -1,0 +1,3 @@
+export const LANGUAGES = ['tr', 'en'] as const;
+
+export type Language = (typeof LANGUAGES)[number];
