@@ -24,6 +24,9 @@ export function declareLines<Key extends string>(
   group: string,
   drafts: Record<Key, Draft>,
 ): Record<Key, Line> {
-  const lines = Object.entries<Draft>(drafts).map(([key, draft]) => [key, { ...draft, id: `${group}-${key}` }]);
+  const lines = Object.entries<Draft>(drafts).map(([key, draft]) => [
+    key,
+    { ...draft, id: `${group}-${key}` },
+  ]);
   return Object.fromEntries(lines) as Record<Key, Line>;
 }

@@ -1,0 +1,40 @@
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@assets/(.*)$': '<rootDir>/assets/$1',
+};
+
+function babelFor(platform) {
+  return { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] };
+}
+
+/** Tests that draw components, named `*.test.tsx`, run once as each kind of phone. */
+function phone(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/src/**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/jest/phoneFakes.ts'],
+    moduleNameMapper,
+    transform: { ...babelFor(platform), '\\.(m4a|webp|ttf|png|wasm)$': '<rootDir>/jest/assetPath.js' },
+  };
+}
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    {
+      displayName: 'rules',
+      testMatch: ['<rootDir>/{src,scripts,host}/**/*.test.ts'],
+      setupFiles: ['<rootDir>/jest/seed.ts'],
+      moduleNameMapper: {
+        ...moduleNameMapper,
+        '^@react-native-async-storage/async-storage$':
+          '@react-native-async-storage/async-storage/jest/async-storage-mock',
+      },
+      transform: { ...babelFor('ios'), '\\.(m4a|webp)$': '<rootDir>/jest/assetPath.js' },
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};

@@ -1,0 +1,14 @@
+import { defineConfig } from '@playwright/test';
+
+import { CHROMIUM } from './scripts/lib/chromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 10_000 },
+  reporter: 'list',
+  use: { launchOptions: CHROMIUM, viewport: { width: 844, height: 390 }, hasTouch: true, locale: 'en-GB' },
+});

@@ -1,0 +1,29 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="referrer" content="no-referrer" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+        overscroll-behavior: none;
+        background: #fbf3e6;
+        touch-action: none;
+        -webkit-touch-callout: none;
+      }
+      #root {
+        display: flex;
+      }
+    </style>
+  </head>
+  <body oncontextmenu="return false;">
+    <noscript>The garden needs JavaScript. Bahçe için JavaScript gerekir.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

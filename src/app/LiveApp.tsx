@@ -1,0 +1,35 @@
+import { lockAsync, OrientationLock } from 'expo-screen-orientation';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect } from 'react';
+
+import { MotionEngine } from '@/kit/motion/MotionEngine';
+import { openLoudspeaker } from '@/kit/sound/loudspeaker';
+import { director } from '@/kit/sound/sound';
+import { TouchSurface } from '@/kit/touch/TouchSurface';
+
+import { replayEarlyTouch } from './earlyTouch';
+import { Navigator } from './Navigator';
+import { preloadScreens } from './screenList';
+
+director.attach(openLoudspeaker());
+
+function start(): void {
+  replayEarlyTouch();
+  preloadScreens();
+}
+
+export function LiveApp(): ReactElement {
+  useEffect(() => {
+    // Both ways up. Tablets and browsers may refuse, and every screen also works upright.
+    lockAsync(OrientationLock.LANDSCAPE).catch(() => undefined);
+  }, []);
+
+  return (
+    <TouchSurface>
+      <MotionEngine>
+        <StatusBar hidden />
+        <Navigator onReady={start} />
+      </MotionEngine>
+    </TouchSurface>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+
+import { type Art, type Fit, svgDocument } from '@/utils/art';
+import { type Box, placeAt } from '@/utils/geometry';
+
+export type DrawingProps = {
+  readonly art: Art;
+  /** Left out, the drawing fills its parent. */
+  readonly box?: Box;
+  readonly fit?: Fit;
+};
+
+export function Drawing({ art, box, fit }: DrawingProps): ReactElement {
+  return (
+    <View style={[box ? placeAt(box) : StyleSheet.absoluteFill, styles.untouchable]}>
+      <SvgXml xml={svgDocument(art, fit)} width="100%" height="100%" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });

@@ -1,0 +1,7 @@
+/** Durations in milliseconds. */
+export const TIMING = {
+  ease: 260,
+  flight: 380,
+  celebration: 2800,
+  idleReminder: 20_000,
+} as const;

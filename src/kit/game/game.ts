@@ -1,0 +1,39 @@
+import { type ComponentType, createContext, use, useEffect, useEffectEvent } from 'react';
+
+import type { PictureSource } from '@/components/Picture';
+import type { Family } from '@/constants/colors';
+import type { Loadable } from '@/utils/loadable';
+
+import type { GameProgress } from '../stores/progress';
+import type { Line } from '../voice/line';
+
+export type GameProps = {
+  readonly progress: GameProgress;
+  readonly saveProgress: (change: Partial<GameProgress>) => void;
+};
+
+/** A game, as the Play Tent lists it. No field can hold a score. */
+export type Game = {
+  readonly id: string;
+  readonly picture: PictureSource;
+  readonly family: Family;
+  /** Said as the game opens, and its tile's label. */
+  readonly name: Line;
+  readonly code: Loadable<{ default: ComponentType<GameProps> }>;
+  /** Its code is too large to load ahead, so it waits until the game is opened. */
+  readonly heavy?: boolean;
+};
+
+export const SetInnerBack = createContext<(action: (() => void) | null) => void>(() => undefined);
+
+/** While it is given an action, the back icon does that instead of leaving the game: back to a menu, say. */
+export function useInnerBack(action: (() => void) | null): void {
+  const setInnerBack = use(SetInnerBack);
+  const wanted = action !== null;
+  const act = useEffectEvent(() => action?.());
+  useEffect(() => {
+    if (!wanted) return;
+    setInnerBack(() => act());
+    return () => setInnerBack(null);
+  }, [wanted, setInnerBack]);
+}

@@ -1,0 +1,30 @@
+// All that a game or a book may import.
+export { Drawing } from '@/components/Drawing';
+export { Picture, type PictureSource } from '@/components/Picture';
+export { Tile } from '@/components/Tile';
+export { Writing } from '@/components/Writing';
+export { loadable } from '@/utils/loadable';
+
+export { type Game, type GameProps, useInnerBack } from './game/game';
+export { declareStrings, type Label } from './i18n/strings';
+export { Flight } from './motion/Flight';
+export { Moving } from './motion/Moving';
+export { Joint, Part, Puppet } from './motion/puppet';
+export { useReduceMotion } from './motion/reduceMotion';
+export { useMove } from './motion/useMove';
+export * from './pure';
+export { IconControl } from './screen/IconControl';
+export { useOnShow, useShowing } from './screen/showing';
+export { useStage } from './screen/stage';
+export { useIdle } from './screen/useIdle';
+export { useLater } from './screen/useLater';
+export { useSounding, type Utterance } from './sound/director';
+export type { Effect } from './sound/library';
+export { useDirector } from './sound/useDirector';
+export { useCurrentLanguage, useSoundOn } from './stores/settings';
+export { Draggable } from './touch/Draggable';
+export type { Ending, Finger } from './touch/router';
+export { Tappable } from './touch/Tappable';
+export { touches } from './touch/touches';
+export { useButtonRole } from './touch/useButtonRole';
+export { useTouchTarget } from './touch/useTouchTarget';

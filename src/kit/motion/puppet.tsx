@@ -1,0 +1,55 @@
+import { createContext, type ReactElement, type ReactNode, use, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Drawing } from '@/components/Drawing';
+import type { Art } from '@/utils/art';
+import { type Box, fitInside, placeAt, type Point } from '@/utils/geometry';
+
+import { Moving, type MovingProps } from './Moving';
+
+type Space = { readonly bounds: Box; readonly unit: number };
+
+const PuppetSpace = createContext<Space>({ bounds: { x: 0, y: 0, width: 1, height: 1 }, unit: 1 });
+
+function toPoints({ x, y }: Point, { bounds, unit }: Space): Point {
+  return { x: (x - bounds.x) * unit, y: (y - bounds.y) * unit };
+}
+
+type PuppetProps = {
+  /** Where it stands. It is made as large as fits, centred. */
+  readonly box: Box;
+  /** The part of the drawings' own space that `box` shows. Parts may reach outside it. */
+  readonly bounds: Box;
+  readonly children: ReactNode;
+};
+
+/** A jointed drawing: `Part`s and `Joint`s inside it are all measured in the drawings' own units. */
+export function Puppet({ box, bounds, children }: PuppetProps): ReactElement {
+  const fitted = fitInside(bounds, box);
+  const unit = fitted.width / bounds.width;
+  const space = useMemo(() => ({ bounds, unit }), [bounds, unit]);
+  return (
+    <View style={[placeAt(fitted), styles.untouchable]}>
+      <PuppetSpace value={space}>{children}</PuppetSpace>
+    </View>
+  );
+}
+
+/** Draws the art where its own bounds put it. */
+export function Part({ art }: { readonly art: Art }): ReactElement {
+  const space = use(PuppetSpace);
+  const { width, height } = art.box;
+  return (
+    <Drawing
+      art={art}
+      box={{ ...toPoints(art.box, space), width: width * space.unit, height: height * space.unit }}
+    />
+  );
+}
+
+export function Joint({ pivot, ...motion }: Omit<MovingProps, 'box' | 'unit'>): ReactElement {
+  const space = use(PuppetSpace);
+  return <Moving {...motion} unit={space.unit} pivot={pivot && toPoints(pivot, space)} />;
+}
+
+const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });

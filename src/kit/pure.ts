@@ -1,0 +1,14 @@
+// The part of the kit with no React Native in it, for lines, rules, layouts and drawings. Scripts can load it too.
+export * from '@/constants/colors';
+export * from '@/constants/languages';
+export * from '@/constants/sizes';
+export * from '@/constants/timing';
+export * from '@/utils/art';
+export * from '@/utils/geometry';
+export * from '@/utils/grid';
+export * from '@/utils/random';
+
+export * from './motion/moves';
+export * from './screen/stageLayout';
+export * from './touch/nearest';
+export * from './voice/line';

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import { type IconName, RoundButton } from '@/components/RoundButton';
+import type { Box } from '@/utils/geometry';
+
+import type { Label } from '../i18n/strings';
+import { Tappable } from '../touch/Tappable';
+
+type IconControlProps = {
+  readonly box: Box;
+  readonly icon: IconName;
+  readonly label: Label;
+  readonly testID: string;
+  readonly onTap: () => void;
+};
+
+/** A round button that floats over play. */
+export function IconControl({ icon, ...control }: IconControlProps): ReactElement {
+  return (
+    <Tappable {...control} onTop>
+      {(pressed) => <RoundButton size={control.box} icon={icon} pressed={pressed} />}
+    </Tappable>
+  );
+}

@@ -1,0 +1,24 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import { useForeground } from '../stores/foreground';
+import { touches } from '../touch/touches';
+import { useShowing } from './showing';
+import { useLater } from './useLater';
+
+/** Acts once when the showing screen has gone untouched this long; only a new touch starts the wait again. */
+export function useIdle(ms: number, action: () => void): void {
+  const showing = useShowing();
+  const inFront = useForeground();
+  const later = useLater();
+  const act = useEffectEvent(action);
+  useEffect(() => {
+    if (!showing || !inFront) return;
+    const wait = (): void => later.after(ms, act);
+    wait();
+    const stopWatching = touches.watch(wait);
+    return () => {
+      stopWatching();
+      later.cancel();
+    };
+  }, [showing, inFront, ms, later]);
+}

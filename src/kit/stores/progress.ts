@@ -1,0 +1,35 @@
+import * as v from 'valibot';
+
+import { createSavedStore } from './savedStore';
+
+const text = v.fallback(v.string(), '');
+
+const GameProgressSchema = v.object({
+  lastLevel: v.fallback(v.nullable(v.string()), null),
+  /** For each drawing, the colour of each region that has one. */
+  colouringSaved: v.fallback(
+    v.nullable(v.record(v.string(), v.fallback(v.record(v.string(), text), {}))),
+    null,
+  ),
+  outfit: v.fallback(v.nullable(v.object({ clothes: text, shoes: text, glasses: text })), null),
+});
+
+/** What a game remembers. No field can hold a score. */
+export type GameProgress = v.InferOutput<typeof GameProgressSchema>;
+
+const FRESH: GameProgress = v.parse(GameProgressSchema, {});
+
+export const progress = createSavedStore<{ games: Record<string, GameProgress> }>({
+  name: 'progress',
+  schema: v.object({ games: v.fallback(v.record(v.string(), v.fallback(GameProgressSchema, FRESH)), {}) }),
+});
+
+export function useGameProgress(gameId: string): GameProgress {
+  return progress.use((state) => state.games[gameId] ?? FRESH);
+}
+
+export function saveGameProgress(gameId: string, change: Partial<GameProgress>): void {
+  progress.save(({ games }) => ({
+    games: { ...games, [gameId]: { ...FRESH, ...games[gameId], ...change } },
+  }));
+}

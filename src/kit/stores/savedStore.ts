@@ -1,0 +1,94 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as v from 'valibot';
+import { create, type StoreApi, type UseBoundStore } from 'zustand';
+
+type Change<State> = Partial<State> | ((state: State) => Partial<State>);
+
+export type SavedStore<State> = {
+  /** A React hook, with `getState` and `subscribe` for use outside React. */
+  readonly use: UseBoundStore<Omit<StoreApi<State>, 'setState'>>;
+  /** Reads the record once. Never rejects. */
+  readonly load: () => Promise<void>;
+  /** Changes the state and writes it. A change made before loading is applied on top of what was saved. */
+  readonly save: (change: Change<State>) => void;
+};
+
+type SavedStoreOptions<State> = {
+  readonly name: string;
+  /** Every field needs a `v.fallback`: it is the default, and what a damaged field becomes. */
+  readonly schema: v.GenericSchema<unknown, State>;
+  /** The first turns version 1 into 2, and so on; the version written is one more than their count. */
+  readonly migrations?: readonly ((older: unknown) => unknown)[];
+};
+
+const Envelope = v.object({ version: v.fallback(v.pipe(v.number(), v.minValue(1)), 1), state: v.unknown() });
+
+/** The names of stores whose changes are not reaching the disk, for the parent screens to show. */
+export const useUnsavedStores = create<readonly string[]>(() => []);
+
+function reportSaving(name: string, works: boolean): void {
+  const unsaved = useUnsavedStores.getState();
+  if (unsaved.includes(name) !== works) return;
+  useUnsavedStores.setState(works ? unsaved.filter((other) => other !== name) : [...unsaved, name], true);
+}
+
+export function createSavedStore<State extends object>(options: SavedStoreOptions<State>): SavedStore<State> {
+  const { name, schema, migrations = [] } = options;
+  const key = `garden.${name}`;
+  const defaults = v.parse(schema, {});
+  const use = create<State>(() => defaults);
+  let waiting: Change<State>[] | null = [];
+  let loading: Promise<void> | undefined;
+  // A record that could not be read may still be whole, so it is never written over.
+  let readable = true;
+
+  function decode(text: string | null): State {
+    try {
+      const { version, state } = v.parse(Envelope, JSON.parse(text ?? 'null'));
+      const current = migrations.slice(version - 1).reduce((older, migrate) => migrate(older), state);
+      return v.parse(schema, current);
+    } catch {
+      return defaults;
+    }
+  }
+
+  async function write(): Promise<void> {
+    try {
+      await AsyncStorage.setItem(
+        key,
+        JSON.stringify({ version: migrations.length + 1, state: use.getState() }),
+      );
+      reportSaving(name, true);
+    } catch {
+      reportSaving(name, false);
+    }
+  }
+
+  async function read(): Promise<void> {
+    try {
+      use.setState(decode(await AsyncStorage.getItem(key)), true);
+    } catch {
+      readable = false;
+      reportSaving(name, false);
+    }
+    const changes = waiting;
+    waiting = null;
+    changes?.forEach(save);
+  }
+
+  function load(): Promise<void> {
+    return (loading ??= read());
+  }
+
+  function save(change: Change<State>): void {
+    if (waiting) {
+      waiting.push(change);
+      void load();
+      return;
+    }
+    use.setState(change);
+    if (readable) void write();
+  }
+
+  return { use, load, save };
+}

@@ -1,0 +1,78 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type Box, placeAt } from '@/utils/geometry';
+
+import type { Label } from '../i18n/strings';
+import type { Ending, Finger } from './router';
+import { useButtonRole } from './useButtonRole';
+import { useTouchTarget } from './useTouchTarget';
+
+export type TappableProps = {
+  /** The touch area, in its parent's points. */
+  readonly box: Box;
+  readonly label: Label;
+  readonly testID?: string;
+  readonly selected?: boolean;
+  readonly enabled?: boolean;
+  readonly onTop?: boolean;
+  /** Acts as the finger lands. */
+  readonly onDown?: () => void;
+  /** Acts as the finger lifts. */
+  readonly onTap?: () => void;
+  /** For a control that also answers strokes or flicks. */
+  readonly onMove?: (finger: Finger) => void;
+  readonly onEnd?: (finger: Finger, ending: Ending) => void;
+  /** Plain children shrink a little under the finger; a function draws its own pressed look. */
+  readonly children?: ReactNode | ((pressed: boolean) => ReactNode);
+};
+
+export function Tappable(props: TappableProps): ReactElement {
+  const {
+    box,
+    label,
+    testID,
+    selected,
+    enabled = true,
+    onTop,
+    onDown,
+    onTap,
+    onMove,
+    onEnd,
+    children,
+  } = props;
+  const [fingersOn, setFingersOn] = useState(0);
+  const view = useTouchTarget({
+    enabled,
+    onTop,
+    onMove,
+    onDown() {
+      setFingersOn((count) => count + 1);
+      onDown?.();
+    },
+    onEnd(finger, ending) {
+      setFingersOn((count) => count - 1);
+      onEnd?.(finger, ending);
+      if (ending === 'tap') onTap?.();
+    },
+  });
+  const press = (): void => {
+    if (!enabled) return;
+    onDown?.();
+    onTap?.();
+  };
+  const button = useButtonRole(label, press, selected);
+  const pressed = fingersOn > 0;
+
+  return (
+    <View ref={view} testID={testID} collapsable={false} style={placeAt(box)} {...button}>
+      {typeof children === 'function' ? (
+        children(pressed)
+      ) : (
+        <View style={[StyleSheet.absoluteFill, pressed && styles.pressed]}>{children}</View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { transform: [{ scale: 0.94 }] } });

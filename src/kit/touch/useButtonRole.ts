@@ -1,0 +1,24 @@
+import { Platform, type ViewProps } from 'react-native';
+
+import { type Label, labelText } from '../i18n/strings';
+import { useCurrentLanguage } from '../stores/settings';
+
+/** Props that let a screen reader or a keyboard press a touch target. */
+export function useButtonRole(label: Label, press: () => void, selected?: boolean): ViewProps {
+  const button: ViewProps = { role: 'button', 'aria-label': labelText(label, useCurrentLanguage()) };
+  if (Platform.OS !== 'web') {
+    return {
+      ...button,
+      accessible: true,
+      'aria-selected': selected,
+      accessibilityActions: [{ name: 'activate' }],
+      onAccessibilityAction: press,
+    };
+  }
+  const inBrowser = {
+    'aria-pressed': selected,
+    // A click with no click count came from a key or a screen reader; a finger's has already been routed.
+    onClick: (event: { detail: number }) => event.detail === 0 && press(),
+  };
+  return { ...button, ...inBrowser };
+}

@@ -1,0 +1,87 @@
+import type { Box } from './geometry';
+
+/** A drawing as SVG markup, so that screens and the scripts that render pictures can share it. */
+export type Art = { readonly box: Box; readonly markup: string };
+
+/** `bounds` is the drawing's view box: x, y, width, height. Markup is always our own, never a user's text. */
+export function art(bounds: readonly [number, number, number, number], ...shapes: string[]): Art {
+  const [x, y, width, height] = bounds;
+  return { box: { x, y, width, height }, markup: shapes.join('') };
+}
+
+export function viewBoxOf({ box }: Art): string {
+  return `${box.x} ${box.y} ${box.width} ${box.height}`;
+}
+
+/** How a drawing meets a box of another shape. */
+export const FITS = { contain: 'xMidYMid meet', cover: 'xMidYMid slice', stretch: 'none' } as const;
+
+export type Fit = keyof typeof FITS;
+
+export function svgDocument(drawing: Art, fit: Fit = 'contain'): string {
+  const frame = `viewBox="${viewBoxOf(drawing)}" preserveAspectRatio="${FITS[fit]}"`;
+  return `<svg xmlns="http://www.w3.org/2000/svg" ${frame}>${drawing.markup}</svg>`;
+}
+
+export function group(transform: string, ...shapes: string[]): string {
+  return `<g transform="${transform}">${shapes.join('')}</g>`;
+}
+
+/** The shapes, and their reflection across x = 0. */
+export function mirrored(...shapes: string[]): string {
+  return shapes.join('') + group('scale(-1 1)', ...shapes);
+}
+
+export function repeat(count: number, shape: (index: number) => string): string {
+  return Array.from({ length: count }, (_, index) => shape(index)).join('');
+}
+
+function seeThrough(opacity: number): string {
+  return opacity < 1 ? ` opacity="${opacity}"` : '';
+}
+
+export function shape(path: string, fill: string, opacity: number = 1): string {
+  return `<path d="${path}" fill="${fill}"${seeThrough(opacity)}/>`;
+}
+
+/** A line with round ends. */
+export function stroke(path: string, colour: string, width: number, opacity: number = 1): string {
+  const pen = `stroke="${colour}" stroke-width="${width}" stroke-linecap="round" stroke-linejoin="round"`;
+  return `<path d="${path}" fill="none" ${pen}${seeThrough(opacity)}/>`;
+}
+
+/** A filled shape whose corners are rounded by an outline of its own colour. */
+export function softShape(path: string, fill: string, softness: number): string {
+  return `<path d="${path}" fill="${fill}" stroke="${fill}" stroke-width="${softness}" stroke-linejoin="round"/>`;
+}
+
+export function oval(
+  x: number,
+  y: number,
+  rx: number,
+  ry: number,
+  fill: string,
+  opacity: number = 1,
+): string {
+  return `<ellipse cx="${x}" cy="${y}" rx="${rx}" ry="${ry}" fill="${fill}"${seeThrough(opacity)}/>`;
+}
+
+export function dot(x: number, y: number, radius: number, fill: string, opacity: number = 1): string {
+  return oval(x, y, radius, radius, fill, opacity);
+}
+
+export function slab(
+  x: number,
+  y: number,
+  width: number,
+  height: number,
+  radius: number,
+  fill: string,
+): string {
+  return `<rect x="${x}" y="${y}" width="${width}" height="${height}" rx="${radius}" fill="${fill}"/>`;
+}
+
+export function star(x: number, y: number, radius: number, fill: string): string {
+  const points = 'M0-10L3.1-4.2L9.5-3.1L4.9 1.6L5.9 8.1L0 5.2L-5.9 8.1L-4.9 1.6L-9.5-3.1L-3.1-4.2Z';
+  return group(`translate(${x} ${y}) scale(${radius / 10})`, softShape(points, fill, 3));
+}
