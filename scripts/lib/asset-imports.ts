@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 /** The files of one folder under assets/ that a source text imports. */
@@ -22,5 +22,5 @@ export function findAssetImports(sourceDir: string, folder: string): Map<string,
 
 /** The files of an asset folder, without hidden ones such as .DS_Store. */
 export function listAssets(assetDir: string): string[] {
-  return readdirSync(assetDir).filter((file) => !file.startsWith('.'));
+  return existsSync(assetDir) ? readdirSync(assetDir).filter((file) => !file.startsWith('.')) : [];
 }

@@ -37,4 +37,6 @@ export interface Recipe {
   seconds: number;
   fadeOutSeconds: number;
   underVoiceDb: number;
+  /** Rolls off what is shrill above this. */
+  mellowAboveHz?: number;
 }

@@ -48,9 +48,12 @@ const EFFECTS = {
     { instrument: 'celesta', notes: 'G5 A5 C6 D6 E6 G6', stepSeconds: 0.15, touch: 0.45 },
     { instrument: 'harp', notes: 'C5 - E5 - G5', stepSeconds: 0.15, touch: 0.4 },
   ),
-  lull: played(1.8, 6, { instrument: 'musicBox', notes: 'G5 E5', stepSeconds: 0.55 }),
+  lull: {
+    ...played(1.8, 6, { instrument: 'musicBox', notes: 'G5 E5', stepSeconds: 0.55 }),
+    mellowAboveHz: 1800,
+  },
   bloom: played(1, 6, { instrument: 'harp', notes: 'G4 C5 E5 G5 C6', stepSeconds: 0.07 }),
-  bounce: played(0.6, 6, { instrument: 'pizzicato', notes: 'C4 - G4 C5', stepSeconds: 0.1 }),
+  bounce: played(0.6, 6, { instrument: 'kalimba', notes: 'G4 - - C5 - C5', stepSeconds: 0.06 }),
 
   'pop-1': foley('Pop.wav', 0.15),
   'pop-2': foley('Pop.wav', 0.15, { speed: 1.19 }),
@@ -58,7 +61,7 @@ const EFFECTS = {
   paint: foley('WaterDrop.mp3', 0.22, { fromSeconds: 0.07 }),
   ripple: foley('Ripples.wav', 0.9),
   soap: foley('Bubbles.wav', 0.5, { fromSeconds: 2.1 }),
-  rinse: foley('WaterRunning.mp3', 0.5, { fromSeconds: 0.3, speed: 0.7 }),
+  rinse: { ...foley('WaterRunning.mp3', 0.5, { fromSeconds: 0.3, speed: 0.7 }), mellowAboveHz: 2500 },
   peep: { ...call('scratch', 'Animal/Bird.wav', 0.16), underVoiceDb: 7.5 },
 
   whoosh: brushed(0.45, { bandHz: [350, 1300], strokes: 1, grain: 0 }),
@@ -83,21 +86,18 @@ const PIANO = {
 };
 
 const ANIMALS = {
-  bee: call('megaGlest', 'techs/megapack/factions/indian/units/beehive/sounds/bee3.wav', 2, {
-    fromSeconds: 0.3,
-  }),
+  // A voice saying "bzzz", by its formants; sped up to a honeybee's wingbeat of about 230 Hz.
+  bee: { ...call('megaGlest', 'bee3.wav', 1.4, { fromSeconds: 0.2, speed: 1.47 }), underVoiceDb: 6 },
   bird: call('scratch', 'Animal/Bird.wav', 0.95, { againAfterSeconds: 0.52 }),
   cat: call('bigSoundBank', 'cat.mp3', 1.25, { fromSeconds: 1.49 }),
-  cow: call('bigSoundBank', 'cow.mp3', 1.9, { fromSeconds: 3.4 }),
+  cow: call('bigSoundBank', 'cow.mp3', 1.9, { fromSeconds: 3.45 }),
   dog: call('scratch', 'Animal/Dog1.wav', 0.62, { againAfterSeconds: 0.36 }),
   duck: call('bigSoundBank', 'duck.mp3', 1.32, { fromSeconds: 1.38 }),
   frog: call('bigSoundBank', 'frog.mp3', 1.42, { fromSeconds: 0.25 }),
   goose: call('scratch', 'Animal/Goose.wav', 0.95, { againAfterSeconds: 0.5 }),
-  hen: call('megaGlest', 'techs/megapack/factions/egypt/units/chicken/sounds/chicken_ack1.wav', 1.15, {
-    fromSeconds: 0.1,
-  }),
+  hen: call('zeroAd', 'chicken_11.ogg', 1.3, { fromSeconds: 0.5 }),
   horse: call('bigSoundBank', 'horse.mp3', 1.6, { fromSeconds: 0.12 }),
-  owl: call('bigSoundBank', 'owl.mp3', 2.05, { fromSeconds: 4.5 }),
+  owl: call('bigSoundBank', 'owl.mp3', 1.3, { fromSeconds: 5.2 }),
   pig: call('bigSoundBank', 'pig.mp3', 1.2),
   rooster: call('bigSoundBank', 'rooster.mp3', 2.2, { fromSeconds: 0.06 }),
   sheep: call('bigSoundBank', 'sheep.mp3', 0.7, { fromSeconds: 0.1 }),
@@ -136,6 +136,7 @@ const lullaby: Recipe = {
   seconds: 50 * BEAT_SECONDS,
   fadeOutSeconds: 1.6,
   underVoiceDb: 7,
+  mellowAboveHz: 1800,
 };
 
 /** Each key names a file in assets/sounds. */

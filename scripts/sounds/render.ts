@@ -64,13 +64,14 @@ async function takeArguments({ take, seconds }: Recipe): Promise<string[]> {
 }
 
 export async function render(recipe: Recipe, output: string): Promise<void> {
-  const { seconds, fadeOutSeconds, underVoiceDb } = recipe;
+  const { seconds, fadeOutSeconds, underVoiceDb, mellowAboveHz } = recipe;
   const [take, trimmed] = [join(WORK_DIR, 'take.wav'), join(WORK_DIR, 'trimmed.wav')];
   await ffmpeg([...(await takeArguments(recipe)), ...AS_FLOAT, take]);
 
   const filters = [
     `atrim=start=${onsetSeconds(await decode(take)).toFixed(5)},asetpts=N/SR/TB`,
     `apad,atrim=duration=${seconds}`,
+    ...(mellowAboveHz ? [`lowpass=f=${mellowAboveHz}`] : []),
     'afade=t=in:d=0.002',
     `afade=t=out:curve=hsin:st=${seconds - fadeOutSeconds}:d=${fadeOutSeconds}`,
   ];

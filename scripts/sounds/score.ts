@@ -1,7 +1,7 @@
 import { Midi } from '@tonejs/midi';
 
 /** General MIDI program numbers. */
-const PROGRAMS = { piano: 0, celesta: 8, musicBox: 10, marimba: 12, pizzicato: 45, harp: 46, kalimba: 108 };
+const PROGRAMS = { piano: 0, celesta: 8, musicBox: 10, marimba: 12, harp: 46, kalimba: 108 };
 
 export interface Part {
   instrument: keyof typeof PROGRAMS;

@@ -90,7 +90,6 @@ export const EFFECTS = {
   note8: [note8],
 
   // Recordings of real animals.
-  bee: [bee],
   bird: [bird],
   cat: [cat],
   cow: [cow],
@@ -104,6 +103,9 @@ export const EFFECTS = {
   pig: [pig],
   rooster: [rooster],
   sheep: [sheep],
+
+  /** An imitation, so not for a game that promises real animal sounds. */
+  bee: [bee],
 } as const satisfies Record<string, readonly [number, ...number[]]>;
 
 export type Effect = keyof typeof EFFECTS;
