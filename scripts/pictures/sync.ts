@@ -18,7 +18,8 @@ export interface SyncReport {
 const drawings = new Map(Object.entries(noto.icons));
 const aliases = new Map(Object.entries(noto.aliases ?? {}));
 
-function notoSvg(name: string): string | undefined {
+function notoSvg(file: string): string | undefined {
+  const name = /^([\w-]+)\.webp$/.exec(file)?.[1] ?? '';
   const drawing = drawings.get(aliases.get(name)?.parent ?? name);
   return (
     drawing &&
@@ -46,7 +47,7 @@ export async function syncPictures(sourceDir: string, pictureDir: string): Promi
 
   for (const [file, importer] of imported) {
     if (present.includes(file)) continue;
-    const svg = file.endsWith('.webp') && notoSvg(basename(file, '.webp'));
+    const svg = notoSvg(file);
     if (!svg) {
       report.problems.push(describeUnknown(file, importer));
       continue;
@@ -56,7 +57,7 @@ export async function syncPictures(sourceDir: string, pictureDir: string): Promi
   }
 
   // Only a Noto picture is removed, since only that can be made again.
-  report.removed = present.filter((file) => !imported.has(file) && notoSvg(basename(file, '.webp')));
+  report.removed = present.filter((file) => !imported.has(file) && notoSvg(file));
   for (const file of report.removed) rmSync(join(pictureDir, file));
   return report;
 }

@@ -5,7 +5,6 @@ test('finds the imports of one asset folder, in either kind of quote', () => {
     import apple from '@assets/pictures/red-apple.webp';
     import tap from '@assets/sounds/tap.m4a';
     const owl = require("@assets/pictures/owl.webp");
-    import outside from '@assets/pictures/../icon.png';
   `;
   expect(assetImportsIn(source, 'pictures')).toEqual(['red-apple.webp', 'owl.webp']);
 });

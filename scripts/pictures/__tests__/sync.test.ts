@@ -1,4 +1,3 @@
-/** @jest-environment node */
 import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -40,12 +39,14 @@ test('says where an unknown name is imported, suggests others and still renders 
     'apple.webp',
     'constructor.webp',
     'owl.png',
+    '../owl.webp',
     'owl.webp',
   );
   expect(problems).toEqual([
     expect.stringMatching(/game\.tsx imports "apple\.webp".*red-apple/),
     expect.stringContaining('"constructor.webp"'),
     expect.stringContaining('"owl.png"'),
+    expect.stringContaining('"../owl.webp"'),
   ]);
   expect(rendered).toEqual(['owl.webp']);
 });
