@@ -1,0 +1,5 @@
+import { declareLines, ela } from '@/kit/pure';
+
+export const nameLines = declareLines('wardrobe-game', {
+  name: ela("Let's dress the doll!", 'Hadi, bebeği giydirelim!'),
+});
