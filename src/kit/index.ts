@@ -6,6 +6,11 @@ export { Writing } from '@/components/Writing';
 export { loadable } from '@/utils/loadable';
 
 export { type Game, type GameProps, useInnerBack } from './game/game';
+export { Bobi } from './guides/Bobi';
+export type { Wanted } from './guides/Bubble';
+export { Companions } from './guides/Companions';
+export { Ela } from './guides/Ela';
+export { usePose } from './guides/usePose';
 export { declareStrings, type Label } from './i18n/strings';
 export { Flight } from './motion/Flight';
 export { Moving } from './motion/Moving';

@@ -8,6 +8,9 @@ export * from '@/utils/geometry';
 export * from '@/utils/grid';
 export * from '@/utils/random';
 
+export * from './guides/pairLayout';
+export * from './guides/portraits';
+export * from './guides/poses';
 export * from './motion/moves';
 export * from './screen/stageLayout';
 export * from './touch/nearest';

@@ -1,0 +1,111 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+
+import { TOUCH } from '@/constants/sizes';
+import { type Box, boxAround, centreOf, inset } from '@/utils/geometry';
+import { createDeck } from '@/utils/random';
+
+import { useShowing } from '../screen/showing';
+import { useSounding } from '../sound/director';
+import { useDirector } from '../sound/useDirector';
+import { Tappable } from '../touch/Tappable';
+import type { Line } from '../voice/line';
+import { Bobi } from './Bobi';
+import { Bubble, type Wanted } from './Bubble';
+import { Ela } from './Ela';
+import { lines } from './lines';
+import { bubbleBoxIn, pairBoxes } from './pairLayout';
+import type { BobiPose, ElaPose } from './poses';
+import { useGuideStrings } from './strings';
+import { usePose } from './usePose';
+
+const ANSWER_MS = 2000;
+/** The share of its height by which a guide sinks under the finger. */
+const PRESS_DIP = 0.03;
+
+type Answer<Pose> = { readonly pose: Pose; readonly line: Line };
+
+const ELA_ANSWERS: readonly Answer<ElaPose>[] = [
+  { pose: 'wave', line: lines.elaHere },
+  { pose: 'clap', line: lines.elaTogether },
+  { pose: 'pat', line: lines.elaFriend },
+];
+
+const BOBI_ANSWERS: readonly Answer<BobiPose>[] = [
+  { pose: 'wag', line: lines.bobiHappy },
+  { pose: 'tilt', line: lines.bobiListens },
+  { pose: 'roll', line: lines.bobiTickles },
+];
+
+function useAnswers<Pose>(answers: readonly Answer<Pose>[]): readonly [Pose | undefined, () => void] {
+  const director = useDirector();
+  const [pose, strike] = usePose<Pose>();
+  const [deal] = useState(() => createDeck(answers, Math.random));
+  const answer = (): void => {
+    const next = deal();
+    strike(next.pose, ANSWER_MS);
+    director.speak(next.line);
+  };
+  return [pose, answer];
+}
+
+type GuideButtonProps = {
+  readonly box: Box;
+  readonly label: string;
+  readonly testID: string;
+  readonly onTap: () => void;
+  readonly children: (box: Box) => ReactNode;
+};
+
+function GuideButton({ box, children, ...button }: GuideButtonProps): ReactElement {
+  const area = boxAround(
+    centreOf(box),
+    Math.max(box.width, TOUCH.control),
+    Math.max(box.height, TOUCH.control),
+  );
+  const within = { ...box, x: box.x - area.x, y: box.y - area.y };
+  const dip = box.height * PRESS_DIP;
+  const sunk = inset({ ...within, y: within.y + dip }, 0, dip);
+  return (
+    <Tappable box={area} {...button}>
+      {(pressed) => children(pressed ? sunk : within)}
+    </Tappable>
+  );
+}
+
+export type CompanionsProps = {
+  /** The pair stands on its bottom edge. */
+  readonly box: Box;
+  readonly ela?: ElaPose;
+  readonly bobi?: BobiPose;
+  readonly scarf?: string;
+  readonly still?: boolean;
+  /** Shown in a speech bubble: above the pair inside `box`, or in `bubbleBox`. */
+  readonly wanted?: Wanted | null;
+  readonly bubbleBox?: Box;
+  /** Left out, a guide who is tapped gives an answer of their own. */
+  readonly onTap?: () => void;
+};
+
+export function Companions(props: CompanionsProps): ReactElement {
+  const { box, ela, bobi, scarf, still, wanted, bubbleBox, onTap } = props;
+  const t = useGuideStrings();
+  const showing = useShowing();
+  const speaker = useSounding((sounding) => (showing ? sounding.speaker : null));
+  const [elaAnswer, answerAsEla] = useAnswers(ELA_ANSWERS);
+  const [bobiAnswer, answerAsBobi] = useAnswers(BOBI_ANSWERS);
+  const boxes = pairBoxes(box);
+  const elaPose = ela ?? elaAnswer ?? (speaker === 'ela' ? 'talk' : 'rest');
+  const bobiPose = bobi ?? bobiAnswer ?? (speaker === 'bobi' || elaPose === 'pat' ? 'wag' : 'sit');
+
+  return (
+    <>
+      <GuideButton box={boxes.bobi} label={t('bobi')} testID="guide-dog" onTap={onTap ?? answerAsBobi}>
+        {(within) => <Bobi box={within} pose={bobiPose} scarf={scarf} still={still} />}
+      </GuideButton>
+      <GuideButton box={boxes.ela} label={t('ela')} testID="guide-girl" onTap={onTap ?? answerAsEla}>
+        {(within) => <Ela box={within} pose={elaPose} still={still} />}
+      </GuideButton>
+      {wanted && <Bubble key={wanted.id} box={bubbleBox ?? bubbleBoxIn(box)} wanted={wanted} />}
+    </>
+  );
+}

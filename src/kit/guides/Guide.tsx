@@ -1,0 +1,112 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { atOrigin, type Box, placeAt } from '@/utils/geometry';
+
+import type { Move } from '../motion/moves';
+import { Joint, Part, Puppet } from '../motion/puppet';
+import { useReduceMotion } from '../motion/reduceMotion';
+import { useShowing } from '../screen/showing';
+import { useSounding } from '../sound/director';
+import type { Speaker } from '../voice/line';
+import { Jointed } from './Jointed';
+import type { Facing } from './poses';
+import { type Extras, flatten, type Posture } from './rig';
+import { useGaze } from './useGaze';
+
+const FADE_MS = 240;
+const TURN_MS = 160;
+// Each is mostly solid while the other is faint, so the ground barely shows through.
+const FADE_IN: Move = { frames: [{ opacity: 0 }, { opacity: 1 }], ms: FADE_MS, easing: 'ease-out' };
+const FADE_OUT: Move = { frames: [{ opacity: 1 }, { opacity: 0 }], ms: FADE_MS, easing: 'ease-in' };
+
+/** A guide opens as one flat drawing, gets its joints once the screen has painted, and then may move. */
+const WAKING = { flat: { next: 'jointed', ms: 150 }, jointed: { next: 'awake', ms: 40 } } as const;
+
+type Wakefulness = keyof typeof WAKING | 'awake';
+
+function useWaking(wanted: boolean): Wakefulness {
+  const [stage, setStage] = useState<Wakefulness>('flat');
+  useEffect(() => {
+    if (!wanted || stage === 'awake') return;
+    const timer = setTimeout(() => setStage(WAKING[stage].next), WAKING[stage].ms);
+    return () => clearTimeout(timer);
+  }, [wanted, stage]);
+  return stage;
+}
+
+type Layer = { readonly key: number; readonly posture: Posture };
+type Layers = { readonly shown: Layer; readonly leaving?: Layer };
+
+/** The posture on show, and the one fading from under it when joints cannot ease between them. */
+function useLayers(posture: Posture, eases: boolean, waits: boolean): Layers {
+  const [layers, setLayers] = useState<Layers>({ shown: { key: 0, posture } });
+  const { shown, leaving } = layers;
+  if (shown.posture !== posture && !waits) {
+    setLayers(
+      eases && shown.posture.frame === posture.frame
+        ? { leaving, shown: { ...shown, posture } }
+        : { leaving: shown, shown: { key: shown.key + 1, posture } },
+    );
+  }
+  useEffect(() => {
+    if (!leaving) return;
+    const timer = setTimeout(() => setLayers((now) => ({ shown: now.shown })), FADE_MS + 60);
+    return () => clearTimeout(timer);
+  }, [leaving]);
+  return layers;
+}
+
+export type GuideProps = {
+  /** The resting box. The guide is made as large as fits, centred. */
+  readonly box: Box;
+  readonly facing?: Facing;
+  /** Stops all motion of the guide's own. A change of pose still cross-fades. */
+  readonly still?: boolean;
+};
+
+type Character = { readonly speaker: Speaker; readonly bounds: Box; readonly pace: number };
+
+export function Guide(
+  props: GuideProps & Extras & { readonly character: Character; readonly posture: Posture },
+): ReactElement {
+  const { box, facing = 'right', still = false, character, posture, scarf, carrying } = props;
+  const view = useRef<View>(null);
+  const showing = useShowing();
+  const calm = useReduceMotion() || still;
+  const lively = showing && !calm;
+  const stage = useWaking(lively);
+  const jointed = !calm && stage !== 'flat';
+  const { shown, leaving } = useLayers(posture, jointed, lively && stage !== 'awake');
+  const speaking = useSounding(({ speaker }) => showing && !still && speaker === character.speaker);
+  const gaze = useGaze(view, lively && shown.posture.face.eyes === 'open');
+  const flip = facing === 'right' ? 1 : -1;
+
+  const drawLayer = (layer: Layer, fade?: Move): ReactElement => (
+    <Joint key={layer.key} to={{ scaleX: flip }} ms={TURN_MS} move={fade}>
+      {jointed ? (
+        <Jointed
+          posture={layer.posture}
+          scarf={scarf}
+          carrying={carrying}
+          speaking={speaking}
+          swinging={showing && stage === 'awake'}
+          gaze={{ x: gaze.x * flip, y: gaze.y }}
+          pace={character.pace}
+        />
+      ) : (
+        <Part art={flatten(layer.posture, { scarf, carrying }, speaking)} />
+      )}
+    </Joint>
+  );
+
+  return (
+    <View ref={view} collapsable={false} style={[placeAt(box), styles.untouchable]}>
+      <Puppet box={atOrigin(box)} bounds={character.bounds}>
+        {leaving && showing ? [drawLayer(leaving, FADE_OUT), drawLayer(shown, FADE_IN)] : [drawLayer(shown)]}
+      </Puppet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });

@@ -1,0 +1,115 @@
+import { art, type Art, dot, group, mirrored, oval, shape, softShape, stroke } from '@/utils/art';
+import { boxAround, fitInside } from '@/utils/geometry';
+
+import { type Bone, bone, type Extras, type Face, type Piece } from '../rig';
+import { CORAL, DARK, eyes, MOUTH, TONGUE } from './features';
+
+export const FUR = '#FFF3DF';
+export const FUR_SHADE = '#EBD5B2';
+export const TAN = '#D8975A';
+export const TAN_SHADE = '#C2824A';
+const PATCH = '#EDBE88';
+const CARRIED_SIZE = 50;
+
+/** A rim of shade keeps his cream coat clear of a cream ground. */
+export function furry(path: string): string {
+  return softShape(path, FUR_SHADE, 4) + shape(path, FUR);
+}
+
+function carried(thing: Art, x: number, y: number): Art {
+  const box = fitInside(thing.box, boxAround({ x, y }, CARRIED_SIZE));
+  const fit = `translate(${box.x} ${box.y}) scale(${box.width / thing.box.width})`;
+  return { box, markup: group(`${fit} translate(${-thing.box.x} ${-thing.box.y})`, thing.markup) };
+}
+
+const JAW = art(
+  [-18, -4, 36, 32],
+  shape('M-14 0h28q-1 19-14 19t-14-19z', MOUTH),
+  shape('M-8.5 10q8.5-5 17 0v6q0 10-8.5 10t-8.5-10z', TONGUE),
+  stroke('M0 11v7', '#E0708F', 2),
+);
+
+/** What shows under his upper lip, which is at this point. */
+function mouth(x: number, y: number, face: Face, { carrying }: Extras): Piece[] {
+  if (carrying) return [carried(carrying, x, y + 19)];
+  if (face.mouth === 'smile') return [];
+  return [bone(face.mouth === 'speaking' ? 'speech' : 'mouth', x, y, JAW)];
+}
+
+const EAR = 'M4-6c-30-8-52 30-52 60c1 26 30 24 35 0c3-20 16-38 17-60z';
+
+function ear(name: string, x: number, y: number, flip: 1 | -1): Bone {
+  const markup = group(`scale(${flip} 1)`, shape(EAR, TAN), stroke('M-37 56q0-12 5-24', TAN_SHADE, 3.5));
+  return bone(name, x, y, art([-50, -10, 100, 86], markup));
+}
+
+const FRONT_SKULL = art(
+  [-62, -104, 124, 114],
+  furry('M-57-46c0-66 114-66 114 0c4 38-24 52-57 52s-61-14-57-52z'),
+  stroke('M-5-94q0-6 5-8M3-94q2-4 7-5', FUR_SHADE, 3),
+);
+
+const FRONT_MARKINGS = art(
+  [-54, -78, 108, 82],
+  oval(25, -52, 19, 22, PATCH),
+  mirrored(oval(40, -27, 9, 6, CORAL, 0.35)),
+  oval(0, -20, 29, 21, '#fff'),
+);
+
+const FRONT_NOSE = art(
+  [-26, -44, 52, 36],
+  mirrored(shape('M0-22q8 12 19 2v-8h-19z', '#fff')),
+  mirrored(stroke('M0-28v6q8 12 19 2', DARK, 3.6)),
+  softShape('M-10-37q10-5 20 0q0 9-10 11q-10-2-10-11z', DARK, 3),
+  oval(-3, -36, 4, 1.8, '#fff', 0.55),
+);
+
+/** Seen from the front, turning on his chin. */
+export function frontHead(x: number, y: number, face: Face, extras: Extras): Bone {
+  const features = [
+    FRONT_MARKINGS,
+    eyes(face.eyes, -51, [-24, 24]),
+    ...mouth(0, -20, face, extras),
+    FRONT_NOSE,
+  ];
+  return bone(
+    'head',
+    x,
+    y,
+    FRONT_SKULL,
+    bone('gaze', 0, 0, ...features),
+    ear('farEar', -37, -84, 1),
+    ear('nearEar', 37, -84, -1),
+  );
+}
+
+const SIDE_SKULL = art(
+  [-44, -90, 130, 102],
+  oval(26, -70, 14, 17, TAN_SHADE),
+  furry('M-38-34c0-62 84-62 88-12c6 4 14 4 22 6c14 6 10 36-14 41c-14 3-30 7-48 7c-30 0-48-14-48-42z'),
+  oval(22, -44, 19, 21, PATCH),
+  oval(56, -20, 22, 18, '#fff'),
+  oval(18, -16, 9, 6, CORAL, 0.35),
+);
+
+const SIDE_NOSE = art(
+  [28, -48, 62, 44],
+  shape('M35-20q14 16 36 3v-9h-36z', '#fff'),
+  stroke('M35-20q14 16 36 3', DARK, 3.6),
+  oval(75, -34, 11, 9, DARK),
+  dot(77, -38, 2.4, '#fff', 0.55),
+);
+
+/** In profile, turning on his neck. */
+export function sideHead(x: number, y: number, face: Face, extras: Extras): Bone {
+  return bone(
+    'head',
+    x,
+    y,
+    SIDE_SKULL,
+    eyes(face.eyes, -44, [26]),
+    ...mouth(52, -16, face, extras),
+    SIDE_NOSE,
+    ear('nearEar', 0, -68, 1),
+  );
+}

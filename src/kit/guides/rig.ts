@@ -1,0 +1,70 @@
+import { art, type Art, group } from '@/utils/art';
+import type { Box, Point, Size } from '@/utils/geometry';
+
+import type { Frame, Stance } from '../motion/moves';
+
+/** Its pieces are drawn about their own origin, which sits `at` a point of the parent and is what they turn on. */
+export type Bone = { readonly name: string; readonly at: Point; readonly pieces: readonly Piece[] };
+
+export type Piece = Art | Bone;
+
+export type Stances = Readonly<Record<string, Stance>>;
+
+export type Face = {
+  readonly eyes: 'open' | 'happy' | 'shut';
+  readonly mouth: 'smile' | 'open' | 'yawn' | 'speaking';
+};
+
+/** What a screen may add to a guide. */
+export type Extras = { readonly scarf?: string; readonly carrying?: Art };
+
+/** A tree of bones, with the origin on the ground between the feet. */
+export type Rig = (face: Face, extras: Extras) => readonly Piece[];
+
+export type Posture = {
+  readonly rig: Rig;
+  /** Postures of one frame have the same bones, and ease into one another. Others cross-fade. */
+  readonly frame: string;
+  readonly face: Face;
+  readonly stances: Stances;
+  /** The bones swing to these stances and back, taking `ms` each way. */
+  readonly swing?: { readonly ms: number; readonly stances: Stances };
+  /** Holds all of the still drawing: x, y, width, height. */
+  readonly bounds: readonly [number, number, number, number];
+};
+
+export function bone(name: string, x: number, y: number, ...pieces: Piece[]): Bone {
+  return { name, at: { x, y }, pieces };
+}
+
+export function isBone(piece: Piece): piece is Bone {
+  return 'pieces' in piece;
+}
+
+export function restingBounds({ width, height }: Size): Box {
+  return { x: -width / 2, y: -height, width, height };
+}
+
+/** The stance as the bone's parent sees it. */
+export function placed({ at }: Bone, stance: Frame = {}): Frame {
+  return { ...stance, x: at.x + (stance.x ?? 0), y: at.y + (stance.y ?? 0) };
+}
+
+function markupOf(piece: Piece, stances: Stances): string {
+  if (!isBone(piece)) return piece.markup;
+  const { x, y, rotate = 0, scale = 1, scaleX = 1, scaleY = 1 } = placed(piece, stances[piece.name]);
+  return group(
+    `translate(${x} ${y}) rotate(${rotate}) scale(${scale * scaleX} ${scale * scaleY})`,
+    ...piece.pieces.map((inner) => markupOf(inner, stances)),
+  );
+}
+
+export function piecesOf(posture: Posture, extras: Extras, speaking: boolean): readonly Piece[] {
+  return posture.rig(speaking ? { ...posture.face, mouth: 'speaking' } : posture.face, extras);
+}
+
+/** The posture as one still drawing. */
+export function flatten(posture: Posture, extras: Extras = {}, speaking: boolean = false): Art {
+  const pieces = piecesOf(posture, extras, speaking);
+  return art(posture.bounds, ...pieces.map((piece) => markupOf(piece, posture.stances)));
+}
