@@ -40,7 +40,7 @@ export type Director = {
   readonly warm: (effects: readonly Effect[]) => void;
   readonly playMusic: (music: Music) => void;
   readonly stopMusic: () => void;
-  /** Fades all sound away. It stays silent until `hush`. */
+  /** Fades all sound away. Nothing new starts until `hush`. */
   readonly fadeOut: (ms: number) => void;
   readonly hush: () => void;
 };
@@ -59,6 +59,10 @@ export function createDirector({ audible, language }: Surroundings): Director {
   let waiting: Utterance[] = [];
   let fade: ReturnType<typeof setInterval> | undefined;
 
+  function mayStart(): boolean {
+    return audible() && fade === undefined;
+  }
+
   function update(change: Partial<Sounding>): void {
     useSounding.setState(change);
     const { volume, talking } = useSounding.getState();
@@ -68,7 +72,7 @@ export function createDirector({ audible, language }: Surroundings): Director {
 
   function sayWhatWaits(): void {
     voice?.stop();
-    const next = audible() ? waiting.shift() : undefined;
+    const next = mayStart() ? waiting.shift() : undefined;
     voice = next === undefined ? undefined : output?.voice(next, language(), sayWhatWaits);
     const speaker = voice && typeof next === 'object' && 'speaker' in next ? next.speaker : null;
     update({ speaker, talking: voice !== undefined });
@@ -92,12 +96,12 @@ export function createDirector({ audible, language }: Surroundings): Director {
       if (!voice) sayWhatWaits();
     },
     effect(effect) {
-      if (audible()) output?.effect(effect, useSounding.getState().volume);
+      if (mayStart()) output?.effect(effect, useSounding.getState().volume);
     },
     warm: (effects) => output?.warm(effects),
     playMusic(piece) {
       stopMusic();
-      if (audible()) music = output?.music(piece);
+      if (mayStart()) music = output?.music(piece);
       update({});
     },
     stopMusic,
@@ -111,6 +115,7 @@ export function createDirector({ audible, language }: Surroundings): Director {
     },
     hush() {
       clearInterval(fade);
+      fade = undefined;
       waiting = [];
       voice?.stop();
       voice = undefined;

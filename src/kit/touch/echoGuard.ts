@@ -1,14 +1,16 @@
 import { distance, type Point } from '@/utils/geometry';
 
 /** A touch this soon after the last one, and this near it, belongs to the same burst of taps. */
-const ECHO_GAP_MS = 400;
-const ECHO_RADIUS = 48;
+export const ECHO_GAP_MS = 400;
+export const ECHO_RADIUS = 48;
 /** A child who keeps drumming on one spot is heard again after this long. */
 const LONGEST_ECHO_MS = 3000;
 
 export type EchoGuard = {
   readonly arm: () => void;
   readonly lifted: (at: Point) => void;
+  /** Where a touch would be an echo right now, if anywhere. */
+  readonly lastTouched: () => Point | null;
   /** Ask once for each touch-down. */
   readonly isEcho: (at: Point) => boolean;
 };
@@ -27,6 +29,7 @@ export function createEchoGuard(now: () => number): EchoGuard {
       armedAt = now();
     },
     lifted: remember,
+    lastTouched: () => (now() - last.time < ECHO_GAP_MS ? last.at : null),
     isEcho(at) {
       const sameBurst = now() - last.time < ECHO_GAP_MS && distance(last.at, at) <= ECHO_RADIUS;
       if (!sameBurst) armedAt = -Infinity;

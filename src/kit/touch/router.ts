@@ -51,6 +51,8 @@ export type TouchRouter = {
   /** Call when a new screen or round appears: fingers that are down, and the rest of a double tap, no longer act. */
   readonly settle: () => void;
   readonly fingersDown: () => number;
+  /** Where a finger has only just been, for controls that the router does not serve. */
+  readonly lastTouched: () => Point | null;
 };
 
 type Contact = { finger: Finger; grip: { target: Target; box: Box } | null; resting: boolean };
@@ -143,5 +145,6 @@ export function createTouchRouter(now: () => number): TouchRouter {
       contacts.forEach((contact) => release(contact, 'cancel'));
     },
     fingersDown: () => contacts.size,
+    lastTouched: echoes.lastTouched,
   };
 }
