@@ -1,6 +1,6 @@
 import { Component, type ReactNode } from 'react';
 
-import { navigator } from './navigation';
+import { navigator, startingScreens } from './navigation';
 
 /** Long enough that a Garden which fails every time cannot flash. */
 const RECOVERY_MS = 400;
@@ -14,7 +14,7 @@ export class CrashGuard extends Component<{ readonly children: ReactNode }, { cr
   }
 
   override componentDidCatch(): void {
-    setTimeout(() => navigator.reset({ routes: [{ name: 'Garden' }] }), RECOVERY_MS);
+    setTimeout(() => navigator.reset(startingScreens()), RECOVERY_MS);
   }
 
   override render(): ReactNode {

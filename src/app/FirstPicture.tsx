@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { COLORS } from '@/constants/colors';
 import { Garden } from '@/screens/garden/Garden';
+import { isTimeUp } from '@/services/screen-time/screenTime';
 
 import { keepEarlyTouch } from './earlyTouch';
 
 export function FirstPicture(): ReactElement {
+  if (isTimeUp()) return <View style={[styles.fill, styles.night]} />;
   return (
     <View
       style={styles.fill}
@@ -17,4 +20,4 @@ export function FirstPicture(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, night: { backgroundColor: COLORS.night } });

@@ -7,11 +7,15 @@ import { openLoudspeaker } from '@/kit/sound/loudspeaker';
 import { director } from '@/kit/sound/sound';
 import { TouchSurface } from '@/kit/touch/TouchSurface';
 
+import { keepDailyLimit } from './dailyLimit';
+import { DuskFade } from './DuskFade';
 import { replayEarlyTouch } from './earlyTouch';
 import { Navigator } from './Navigator';
+import { followLanguage } from './pageLanguage';
 import { preloadScreens } from './screenList';
 
 director.attach(openLoudspeaker());
+followLanguage();
 
 function start(): void {
   replayEarlyTouch();
@@ -23,12 +27,14 @@ export function LiveApp(): ReactElement {
     // Both ways up. Tablets and browsers may refuse, and every screen also works upright.
     lockAsync(OrientationLock.LANDSCAPE).catch(() => undefined);
   }, []);
+  useEffect(keepDailyLimit, []);
 
   return (
     <TouchSurface>
       <MotionEngine>
         <StatusBar hidden />
         <Navigator onReady={start} />
+        <DuskFade />
       </MotionEngine>
     </TouchSurface>
   );

@@ -8,7 +8,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { COLORS } from '@/constants/colors';
 import type { Routes } from '@/screens/routes';
 
-import { navigator } from './navigation';
+import { navigator, startingScreens } from './navigation';
 import { SCREENS } from './screenList';
 import { ScreenScope } from './ScreenScope';
 
@@ -24,16 +24,33 @@ const OPTIONS: NativeStackNavigationOptions = {
   autoHideHomeIndicator: true,
 };
 
+/** No cream shows while Time's Up loads or takes a screen's place. */
+const AT_NIGHT: NativeStackNavigationOptions = {
+  animation: 'none',
+  contentStyle: { backgroundColor: COLORS.night },
+};
+
 /** It has no linking, so no address or browser history leads to any screen. */
 export function Navigator({ onReady }: { readonly onReady: () => void }): ReactElement {
   return (
-    <NavigationContainer ref={navigator} theme={THEME} documentTitle={{ enabled: false }} onReady={onReady}>
+    <NavigationContainer
+      ref={navigator}
+      initialState={startingScreens()}
+      theme={THEME}
+      documentTitle={{ enabled: false }}
+      onReady={onReady}
+    >
       <Stack.Navigator
         screenOptions={OPTIONS}
         screenLayout={({ children }) => <ScreenScope>{children}</ScreenScope>}
       >
         {Object.entries(SCREENS).map(([name, screen]) => (
-          <Stack.Screen key={name} name={name as keyof Routes} component={screen as ComponentType} />
+          <Stack.Screen
+            key={name}
+            name={name as keyof Routes}
+            component={screen as ComponentType}
+            options={name === 'TimesUp' ? AT_NIGHT : undefined}
+          />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

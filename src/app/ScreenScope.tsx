@@ -6,6 +6,7 @@ import { director } from '@/kit/sound/sound';
 import { touches } from '@/kit/touch/touches';
 
 import { CrashGuard } from './CrashGuard';
+import { isDuskFalling } from './dailyLimit';
 
 /** Comes before the screen, so that the last screen's sounds and fingers end before this one's begin. */
 function FreshStart(): null {
@@ -14,13 +15,16 @@ function FreshStart(): null {
     if (!showing) return;
     director.hush();
     touches.settle();
+    // A screen that a timer brings up during the fade to Time's Up stays silent.
+    if (isDuskFalling()) director.fadeOut(0);
   }, [showing]);
   return null;
 }
 
 export function ScreenScope({ children }: { readonly children: ReactNode }): ReactElement {
   const navigation = useNavigation();
-  const [isShowingNow] = useState(() => () => navigation.isFocused());
+  // Once the day's play is fading, a screen takes no touches and starts no sounds.
+  const [isShowingNow] = useState(() => () => navigation.isFocused() && !isDuskFalling());
   return (
     <IsShowingNow value={isShowingNow}>
       <Showing value={useIsFocused()}>

@@ -1,8 +1,10 @@
 import { followReduceMotion } from '@/kit/motion/reduceMotion';
 import { progress } from '@/kit/stores/progress';
 import { settings } from '@/kit/stores/settings';
+import { loadGate } from '@/services/gate/memory';
+import { loadUsage } from '@/services/screen-time/screenTime';
 
 /** Reads everything that the first picture depends on. Never rejects. */
 export async function prepare(): Promise<void> {
-  await Promise.all([settings.load(), progress.load(), followReduceMotion()]);
+  await Promise.all([settings.load(), progress.load(), loadUsage(), loadGate(), followReduceMotion()]);
 }

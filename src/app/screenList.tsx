@@ -23,11 +23,19 @@ export const SCREENS: { readonly [Name in keyof Routes]: Screen<Name> } = {
   Garden: GardenScreen,
   PlayTent: lazyScreen(async () => (await import('@/screens/play-tent/PlayTentScreen')).PlayTentScreen),
   Game: lazyScreen(async () => (await import('@/screens/game/GameScreen')).GameScreen),
+  TimesUp: lazyScreen(async () => (await import('@/screens/times-up/TimesUpScreen')).TimesUpScreen),
+  Gate: lazyScreen(async () => (await import('@/screens/parent-gate/GateScreen')).GateScreen),
+  Grant: lazyScreen(async () => (await import('@/screens/grant/GrantScreen')).GrantScreen),
+  Settings: lazyScreen(async () => (await import('@/screens/settings/SettingsScreen')).SettingsScreen),
+  About: lazyScreen(async () => (await import('@/screens/about/AboutScreen')).AboutScreen),
 };
 
 /** One touch from the Garden, or two for a game, so they are loaded before that touch comes. */
 const NEAR_THE_GARDEN: readonly (keyof Routes)[] = ['PlayTent', 'Game'];
 
+/** A browser may be offline by the time the day's play ends. */
+const AT_THE_LIMIT: readonly (keyof Routes)[] = ['TimesUp', 'Gate', 'Grant', 'Settings'];
+
 export function preloadScreens(): void {
-  for (const name of NEAR_THE_GARDEN) SCREENS[name].preload?.().catch(() => undefined);
+  for (const name of [...NEAR_THE_GARDEN, ...AT_THE_LIMIT]) SCREENS[name].preload?.().catch(() => undefined);
 }

@@ -1,4 +1,10 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import {
+  CommonActions,
+  type NavigationAction,
+  type NavigationState,
+  StackActions,
+  useNavigation,
+} from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 
@@ -6,7 +12,15 @@ export type Routes = {
   Garden: undefined;
   PlayTent: undefined;
   Game: { id: string };
+  TimesUp: { dimness: number };
+  Gate: { target: 'Settings' | 'Grant' };
+  Grant: undefined;
+  Settings: undefined;
+  About: undefined;
 };
+
+/** Time on these is not counted, and they close when the parent's visit ends. */
+export const PARENT_SCREENS: readonly (keyof Routes)[] = ['Gate', 'Grant', 'Settings', 'About'];
 
 export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 
@@ -18,7 +32,18 @@ export type Go = {
   readonly open: (...destination: Destination) => void;
   readonly replace: (...destination: Destination) => void;
   readonly back: () => void;
+  /** Back to the Garden, from any depth. */
+  readonly home: () => void;
+  /** Closes every one of these screens at once, and leaves the others as they are. */
+  readonly close: (names: readonly (keyof Routes)[]) => void;
 };
+
+export function closeScreens(names: readonly string[]): (state: NavigationState) => NavigationAction {
+  return (state) => {
+    const routes = state.routes.filter(({ name }) => !names.includes(name));
+    return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+  };
+}
 
 /** Only the screen that is showing may navigate, so two doors touched at once open one. */
 export function useGo(): Go {
@@ -31,6 +56,8 @@ export function useGo(): Go {
       open: (...[name, params]) => dispatch(StackActions.push(name, params)),
       replace: (...[name, params]) => dispatch(StackActions.replace(name, params)),
       back: () => dispatch(StackActions.pop()),
+      home: () => dispatch(StackActions.popToTop()),
+      close: (names) => dispatch(closeScreens(names)),
     };
   }, [navigation]);
 }

@@ -1,0 +1,2 @@
+/** Only a browser has a page whose language needs naming. */
+export function followLanguage(): void {}
