@@ -1,7 +1,8 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { TOUCH } from '@/constants/sizes';
-import { type Box, boxAround, centreOf, inset } from '@/utils/geometry';
+import { type Box, boxAround, centreOf } from '@/utils/geometry';
 import { createDeck } from '@/utils/random';
 
 import { useShowing } from '../screen/showing';
@@ -19,8 +20,6 @@ import { useGuideStrings } from './strings';
 import { usePose } from './usePose';
 
 const ANSWER_MS = 2000;
-/** The share of its height by which a guide sinks under the finger. */
-const PRESS_DIP = 0.03;
 
 type Answer<Pose> = { readonly pose: Pose; readonly line: Line };
 
@@ -63,11 +62,11 @@ function GuideButton({ box, children, ...button }: GuideButtonProps): ReactEleme
     Math.max(box.height, TOUCH.control),
   );
   const within = { ...box, x: box.x - area.x, y: box.y - area.y };
-  const dip = box.height * PRESS_DIP;
-  const sunk = inset({ ...within, y: within.y + dip }, 0, dip);
   return (
     <Tappable box={area} {...button}>
-      {(pressed) => children(pressed ? sunk : within)}
+      {(pressed) => (
+        <View style={[StyleSheet.absoluteFill, pressed && styles.squashed]}>{children(within)}</View>
+      )}
     </Tappable>
   );
 }
@@ -109,3 +108,5 @@ export function Companions(props: CompanionsProps): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ squashed: { transformOrigin: 'bottom', transform: [{ scaleY: 0.95 }] } });

@@ -14,11 +14,11 @@ import type { Facing } from './poses';
 import { type Extras, flatten, type Posture } from './rig';
 import { useGaze } from './useGaze';
 
-const FADE_MS = 240;
+const FADE_MS = 260;
 const TURN_MS = 160;
-// Each is mostly solid while the other is faint, so the ground barely shows through.
-const FADE_IN: Move = { frames: [{ opacity: 0 }, { opacity: 1 }], ms: FADE_MS, easing: 'ease-out' };
-const FADE_OUT: Move = { frames: [{ opacity: 1 }, { opacity: 0 }], ms: FADE_MS, easing: 'ease-in' };
+// One of the two is always solid, so the ground never shows through.
+const FADE_IN: Move = { frames: [{ opacity: 0 }, { opacity: 1, at: 0.5 }, { opacity: 1 }], ms: FADE_MS };
+const FADE_OUT: Move = { frames: [{ opacity: 1 }, { opacity: 1, at: 0.5 }, { opacity: 0 }], ms: FADE_MS };
 
 /** A guide opens as one flat drawing, gets its joints once the screen has painted, and then may move. */
 const WAKING = { flat: { next: 'jointed', ms: 150 }, jointed: { next: 'awake', ms: 40 } } as const;
@@ -102,7 +102,8 @@ export function Guide(
 
   return (
     <View ref={view} collapsable={false} style={[placeAt(box), styles.untouchable]}>
-      <Puppet box={atOrigin(box)} bounds={character.bounds}>
+      {/* A new size starts afresh, or the joints would ease to their new places and come apart on the way. */}
+      <Puppet key={Math.round(box.width + box.height)} box={atOrigin(box)} bounds={character.bounds}>
         {leaving && showing ? [drawLayer(leaving, FADE_OUT), drawLayer(shown, FADE_IN)] : [drawLayer(shown)]}
       </Puppet>
     </View>

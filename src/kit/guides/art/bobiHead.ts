@@ -36,7 +36,7 @@ function mouth(x: number, y: number, face: Face, { carrying }: Extras): Piece[] 
   return [bone(face.mouth === 'speaking' ? 'speech' : 'mouth', x, y, JAW)];
 }
 
-const EAR = 'M4-6c-30-8-52 30-52 60c1 26 30 24 35 0c3-20 16-38 17-60z';
+const EAR = 'M-3-7c-27 0-45 33-45 61c1 26 30 24 35 0c3-18 14-34 18-50q2-11-8-11z';
 
 function ear(name: string, x: number, y: number, flip: 1 | -1): Bone {
   const markup = group(`scale(${flip} 1)`, shape(EAR, TAN), stroke('M-37 56q0-12 5-24', TAN_SHADE, 3.5));
@@ -85,8 +85,8 @@ export function frontHead(x: number, y: number, face: Face, extras: Extras): Bon
 
 const SIDE_SKULL = art(
   [-44, -90, 130, 102],
-  oval(26, -70, 14, 17, TAN_SHADE),
   furry('M-38-34c0-62 84-62 88-12c6 4 14 4 22 6c14 6 10 36-14 41c-14 3-30 7-48 7c-30 0-48-14-48-42z'),
+  stroke('M6-76q-2-6 2-10M14-75q1-5 6-7', FUR_SHADE, 3),
   oval(22, -44, 19, 21, PATCH),
   oval(56, -20, 22, 18, '#fff'),
   oval(18, -16, 9, 6, CORAL, 0.35),

@@ -48,7 +48,7 @@ const LEG = 'M-14-4q14-12 28 0l-3 46q13 2 13 11q0 7-9 7h-17q-9 0-9-10z';
 const LEG_BOUNDS = [-26, -26, 54, 90] as const;
 const LEG_TOES = stroke('M10 54v5M17 53v5', TOES, 2.6);
 const FAR_LEG = art(LEG_BOUNDS, softShape(LEG, FUR_SHADE, 3), LEG_TOES);
-const FORELEG = art(LEG_BOUNDS, furry(LEG), oval(0, -2, 17, 15, FUR), LEG_TOES);
+const FORELEG = art(LEG_BOUNDS, furry(LEG), oval(0, -2, 14, 13, FUR), LEG_TOES);
 const HIND_LEG = art(LEG_BOUNDS, furry(LEG), oval(0, 2, 22, 26, TAN), LEG_TOES);
 
 const TRUNK = art(
@@ -94,19 +94,19 @@ const TUMMY = art(
 
 export function upturnedBobi(face: Face, extras: Extras): readonly Piece[] {
   return [
-    groundShadow(0, 104),
+    groundShadow(12, 112),
     bone(
       'trunk',
-      10,
+      32,
       0,
-      bone('tail', 62, -22, TAIL),
-      raisedPaw('farForeleg', 2, -62, true),
-      raisedPaw('farHindLeg', 38, -58, true),
+      bone('tail', 62, -16, TAIL),
+      raisedPaw('farForeleg', 14, -62, true),
+      raisedPaw('farHindLeg', 46, -56, true),
       TUMMY,
-      raisedPaw('hindLeg', 54, -48, false),
-      raisedPaw('foreleg', -12, -54, false),
-      bone('collar', -38, -30, art([-44, -12, 88, 56], bandana(extras))),
-      frontHead(-38, -26, face, extras),
+      raisedPaw('hindLeg', 58, -42, false),
+      raisedPaw('foreleg', -8, -56, false),
+      bone('collar', -48, -34, art([-44, -12, 88, 56], bandana(extras))),
+      frontHead(-50, -28, face, extras),
     ),
   ];
 }

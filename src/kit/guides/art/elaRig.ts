@@ -16,7 +16,7 @@ const CORAL_SHADE = '#DB6F60';
 const SKULL = art(
   [-98, -166, 196, 176],
   mirrored(dot(65, -132, 29, HAIR), stroke('M66-150q14 2 18 15', HAIR_SHINE, 4)),
-  oval(0, -76, 79, 72, HAIR),
+  shape('M-73-46c-26-136 172-136 146 0z', HAIR),
   mirrored(stroke('M71-114q-10-15-26-23', CORAL, 10), dot(70, -49, 13, SKIN), dot(72, -49, 6.5, SKIN_SHADE)),
   shape('M-68-68c0-72 136-72 136 0c4 50-28 74-68 74s-72-24-68-74z', SKIN),
   shape('M-75-58c-6-102 156-102 150 0q-38-14-55-50q-28 40-95 50z', HAIR),
@@ -34,7 +34,7 @@ const MOUTHS: Record<Face['mouth'], string> = {
 };
 
 const LASHES: Record<Face['eyes'], string> = {
-  open: 'M34-5l6-4',
+  open: 'M36-4l4.5-3',
   happy: 'M36 1l5-2',
   shut: 'M36 1l5 2',
 };
@@ -75,10 +75,18 @@ const HANDS = {
     ['M4 41l4 13', 8],
     ['M7 37l8 10', 7.5],
   ],
+  flat: [
+    ['M0 33v7', 20],
+    ['M-5 38v14', 8],
+    ['M0 38v17', 8],
+    ['M5 38v14', 8],
+    ['M-6 31l-8 8', 8],
+  ],
   pointing: [
     ['M0 35v3', 23],
     ['M6 40v22', 8.5],
-    ['M7 31l7 5', 8],
+    ['M-6 38v6', 9],
+    ['M0 40v7', 9],
   ],
 } as const;
 
@@ -86,12 +94,17 @@ type Hand = keyof typeof HANDS;
 
 const UPPER_ARM =
   flesh([['M0 4v34', 19]]) +
-  softShape('M-12 0c0-15 24-15 24 0l2 17q-14 5-28 0z', BLOUSE, 4) +
+  softShape('M-12 0c0-15 24-15 24 0l2 17q-14 5-28 0z', BLOUSE_SHADE, 6) +
+  softShape('M-12 0c0-15 24-15 24 0l2 17q-14 5-28 0z', BLOUSE, 3) +
   stroke('M-14 18q14 5 28 0', BLOUSE_SHADE, 3.5);
 
 function arm(side: 'near' | 'far', hand: Hand): Bone {
   const flip = side === 'near' ? 1 : -1;
-  const forearm = group(`scale(${flip} 1)`, flesh([['M0 5v25', 18], ...HANDS[hand]]), dot(0, 0, 9.5, SKIN));
+  const forearm = group(
+    `scale(${flip} 1)`,
+    flesh([['M0 5v25', 18], ...HANDS[hand]]),
+    stroke('M0 0v5', SKIN, 18.5),
+  );
   return bone(
     `${side}Arm`,
     37 * flip,
@@ -105,7 +118,7 @@ const LEGS = art(
   [-56, -96, 112, 98],
   mirrored(
     stroke('M21-82v50', SKIN, 23),
-    stroke('M21-45v4', BLOUSE, 24),
+    slab(9, -48, 24, 12, 3, BLOUSE),
     shape('M36-38h-29v29q0 9 9 9h27q9 0 8-9q-1-11-15-14z', CORAL),
     stroke('M36-38h-29M11-2h36', CORAL_SHADE, 5),
     stroke('M30-29v6', '#FBB8AC', 3.5),
@@ -141,32 +154,28 @@ export function standingEla(near: Hand, far: Hand): Rig {
   ];
 }
 
+const PILLOW = 'M-168-78q52-12 106-2q8 30 0 58q-54 6-106 0q-8-28 0-56z';
+
 const BED: Art = art(
-  [-160, -84, 270, 96],
-  groundShadow(-25, 134).markup,
-  slab(-150, -20, 252, 22, 11, '#C9BDF2'),
-  softShape('M-146-70q48-12 98 0q8 26 0 50q-50 8-98 0q-8-24 0-50z', BLOUSE, 14),
-  stroke('M-144-20q44 8 90 0', BLOUSE_SHADE, 7),
+  [-186, -96, 300, 108],
+  groundShadow(-36, 148).markup,
+  slab(-178, -20, 284, 22, 11, '#B9A9EE'),
+  softShape(PILLOW, '#CFC4F4', 16),
+  softShape(PILLOW, '#EEE8FD', 11),
 );
 
 const BLANKET = art(
-  [-66, -106, 172, 114],
-  softShape('M-28-88q40-14 68 6q14 8 28 4q28-4 30 40v38h-146q24-40 20-88z', '#7DC0E2', 8),
-  stroke('M-40 0h137', '#56A3CC', 9),
-  star(24, -58, 9, BLOUSE),
-  star(72, -50, 7, BLOUSE),
-  star(48, -24, 8, BLOUSE),
-  star(6, -22, 6, BLOUSE),
-  stroke('M-24-86q4 46-24 82', BLOUSE, 19),
-  group(
-    'translate(-12 -30) rotate(112)',
-    flesh([
-      ['M0 6v20', 22],
-      ['M3 14l9 8', 8.5],
-    ]),
-  ),
+  [-92, -100, 200, 108],
+  softShape('M-40-80q36-12 66 6q20 12 40 8q32-6 32 34v32h-172q30-34 34-80z', '#7DC0E2', 8),
+  stroke('M-66 0h163', '#56A3CC', 9),
+  star(16, -50, 9, BLOUSE),
+  star(72, -42, 7, BLOUSE),
+  star(44, -22, 8, BLOUSE),
+  star(-2, -18, 6, BLOUSE),
+  stroke('M-38-78q-4 44-36 74', BLOUSE_SHADE, 22),
+  stroke('M-38-78q-4 44-36 74', BLOUSE, 19),
 );
 
 export function sleepingEla(face: Face): readonly Piece[] {
-  return [BED, head(-28, -52, face), bone('breath', 0, -6, BLANKET)];
+  return [BED, head(-56, -44, face), bone('breath', 0, -6, BLANKET)];
 }

@@ -8,7 +8,7 @@ export const TONGUE = '#F592AE';
 export const MOUTH = '#9B4440';
 
 const EYES: Record<Face['eyes'], string> = {
-  open: oval(0, 0, 8.8, 11, DARK) + dot(3, -4.2, 3.4, '#fff'),
+  open: oval(0, 0, 8.8, 11, DARK) + dot(2.2, -4, 3.3, '#fff'),
   happy: stroke('M-9 3q9-13 18 0', DARK, 4.4),
   shut: stroke('M-9 0q9 10 18 0', DARK, 4),
 };
