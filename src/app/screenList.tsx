@@ -28,10 +28,17 @@ export const SCREENS: { readonly [Name in keyof Routes]: Screen<Name> } = {
   Grant: lazyScreen(async () => (await import('@/screens/grant/GrantScreen')).GrantScreen),
   Settings: lazyScreen(async () => (await import('@/screens/settings/SettingsScreen')).SettingsScreen),
   About: lazyScreen(async () => (await import('@/screens/about/AboutScreen')).AboutScreen),
+  StoryTree: lazyScreen(async () => (await import('@/screens/story-tree/StoryTreeScreen')).StoryTreeScreen),
+  PictureHouse: lazyScreen(
+    async () => (await import('@/screens/picture-house/PictureHouseScreen')).PictureHouseScreen,
+  ),
+  Cinema: lazyScreen(async () => (await import('@/screens/cinema/CinemaScreen')).CinemaScreen),
+  Window: lazyScreen(async () => (await import('@/screens/window/WindowScreen')).WindowScreen),
+  Sleep: lazyScreen(async () => (await import('@/screens/sleep/SleepScreen')).SleepScreen),
 };
 
 /** One touch from the Garden, or two for a game, so they are loaded before that touch comes. */
-const NEAR_THE_GARDEN: readonly (keyof Routes)[] = ['PlayTent', 'Game'];
+const NEAR_THE_GARDEN: readonly (keyof Routes)[] = ['PlayTent', 'Game', 'StoryTree', 'PictureHouse'];
 
 /** A browser may be offline by the time the day's play ends. */
 const AT_THE_LIMIT: readonly (keyof Routes)[] = ['TimesUp', 'Gate', 'Grant', 'Settings'];

@@ -17,6 +17,11 @@ export type Routes = {
   Grant: undefined;
   Settings: undefined;
   About: undefined;
+  StoryTree: undefined;
+  PictureHouse: undefined;
+  Cinema: undefined;
+  Window: undefined;
+  Sleep: undefined;
 };
 
 /** Time on these is not counted, and they close when the parent's visit ends. */

@@ -74,6 +74,8 @@ function GuideButton({ box, children, ...button }: GuideButtonProps): ReactEleme
 export type CompanionsProps = {
   /** The pair stands on its bottom edge. */
   readonly box: Box;
+  /** A place for each, where they do not stand together. */
+  readonly apart?: { readonly ela: Box; readonly bobi: Box };
   readonly ela?: ElaPose;
   readonly bobi?: BobiPose;
   readonly scarf?: string;
@@ -92,7 +94,7 @@ export function Companions(props: CompanionsProps): ReactElement {
   const speaker = useSounding((sounding) => (showing ? sounding.speaker : null));
   const [elaAnswer, answerAsEla] = useAnswers(ELA_ANSWERS);
   const [bobiAnswer, answerAsBobi] = useAnswers(BOBI_ANSWERS);
-  const boxes = pairBoxes(box);
+  const boxes = props.apart ?? pairBoxes(box);
   const elaPose = ela ?? elaAnswer ?? (speaker === 'ela' ? 'talk' : 'rest');
   const bobiPose = bobi ?? bobiAnswer ?? (speaker === 'bobi' || elaPose === 'pat' ? 'wag' : 'sit');
 

@@ -1,19 +1,28 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
-import { Tile } from '@/components/Tile';
 import { ChildScreen } from '@/kit/screen/ChildScreen';
-import { Tappable } from '@/kit/touch/Tappable';
+import { useStage } from '@/kit/screen/stage';
 
-import { lines } from './lines';
+import { GrownUpCorner } from '../parent-gate/GrownUpCorner';
+import { GardenPlay } from './components/GardenPlay';
+import { Hotspot } from './components/Hotspot';
+import { Scenery } from './components/Scenery';
+import { layOutGarden, type Place, PLACES } from './layout';
 
-const TENT = { x: 100, y: 120, width: 140, height: 140 };
+/** The launch picture leaves both out. */
+type GardenProps = { readonly onOpen?: (place: Place) => void; readonly onGrownUp?: () => void };
 
-export function Garden({ onOpen }: { readonly onOpen?: () => void }): ReactElement {
+export function Garden({ onOpen, onGrownUp }: GardenProps): ReactElement {
+  const stage = useStage();
+  const layout = useMemo(() => layOutGarden(stage), [stage]);
   return (
     <ChildScreen name="garden">
-      <Tappable box={TENT} label={lines.tent} testID="hotspot-tent" onTap={onOpen}>
-        <Tile size={TENT} family="coral" />
-      </Tappable>
+      <Scenery layout={layout} />
+      {PLACES.map((place) => (
+        <Hotspot key={place} place={place} box={layout[place]} onOpen={() => onOpen?.(place)} />
+      ))}
+      <GardenPlay layout={layout} />
+      <GrownUpCorner onHeld={() => onGrownUp?.()} />
     </ChildScreen>
   );
 }

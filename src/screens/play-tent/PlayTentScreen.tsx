@@ -1,28 +1,36 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useMemo } from 'react';
 
+import { Drawing } from '@/components/Drawing';
 import { Tile } from '@/components/Tile';
 import { GAMES } from '@/games';
+import { Companions } from '@/kit/guides/Companions';
 import { ChildScreen } from '@/kit/screen/ChildScreen';
 import { useStage } from '@/kit/screen/stage';
 import { Tappable } from '@/kit/touch/Tappable';
-import { gridCells } from '@/utils/grid';
 
+import { usePlaceName } from '../garden/usePlaceName';
 import { useGo } from '../routes';
+import { layOutTent } from './layout';
+import { drawTentInside } from './tentInside';
 
 export function PlayTentScreen(): ReactElement {
   const go = useGo();
-  const cells = gridCells(GAMES.length, useStage().board, { largest: 200 });
+  const stage = useStage();
+  const inside = useMemo(() => drawTentInside(stage, stage.unit), [stage]);
+  const { tiles, ...guides } = layOutTent(stage, GAMES.length);
 
   useEffect(() => {
     for (const game of GAMES) if (!game.heavy) game.code.load().catch(() => undefined);
   }, []);
 
   return (
-    <ChildScreen name="tent" onBack={go.back}>
+    <ChildScreen name="tent" announce={usePlaceName('tent')} onBack={go.back}>
+      <Drawing art={inside} />
       {GAMES.map(({ id, name, family, picture }, index) => {
-        const box = cells[index];
+        const box = tiles[index];
         return (
           box && (
+            // On touch-down: small children press long, and a game that waits for the lift seems broken to them.
             <Tappable
               key={id}
               box={box}
@@ -35,6 +43,7 @@ export function PlayTentScreen(): ReactElement {
           )
         );
       })}
+      <Companions box={stage.board} apart={guides} />
     </ChildScreen>
   );
 }

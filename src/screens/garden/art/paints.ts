@@ -1,0 +1,23 @@
+/** The colours that the Garden's drawings share. */
+export const PAINT = {
+  cream: '#FFF8EC',
+  creamShade: '#F6E3C8',
+  coral: '#F08A7A',
+  coralShade: '#DB6F60',
+  yellow: '#F6CB5B',
+  yellowShade: '#E5B23C',
+  blue: '#7CC0E2',
+  blueShade: '#56A3CC',
+  purple: '#A996E8',
+  purpleShade: '#8D78D8',
+  pink: '#F5A3C0',
+  pinkShade: '#EA83A9',
+  leaf: '#7FC487',
+  leafShade: '#5FAA6D',
+  leafLight: '#A5D69C',
+  wood: '#B9835A',
+  woodShade: '#9C6A45',
+  eye: '#4A3A30',
+  moon: '#FCE7A6',
+  shadow: '#3E7A4C',
+} as const;

@@ -1,0 +1,96 @@
+import { type ReactElement, useRef } from 'react';
+
+import { Bobi } from '@/kit/guides/Bobi';
+import { Ela } from '@/kit/guides/Ela';
+import type { BobiPose } from '@/kit/guides/poses';
+import { Moving } from '@/kit/motion/Moving';
+import { useSounding } from '@/kit/sound/director';
+import { useDirector } from '@/kit/sound/useDirector';
+import type { Finger } from '@/kit/touch/router';
+import { Tappable } from '@/kit/touch/Tappable';
+import { atOrigin, centreOf, distance, type Point } from '@/utils/geometry';
+
+import { BALL } from '../art/playthings';
+import { chaseTo, landingSpot } from '../fetchRules';
+import type { GardenLayout } from '../layout';
+import { useGardenStrings } from '../strings';
+import { cueFor } from '../talk';
+import type { Fetch } from '../useFetch';
+import type { GuideTalk } from '../useGuideTalk';
+
+/** A finger that has travelled this far on Bobi is stroking him. */
+const STROKE_LENGTH = 60;
+const FETCH_POSES: Record<Fetch['step'], BobiPose> = {
+  watch: 'tilt',
+  chase: 'run',
+  sniff: 'sniff',
+  carry: 'run',
+};
+
+type GuideProps = { readonly layout: GardenLayout; readonly talk: GuideTalk; readonly fetch: Fetch | null };
+
+export function GardenEla({ layout, talk, fetch }: GuideProps): ReactElement {
+  const t = useGardenStrings();
+  const speaking = useSounding((now) => now.speaker === 'ela');
+  const { cue } = talk;
+  const subject = fetch ? landingSpot(layout, fetch.flick) : cue?.toward && centreOf(layout[cue.toward]);
+  const facing = subject && subject.x < centreOf(layout.ela).x ? 'left' : 'right';
+  // There is no one to pat while Bobi is away.
+  const acted = fetch && cue?.ela === 'pat' ? undefined : cue?.ela;
+  const pose = acted ?? (fetch?.step === 'chase' ? 'point' : speaking ? 'talk' : 'rest');
+  return (
+    <Tappable
+      box={layout.ela}
+      label={t('ela')}
+      testID="guide-girl"
+      onDown={() => talk.perform(cueFor('ela'))}
+    >
+      {() => <Ela box={atOrigin(layout.ela)} pose={pose} facing={facing} />}
+    </Tappable>
+  );
+}
+
+export function GardenBobi({ layout, talk, fetch }: GuideProps): ReactElement {
+  const t = useGardenStrings();
+  const { effect } = useDirector();
+  const speaking = useSounding((now) => now.speaker === 'bobi');
+  const stroke = useRef<{ length: number; last?: Point }>({ length: 0 });
+
+  function beginTouch(): void {
+    stroke.current = { length: 0 };
+    effect('tap');
+  }
+
+  function strokeOn({ start, at }: Finger): void {
+    const before = stroke.current.length;
+    stroke.current = { length: before + distance(stroke.current.last ?? start, at), last: at };
+    if (before < STROKE_LENGTH && stroke.current.length >= STROKE_LENGTH) talk.perform(cueFor('stroke'));
+  }
+
+  const chase = fetch && chaseTo(layout, landingSpot(layout, fetch.flick));
+  const away = fetch?.step === 'chase' || fetch?.step === 'sniff';
+  const carrying = fetch?.step === 'carry';
+  const facesLeft = chase !== null && (chase.facing === 'left') !== carrying;
+  const pose = fetch ? FETCH_POSES[fetch.step] : (talk.cue?.bobi ?? (speaking ? 'wag' : 'sit'));
+
+  return (
+    <Moving box={layout.bobi} to={away ? chase?.by : {}} ms={chase?.ms ?? 0} easing="linear">
+      <Tappable
+        box={atOrigin(layout.bobi)}
+        label={t('bobi')}
+        testID="guide-dog"
+        enabled={!fetch}
+        onDown={beginTouch}
+        onMove={strokeOn}
+        onTap={() => stroke.current.length < STROKE_LENGTH && talk.perform(cueFor('bobi'))}
+      >
+        <Bobi
+          box={atOrigin(layout.bobi)}
+          pose={pose}
+          facing={facesLeft ? 'left' : 'right'}
+          carrying={carrying ? BALL : undefined}
+        />
+      </Tappable>
+    </Moving>
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+
+import { Joint, Part, Puppet } from '@/kit/motion/puppet';
+import type { Box } from '@/utils/geometry';
+
+import { BOWER } from '../art/bower';
+import { HOUSE } from '../art/house';
+import { TENT } from '../art/tent';
+import { TREE } from '../art/tree';
+
+export type PlaceProps = { readonly box: Box; readonly touched: boolean };
+
+/** Quick enough to be seen within a short tap. */
+const ANSWER = { ms: 130, easing: 'ease-out' } as const;
+
+export function PlayTent({ box, touched }: PlaceProps): ReactElement {
+  return (
+    <Puppet box={box} bounds={TENT.bounds}>
+      <Part art={TENT.inside} />
+      <Joint
+        {...ANSWER}
+        pivot={{ x: -72, y: -178 }}
+        to={touched ? { rotate: 13, scaleX: 0.7, opacity: 0.9 } : {}}
+      >
+        <Part art={TENT.leftFlap} />
+      </Joint>
+      <Joint
+        {...ANSWER}
+        pivot={{ x: 72, y: -178 }}
+        to={touched ? { rotate: -13, scaleX: 0.7, opacity: 0.9 } : {}}
+      >
+        <Part art={TENT.rightFlap} />
+      </Joint>
+      <Part art={TENT.canvas} />
+    </Puppet>
+  );
+}
+
+export function StoryTree({ box, touched }: PlaceProps): ReactElement {
+  return (
+    <Puppet box={box} bounds={TREE.bounds}>
+      <Part art={TREE.trunk} />
+      <Joint {...ANSWER} to={touched ? {} : { y: -40, opacity: 0 }}>
+        <Part art={TREE.looseLeaves} />
+      </Joint>
+      <Joint {...ANSWER} pivot={{ x: 0, y: -150 }} to={touched ? { rotate: 4, scale: 1.03 } : {}}>
+        <Part art={TREE.crown} />
+      </Joint>
+    </Puppet>
+  );
+}
+
+export function PictureHouse({ box, touched }: PlaceProps): ReactElement {
+  const drawn = touched ? { scaleX: 0.35 } : {};
+  return (
+    <Puppet box={box} bounds={HOUSE.bounds}>
+      <Part art={HOUSE.walls} />
+      <Joint {...ANSWER} pivot={{ x: -100, y: 0 }} to={drawn}>
+        <Part art={HOUSE.leftCurtain} />
+      </Joint>
+      <Joint {...ANSWER} pivot={{ x: 100, y: 0 }} to={drawn}>
+        <Part art={HOUSE.rightCurtain} />
+      </Joint>
+      <Part art={HOUSE.frame} />
+    </Puppet>
+  );
+}
+
+export function SleepBower({ box, touched }: PlaceProps): ReactElement {
+  return (
+    <Puppet box={box} bounds={BOWER.bounds}>
+      <Part art={BOWER.arch} />
+      <Joint {...ANSWER} pivot={{ x: 0, y: -170 }} to={touched ? { scale: 1.08 } : { opacity: 0.7 }}>
+        <Part art={BOWER.stars} />
+      </Joint>
+      <Joint {...ANSWER} pivot={{ x: 0, y: -270 }} to={touched ? { rotate: -14 } : {}}>
+        <Part art={BOWER.moon} />
+      </Joint>
+    </Puppet>
+  );
+}
