@@ -1,4 +1,6 @@
 import type { Game } from '@/kit';
 
+import { wardrobe } from './wardrobe/game';
+
 /** The Play Tent's tiles, in order. */
-export const GAMES: readonly Game[] = [];
+export const GAMES: readonly Game[] = [wardrobe];

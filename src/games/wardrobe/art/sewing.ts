@@ -1,0 +1,87 @@
+import { dot, FAMILIES, group, repeat, shape } from '@/kit/pure';
+
+export const { green: GREEN, orange: ORANGE, purple: PURPLE, blue: BLUE, pink: PINK } = FAMILIES;
+// Truer than the app's coral and gold, because these colours are named aloud.
+export const RED = { base: '#E8544B', deep: '#C93F3A', tint: '#FCE5E1' } as const;
+export const YELLOW = { base: '#FAD03F', deep: '#E9B226', tint: '#FFF3C4' } as const;
+export const BROWN = { base: '#8F5B38', deep: '#6E4227', tint: '#C9996B' } as const;
+export const SKIN = { base: '#D39C70', deep: '#BA8055' } as const;
+export const WHITE = '#FFFFFF';
+export const CREAM = '#FFF8EA';
+export const SOOT = '#3A3238';
+
+export function at(x: number, y: number, ...shapes: string[]): string {
+  return group(`translate(${x} ${y})`, ...shapes);
+}
+
+export function stitches(path: string, colour: string, width: number = 1.5): string {
+  return `<path d="${path}" fill="none" stroke="${colour}" stroke-width="${width}" stroke-linecap="round" stroke-dasharray="3 4"/>`;
+}
+
+/** A shape in one colour with a pattern that stops at its edge. The id must be unique within a drawing. */
+export function patterned(id: string, path: string, fill: string, ...pattern: string[]): string {
+  const clip = `<clipPath id="${id}"><path d="${path}"/></clipPath>`;
+  return `${shape(path, fill)}${clip}<g clip-path="url(#${id})">${pattern.join('')}</g>`;
+}
+
+/** One shape at each place, given as x, y, x, y and so on. */
+export function scatter(
+  places: readonly number[],
+  draw: (x: number, y: number, index: number) => string,
+): string {
+  return repeat(places.length / 2, (index) =>
+    draw(places[index * 2] ?? 0, places[index * 2 + 1] ?? 0, index),
+  );
+}
+
+export function ring(count: number, radius: number, draw: (x: number, y: number) => string): string {
+  return repeat(count, (index) => {
+    const turn = (index / count) * 2 * Math.PI;
+    return draw(
+      Math.round(Math.sin(turn) * radius * 10) / 10,
+      Math.round(-Math.cos(turn) * radius * 10) / 10,
+    );
+  });
+}
+
+export function flower(
+  x: number,
+  y: number,
+  radius: number,
+  petal: string,
+  middle: string = YELLOW.base,
+): string {
+  return at(
+    x,
+    y,
+    ring(5, radius * 0.6, (px, py) => dot(px, py, radius * 0.44, petal)),
+    dot(0, 0, radius * 0.36, middle),
+  );
+}
+
+export function button(x: number, y: number, radius: number, fill: string, thread: string): string {
+  return (
+    dot(x, y, radius, fill) +
+    dot(x - radius * 0.32, y, radius * 0.18, thread) +
+    dot(x + radius * 0.32, y, radius * 0.18, thread)
+  );
+}
+
+export function heart(x: number, y: number, radius: number, fill: string): string {
+  return group(
+    `translate(${x} ${y}) scale(${radius / 10})`,
+    shape('M0 9C-16-1-8-14 0-5C8-14 16-1 0 9Z', fill),
+  );
+}
+
+export function bow(x: number, y: number, radius: number, fill: string, knot: string): string {
+  const loops = 'M0 0C4-7 11-9 11 0S4 7 0 0C-4-7-11-9-11 0S-4 7 0 0Z';
+  return group(`translate(${x} ${y}) scale(${radius / 10})`, shape(loops, fill), dot(0, 0, 2.8, knot));
+}
+
+export function twinkle(x: number, y: number, radius: number, fill: string): string {
+  return group(
+    `translate(${x} ${y}) scale(${radius / 10})`,
+    shape('M0-10Q2-2 10 0Q2 2 0 10Q-2 2-10 0Q-2-2 0-10Z', fill),
+  );
+}
