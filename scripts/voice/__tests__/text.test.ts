@@ -1,0 +1,91 @@
+/** @jest-environment node */
+import fc from 'fast-check';
+
+import { bobi, declareLines, ela } from '@/kit/voice/line';
+
+import { cuesOf } from '../cues';
+import { readable, toKokoroSymbols } from '../english';
+import { errorRate, isUnderstood } from '../recognition';
+import { recognitionReport } from '../report';
+import { turkishPhonemes } from '../turkish';
+
+const turkishText = fc.string({ unit: fc.constantFrom(...'abcçdefgğhıijklmnoöprsştuüvyzİIÇĞ 3,!') });
+
+describe('scoring a transcript', () => {
+  test.each([
+    ['en', 'Three apples!', '3 apples'],
+    ['en', 'Ela and Bobi', 'Ella and Bobby'],
+    ['en', 'Twenty-one, twelve.', '21 12'],
+    ['tr', 'On iki inek.', '12 İnek'],
+    ['tr', 'Ispanak nerede?', 'ıspanak nerede'],
+    ['tr', 'Bu, be harfi.', 'Bu B harfi'],
+    ['tr', 'Bu, Ğ.', 'Bu yumuşak G'],
+    ['tr', 'Rüzgâr esti.', 'Rüzgar esti'],
+  ] as const)('%s "%s" is the same as "%s"', (language, words, heard) => {
+    expect(errorRate(words, heard, language)).toBe(0);
+  });
+
+  test('Turkish dots and cedillas count', () => {
+    expect(errorRate('kuş sırtı', 'kus sirtı', 'tr')).toBe(2 / 8);
+  });
+
+  test('one letter in ten passes, and one in nine does not', () => {
+    expect(isUnderstood('green trees', 'green tree', 'en')).toBe(true);
+    expect(isUnderstood('green tree', 'green tre', 'en')).toBe(false);
+  });
+
+  test('silence and repeats are all error', () => {
+    expect(errorRate('red ball', '', 'en')).toBe(1);
+    expect(errorRate('red ball', 'red ball red ball', 'en')).toBe(1);
+  });
+
+  test('the report lists misheard lines and a share for each language', () => {
+    const cues = cuesOf(Object.values(declareLines('a', { cat: ela('A cat.', 'Kedi.') })));
+    expect(recognitionReport(cues.map((cue) => ({ cue, heard: 'kedi' })))).toEqual([
+      'en/a-cat: "A cat." was heard as "kedi" (100.0%)',
+      'tr: 1 of 1 understood (100.0%)',
+      'en: 0 of 1 understood (0.0%)',
+    ]);
+  });
+});
+
+describe('phonemes', () => {
+  test.each([
+    ['Çiçek açıyor!', 'ʧiʧˈek aʧˈɯjor!'],
+    ['Bakalım mı?', 'bakalˈɯm mɯ?'],
+    ['Şimdi 3 çileği', 'ʃˈimdi ˈyʧ ʧilejˈi'],
+    ["Ela'nın B", 'elanˈɯn bˈe'],
+  ])('%s', (text, phonemes) => {
+    expect(turkishPhonemes(text)).toBe(phonemes);
+  });
+
+  test('no Turkish letter is left that Kokoro would drop, and no word has two stresses', () => {
+    fc.assert(
+      fc.property(turkishText, (text) => !/[gğışöüç\dA-Zİ]|ˈ[^ ,!]*ˈ/.test(turkishPhonemes(text))),
+      { seed: 1 },
+    );
+  });
+
+  test('the letter A is told from the article', () => {
+    expect(readable('A is for apple. Find A! A red ball.')).toBe('eigh is for apple. Find eigh! A red ball.');
+  });
+
+  test('English diphthongs become single symbols', () => {
+    expect(toKokoroSymbols('həlˈoʊ bˈɜːd')).toBe('həlˈO bˈɜɹd');
+  });
+});
+
+describe('cues', () => {
+  test('a language without the line needs no clip, and a line exported twice needs one', () => {
+    const { soft } = declareLines('abc', { soft: ela(null, 'Dağ.') });
+    expect(cuesOf([soft, soft]).map(({ name }) => name)).toEqual(['tr/abc-soft']);
+  });
+
+  test.each([
+    [{ hi: ela('Hi.', 'Selam.'), Hi: bobi('Hi.', 'Selam.') }, 'Two different lines'],
+    [{ '../up': ela('Hi.', 'Selam.') }, 'names a file'],
+    [{ blank: ela('Hi.', ' ') }, 'has no words'],
+  ])('bad declarations are refused', (drafts, message) => {
+    expect(() => cuesOf(Object.values(declareLines('a', drafts as never)))).toThrow(message);
+  });
+});
