@@ -10,7 +10,8 @@ const ADVICE = {
   missing: 'has no clip. Run `npm run voice`.',
   stale: 'has changed since its clip was rendered. Run `npm run voice`.',
   orphaned: 'belongs to no line. Run `npm run voice`.',
-  outdatedRecording: 'was recorded with other words. Record it again, or delete the clip to have it rendered.',
+  outdatedRecording:
+    'was recorded with other words. Record it again, or delete the clip to have it rendered.',
   orphanedRecording: 'is a recording that belongs to no line. Restore the line, or move the clip away.',
   unknown: 'was not written by the voice script. Move it out, and take it in with `--recordings`.',
 };

@@ -18,8 +18,20 @@ export interface Delivery {
 /** Kokoro has no Turkish. Its French voice has the ü and ö, and a Hindi voice the even, careful rhythm. */
 export const CAST: Record<Language, Record<Speaker, Delivery>> = {
   tr: {
-    ela: { timbre: ['ff_siwis', 'ff_siwis', 'ef_dora', 'ef_dora'], melody: ['hm_psi'], speed: 0.96, pitch: 1.9, formants: 1.08 },
-    bobi: { timbre: ['ff_siwis', 'ff_siwis', 'em_alex', 'bm_george'], melody: ['hm_psi'], speed: 0.9, pitch: 1.05, formants: 1 },
+    ela: {
+      timbre: ['ff_siwis', 'ff_siwis', 'ef_dora', 'ef_dora'],
+      melody: ['hm_psi'],
+      speed: 0.96,
+      pitch: 1.9,
+      formants: 1.08,
+    },
+    bobi: {
+      timbre: ['ff_siwis', 'ff_siwis', 'em_alex', 'bm_george'],
+      melody: ['hm_psi'],
+      speed: 0.9,
+      pitch: 1.05,
+      formants: 1,
+    },
   },
   en: {
     ela: { timbre: ['af_heart'], melody: ['af_heart'], speed: 0.92, pitch: 1.3, formants: 1.1 },

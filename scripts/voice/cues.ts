@@ -53,7 +53,8 @@ export function cuesOf(lines: readonly Line[]): Cue[] {
     LANGUAGES.flatMap((language) => {
       const said = words[language];
       if (said === null) return [];
-      if (!/[\p{L}\d]/u.test(said)) throw new Error(`${language}/${id} has no words. Write null for no line.`);
+      if (!/[\p{L}\d]/u.test(said))
+        throw new Error(`${language}/${id} has no words. Write null for no line.`);
       return [{ name: `${language}/${id}`, language, speaker, words: said }];
     }),
   );

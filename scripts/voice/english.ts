@@ -22,7 +22,10 @@ export function toKokoroSymbols(ipa: string): string {
 /** espeak-ng drops punctuation, which carries the melody, so it reads one clause at a time. */
 export function englishPhonemes(text: string): string {
   return readable(text).replace(/[\p{L}\d][^,.!?;:…—]*/gu, (clause) => {
-    const ipa = execFileSync('espeak-ng', ['-q', '--ipa', '-v', 'en-us'], { input: clause, encoding: 'utf8' });
+    const ipa = execFileSync('espeak-ng', ['-q', '--ipa', '-v', 'en-us'], {
+      input: clause,
+      encoding: 'utf8',
+    });
     return toKokoroSymbols(ipa.trim().replace(/\s+/g, ' '));
   });
 }

@@ -24,10 +24,17 @@ function countFrom(option: string, text: string): number {
 }
 
 function requireProgram(name: string): void {
-  if (spawnSync(name, ['--help']).error) throw new Error(`The voice script needs ${name}. Please install it.`);
+  if (spawnSync(name, ['--help']).error)
+    throw new Error(`The voice script needs ${name}. Please install it.`);
 }
 
-async function render(cues: Cue[], library: Library, scratch: string, threads: number, minutes: number): Promise<string[]> {
+async function render(
+  cues: Cue[],
+  library: Library,
+  scratch: string,
+  threads: number,
+  minutes: number,
+): Promise<string[]> {
   const waiting = (): number => cues.filter((cue) => nextTake(cue, library) !== undefined).length;
   if (waiting() === 0) return [];
   ['ffmpeg', 'espeak-ng', 'python3'].forEach(requireProgram);

@@ -1,4 +1,12 @@
-import { copyFileSync, existsSync, mkdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  copyFileSync,
+  existsSync,
+  mkdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
 
 import * as v from 'valibot';
@@ -95,7 +103,9 @@ export class Library {
   /** One sorted line a clip, with sorted fields, keeps diffs small. */
   private save(): void {
     const rows = [...this.entries]
-      .map(([name, entry]) => `  ${JSON.stringify(name)}: ${JSON.stringify(entry, Object.keys(entry).sort())}`)
+      .map(
+        ([name, entry]) => `  ${JSON.stringify(name)}: ${JSON.stringify(entry, Object.keys(entry).sort())}`,
+      )
       .sort();
     const draft = join(this.folder, '.manifest');
     writeFileSync(draft, `{\n${rows.join(',\n')}\n}\n`);

@@ -10,7 +10,11 @@ function trimStart(keptSeconds: number): string {
 }
 
 /** Trims, levels and encodes speech. `source` is ffmpeg's input arguments, and `effects` its first filters. */
-export async function master(source: readonly string[], output: string, effects: string[] = []): Promise<void> {
+export async function master(
+  source: readonly string[],
+  output: string,
+  effects: string[] = [],
+): Promise<void> {
   const prepare = [...effects, 'aformat=channel_layouts=mono', `aresample=${SAMPLE_RATE}`, 'highpass=60'];
   const survey = await ffmpeg([...source, '-vn', '-af', `${prepare.join()},volumedetect`, '-f', 'null', '-']);
   const peakDb = Number(/max_volume: (\S+) dB/.exec(survey)?.[1]);

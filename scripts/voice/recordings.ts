@@ -20,7 +20,9 @@ export function recordingSheet(cues: readonly Cue[], library: Library): string {
 function filesUnder(folder: string): string[] {
   return readdirSync(folder, { withFileTypes: true })
     .filter(({ name }) => !name.startsWith('.'))
-    .flatMap((item) => (item.isDirectory() ? filesUnder(join(folder, item.name)) : [join(folder, item.name)]));
+    .flatMap((item) =>
+      item.isDirectory() ? filesUnder(join(folder, item.name)) : [join(folder, item.name)],
+    );
 }
 
 /** Stores each `<language>/<line id>.<any extension>` of a folder as that line's clip. Gives back what it refused. */

@@ -19,10 +19,13 @@ export function recognitionReport(hearings: readonly Hearing[]): string[] {
     return `${name}: "${words}" was heard as "${heard}" (${percent(errorRate(words, heard, language))})`;
   });
   const totals = LANGUAGES.flatMap((language) => {
-    const count = (list: readonly Hearing[]): number => list.filter(({ cue }) => cue.language === language).length;
+    const count = (list: readonly Hearing[]): number =>
+      list.filter(({ cue }) => cue.language === language).length;
     const all = count(hearings);
     const understood = all - count(misheard);
-    return all === 0 ? [] : [`${language}: ${understood} of ${all} understood (${percent(understood / all)})`];
+    return all === 0
+      ? []
+      : [`${language}: ${understood} of ${all} understood (${percent(understood / all)})`];
   });
   return [...lines.sort(), ...totals];
 }

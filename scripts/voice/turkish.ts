@@ -15,7 +15,8 @@ const UNSTRESSED_WORD = /^(d[ae]|ki|ve|bir|m[ıiuü](s[ıiuü]n([ıiuü]z)?|y[ı
 const STRESSED_FIRST =
   /^(merhaba|şimdi|hadi|haydi|nere|nasıl|bura|şura|ora[dsy]|işte|[şb]?öyle|yine|bugün|hangi|sonra|önce|belki|anne|aferin|harika|lütfen|ela$|bobi)/;
 /** Endings that put the stress on the syllable before them. */
-const UNSTRESSED_ENDING = /m[ıiuü]yor|(?<=[ıiuü])yor|(?<=.{3})(yl[ae]|yd[ıiuü]|ken)$|(?<=[ae]c[ae]ğ|[ıiuü]r|[dt][ae]y)[ıiuü][mz]$/;
+const UNSTRESSED_ENDING =
+  /m[ıiuü]yor|(?<=[ıiuü])yor|(?<=.{3})(yl[ae]|yd[ıiuü]|ken)$|(?<=[ae]c[ae]ğ|[ıiuü]r|[dt][ae]y)[ıiuü][mz]$/;
 
 /** The index of the stressed vowel: the last, unless the word or its ending says otherwise. */
 function stressOf(word: string): number | undefined {
@@ -44,6 +45,8 @@ export function turkishPhonemes(text: string, accent: Accent = {}): string {
     .replaceAll('-', ' ')
     .replace(/\p{L}+/gu, (word) => {
       const stress = stressOf(word);
-      return [...word].map((_, index) => (index === stress ? 'ˈ' : '') + soundOf(word, index, accent)).join('');
+      return [...word]
+        .map((_, index) => (index === stress ? 'ˈ' : '') + soundOf(word, index, accent))
+        .join('');
     });
 }

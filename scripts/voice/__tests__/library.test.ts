@@ -1,4 +1,3 @@
-/** @jest-environment node */
 import { existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -83,7 +82,11 @@ test('a misheard line keeps its best take, and is not tried for ever', async () 
 });
 
 test('a run that is stopped goes on from the next take', async () => {
-  await render([ball], () => 'Hmm.', () => performed.length === 0);
+  await render(
+    [ball],
+    () => 'Hmm.',
+    () => performed.length === 0,
+  );
   await render([ball]);
   expect(performed).toEqual(['en/a-ball 0', 'en/a-ball 1']);
 });
@@ -102,7 +105,11 @@ test('a recording wins, and outlives a change of words and the end of its line',
   expect(await record('a-ball.mp3')).toEqual([]);
   await render([reworded]);
   expect(clipOf(ball)).toBe('a person');
-  expect([faults(ball), faults(reworded), faults()]).toEqual([[], ['outdatedRecording'], ['orphanedRecording']]);
+  expect([faults(ball), faults(reworded), faults()]).toEqual([
+    [],
+    ['outdatedRecording'],
+    ['orphanedRecording'],
+  ]);
   expect(recordingSheet([ball, kite], open()).split('\r\n').slice(1, 3)).toEqual([
     '"en","ela","en/a-ball.wav","A red ball.","yes"',
     '"en","ela","en/a-kite.wav","A ""blue"" kite.","no"',

@@ -1,4 +1,3 @@
-/** @jest-environment node */
 import fc from 'fast-check';
 
 import { bobi, declareLines, ela } from '@/kit/voice/line';
