@@ -9,6 +9,8 @@ export interface Delivery {
   /** Kokoro voices, blended evenly, that give its rhythm and melody. */
   readonly melody: readonly string[];
   readonly speed: number;
+  /** Slows the finished audio. Asked to speak very slowly, Kokoro adds stray vowels. */
+  readonly tempo?: number;
   readonly pitch: number;
   /** Above 1, the speaker sounds smaller. */
   readonly formants: number;
@@ -34,8 +36,8 @@ export const CAST: Record<Language, Record<Speaker, Delivery>> = {
     },
   },
   en: {
-    ela: { timbre: ['af_heart'], melody: ['af_heart'], speed: 0.92, pitch: 1.3, formants: 1.1 },
-    bobi: { timbre: ['am_puck'], melody: ['am_puck'], speed: 0.86, pitch: 1.15, formants: 1 },
+    ela: { timbre: ['af_heart'], melody: ['af_heart'], speed: 0.9, tempo: 0.84, pitch: 1.3, formants: 1.1 },
+    bobi: { timbre: ['am_puck'], melody: ['am_puck'], speed: 0.82, tempo: 0.82, pitch: 1.15, formants: 1 },
   },
 };
 

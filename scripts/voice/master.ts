@@ -1,4 +1,4 @@
-import { ffmpeg, levelAndEncode, VOICE_LUFS } from '../lib/ffmpeg';
+import { ffmpeg, levelAndEncode, measureLoudness, PEAK_CEILING_DB, VOICE_LUFS } from '../lib/ffmpeg';
 
 export const SAMPLE_RATE = 24_000;
 const KBPS = 28;
@@ -7,6 +7,13 @@ const WORKING_PEAK_DB = -3;
 
 function trimStart(keptSeconds: number): string {
   return `silenceremove=start_periods=1:start_threshold=-46dB:start_silence=${keptSeconds}`;
+}
+
+/** At this bitrate the encoder can add a peak of its own, so the finished file is what is measured. */
+async function encodeUnderCeiling(input: string, output: string, lufs: number): Promise<void> {
+  await levelAndEncode(input, output, { lufs, sampleRate: SAMPLE_RATE, kbps: KBPS });
+  const { peakDb } = await measureLoudness(output);
+  if (peakDb >= PEAK_CEILING_DB) await encodeUnderCeiling(input, output, lufs - 0.4);
 }
 
 /** Trims, levels and encodes speech. `source` is ffmpeg's input arguments, and `effects` its first filters. */
@@ -29,5 +36,5 @@ export async function master(
   ];
   const trimmed = `${output}.wav`;
   await ffmpeg([...source, '-vn', '-af', filters.join(), trimmed]);
-  await levelAndEncode(trimmed, output, { lufs: VOICE_LUFS, sampleRate: SAMPLE_RATE, kbps: KBPS });
+  await encodeUnderCeiling(trimmed, output, VOICE_LUFS);
 }

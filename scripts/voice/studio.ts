@@ -23,7 +23,9 @@ export function openStudio(scratch: string): Studio {
     const samples = `${clip}.raw`;
     await models.speak(phonemes, delivery, samples);
     const source = ['-f', 'f32le', '-ar', String(SAMPLE_RATE), '-i', samples];
-    await master(source, clip, [`asetrate=${Math.round(SAMPLE_RATE * delivery.formants)}`]);
+    const effects = [`asetrate=${Math.round(SAMPLE_RATE * delivery.formants)}`];
+    if (delivery.tempo) effects.push(`atempo=${delivery.tempo}`);
+    await master(source, clip, effects);
     return clip;
   }
 
