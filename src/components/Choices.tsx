@@ -14,8 +14,9 @@ export type Choice<Value> = {
   readonly value: Value;
   readonly label: string;
   readonly testID: string;
-  /** Marks a choice that needs a second thought: an icon for the eye, and words for a screen reader. */
-  readonly caution?: { readonly icon: IconName; readonly words: string };
+  readonly icon?: IconName;
+  /** What a screen reader says, where the label and the icon are too terse. */
+  readonly spoken?: string;
 };
 
 type ChoicesProps<Value> = {
@@ -28,19 +29,18 @@ type ChoicesProps<Value> = {
 export function Choices<Value>({ label, choices, chosen, onChoose }: ChoicesProps<Value>): ReactElement {
   return (
     <Wrap role="radiogroup" aria-label={label}>
-      {choices.map(({ value, label: name, testID, caution }) => (
+      {choices.map(({ value, label: name, testID, icon, spoken }) => (
         <AdultPressable
           key={testID}
           testID={testID}
           role="radio"
           aria-checked={value === chosen}
-          aria-label={caution ? `${name}, ${caution.words}` : name}
+          aria-label={spoken}
           onPress={() => onChoose(value)}
           style={[styles.choice, value === chosen && styles.chosen]}
         >
-          {value === chosen && <Icon name="checkmark" size={18} />}
-          <Writing>{name}</Writing>
-          {caution && <Icon name={caution.icon} size={16} />}
+          <Writing kind={value === chosen ? 'heading' : 'body'}>{name}</Writing>
+          {icon && <Icon name={icon} size={14} />}
         </AdultPressable>
       ))}
     </Wrap>
@@ -52,10 +52,10 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexDirection: 'row',
     gap: SPACE.xs,
-    paddingHorizontal: SPACE.s + SPACE.xs,
+    paddingHorizontal: SPACE.s,
     borderRadius: SPACE.m,
     borderWidth: 2,
     borderColor: COLORS.lip,
   },
-  chosen: { borderColor: FAMILIES.green.deep, backgroundColor: FAMILIES.green.tint },
+  chosen: { borderColor: FAMILIES.green.deep, backgroundColor: FAMILIES.green.base },
 });

@@ -61,7 +61,7 @@ export function GrownUpCorner({ onHeld }: { readonly onHeld?: () => void }): Rea
     <>
       <View ref={view} testID="grown-up" collapsable={false} style={placeAt(leftCorner)} {...button}>
         {holding && <HoldRing />}
-        <RoundButton size={leftCorner} icon="people" pressed={holding} quiet />
+        <RoundButton size={leftCorner} icon="person" pressed={holding} quiet />
       </View>
       {hinting && (
         <View style={[styles.hint, { left, top: leftCorner.y + SPACE.l, maxWidth: rightCorner.x - left }]}>

@@ -12,5 +12,9 @@ export function EchoShield(): ReactElement | null {
     const timer = setTimeout(() => setSpot(null), ECHO_GAP_MS);
     return () => clearTimeout(timer);
   }, []);
-  return spot && <View collapsable={false} style={placeAt(boxAround(spot, 2 * ECHO_RADIUS))} />;
+  return (
+    spot && (
+      <View testID="echo-shield" collapsable={false} style={placeAt(boxAround(spot, 2 * ECHO_RADIUS))} />
+    )
+  );
 }

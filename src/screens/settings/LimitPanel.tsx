@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Choices } from '@/components/Choices';
+import { type Choice, Choices } from '@/components/Choices';
 import { Notice, Panel } from '@/components/Panel';
 import { DAILY_LIMITS, settings } from '@/kit/stores/settings';
 import { useToday } from '@/services/screen-time/screenTime';
@@ -12,12 +12,17 @@ export function LimitPanel(): ReactElement {
   const t = useSettingsStrings();
   const day = useToday();
   const chosen = settings.use((state) => state.dailyLimitMin);
-  const choices = [...DAILY_LIMITS, null].map((minutes) => ({
-    value: minutes,
-    label: minutes === null ? t('noLimit') : t('minutes', { minutes }),
-    testID: `limit-${minutes ?? 'none'}`,
-    caution: leftMs(day, minutes) === 0 ? { icon: 'moon' as const, words: t('endsPlay') } : undefined,
-  }));
+  const choices = [...DAILY_LIMITS, null].map((minutes): Choice<typeof chosen> => {
+    if (minutes === null) return { value: null, label: t('noLimit'), testID: 'limit-none' };
+    const usedUp = leftMs(day, minutes) === 0;
+    return {
+      value: minutes,
+      label: String(minutes),
+      testID: `limit-${minutes}`,
+      icon: usedUp ? 'moon' : undefined,
+      spoken: t(usedUp ? 'minutesUsedUp' : 'minutes', { minutes }),
+    };
+  });
 
   return (
     <Panel title={t('limit')}>
@@ -27,7 +32,7 @@ export function LimitPanel(): ReactElement {
         chosen={chosen}
         onChoose={(dailyLimitMin) => settings.save({ dailyLimitMin })}
       />
-      {choices.some(({ caution }) => caution) && (
+      {choices.some(({ icon }) => icon) && (
         <Notice icon="moon" testID="limit-warning">
           {t(leftMs(day, chosen) === 0 ? 'willEnd' : 'wouldEnd')}
         </Notice>
