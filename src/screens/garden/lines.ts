@@ -23,15 +23,15 @@ export const lines = declareLines('garden', {
   backWhere: ela('Where shall we go now?', 'Şimdi nereye gidelim?'),
   backGrass: bobi('The grass is so soft here.', 'Çimenler ne kadar yumuşak.'),
 
-  elaHello: ela('Hello there, my friend!', 'Merhaba, arkadaşım!'),
+  elaHello: ela('Hello there, my friend!', 'Merhaba, benim güzel arkadaşım!'),
   elaClap: ela("Let's clap our hands!", 'Hadi, el çırpalım!'),
-  elaPat: ela('Bobi loves a gentle pat.', 'Köpeğim okşanmayı çok sever.'),
+  elaPat: ela('Bobi loves a gentle pat.', 'Hadi, köpeği biraz sevelim.'),
   elaBoots: ela('I have my red boots on!', 'Kırmızı çizmelerimi giydim!'),
   elaTickle: ela('Oh, that tickles!', 'Ay, çok gıdıklandım!'),
   elaYawn: ela('That was a great big yawn.', 'Bak, kocaman esnedim.'),
   elaTree: ela('Look how tall our tree is!', 'Bak, ağacımız ne kadar büyük!'),
 
-  bobiWag: bobi('Look, my tail is wagging!', 'Bak, kuyruğumu sallıyorum!'),
+  bobiWag: bobi('Look, my tail is wagging!', 'Bak, kuyruğum ne güzel sallanıyor!'),
   bobiListen: bobi('What was that little sound?', 'Bu ses nereden geldi?'),
   bobiSniff: bobi('I can smell the flowers.', 'Çiçekler mis gibi kokuyor.'),
   bobiStretch: bobi('Time for a big stretch!', 'Şöyle bir güzel gerineyim!'),
@@ -40,7 +40,7 @@ export const lines = declareLines('garden', {
   bobiRoll: bobi('Over and over I go!', 'Bak, nasıl yuvarlanıyorum!'),
 
   flowerOpens: ela('Look, the flower is opening!', 'Bak, çiçek açıyor!'),
-  flowerPink: ela('It has pink petals.', 'Pembe yaprakları var.'),
+  flowerPink: ela('It has pink petals.', 'Bak, yaprakları pembe.'),
   flowerSmell: bobi('That flower smells so sweet.', 'Bu çiçek çok güzel kokuyor.'),
   snailHello: ela('Hello, little snail!', 'Merhaba, küçük salyangoz!'),
   snailSlow: bobi('The snail goes very slowly.', 'Salyangoz yavaş yavaş gider.'),
@@ -56,7 +56,7 @@ export const lines = declareLines('garden', {
   ballBack: bobi('Here is your ball!', 'İşte, topu getirdim!'),
   ballThanks: ela('Thank you for the ball, Bobi!', 'Teşekkürler, top geri geldi!'),
 
-  inviteBall: bobi('Shall we roll the ball?', 'Topu yuvarlayalım mı?'),
+  inviteBall: bobi('Shall we roll the ball?', 'Birlikte top oynayalım mı?'),
   inviteFlower: ela('What happens if we touch the flower?', 'Çiçeğe dokunsak ne olur?'),
   inviteTent: ela('Shall we look inside the tent?', 'Çadırın içine bakalım mı?'),
 });
