@@ -34,7 +34,7 @@ const SIZES: Record<Thing, Size> = {
 
 const PHONE: Composition = {
   horizon: 0.53,
-  sun: [0.735, 0.14, 1],
+  sun: [0.64, 0.115, 0.85],
   tent: [0.12, 0.69, 1],
   tree: [0.335, 0.6, 1],
   bird: [0.525, 0.35, 1],
@@ -53,8 +53,8 @@ const TABLET: Composition = {
   tent: [0.13, 0.66, 1.08],
   tree: [0.33, 0.51, 1.12],
   bird: [0.53, 0.33, 1],
-  cinema: [0.69, 0.52, 1.06],
-  sleep: [0.885, 0.68, 1.02],
+  cinema: [0.685, 0.5, 1.04],
+  sleep: [0.89, 0.7, 1],
   flower: [0.08, 0.94, 1],
   puddle: [0.25, 0.96, 1.05],
   ela: [0.455, 0.9, 1.12],
@@ -63,14 +63,14 @@ const TABLET: Composition = {
 };
 
 const UPRIGHT: Composition = {
-  horizon: 0.3,
-  sun: [0.55, 0.07, 1],
-  tree: [0.26, 0.37, 1],
-  bird: [0.555, 0.235, 1],
-  cinema: [0.78, 0.385, 1],
-  tent: [0.215, 0.6, 1],
-  sleep: [0.79, 0.6, 1],
-  ela: [0.36, 0.84, 1],
+  horizon: 0.335,
+  sun: [0.64, 0.1, 0.85],
+  tree: [0.26, 0.405, 1],
+  bird: [0.555, 0.275, 1],
+  cinema: [0.78, 0.41, 1],
+  tent: [0.215, 0.625, 1],
+  sleep: [0.79, 0.625, 1],
+  ela: [0.36, 0.85, 1],
   ball: [0.87, 0.85, 1],
   flower: [0.115, 0.97, 1],
   puddle: [0.45, 0.98, 1],

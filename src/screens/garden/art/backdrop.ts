@@ -1,8 +1,8 @@
 import { type Art, art, dot, group, oval, repeat, shape, slab, star, stroke } from '@/utils/art';
-import { type Box, centreOf, distanceToBox, type Point } from '@/utils/geometry';
+import { type Box, boxAround, centreOf, distance, distanceToBox, inset, type Point } from '@/utils/geometry';
 
 import type { Daylight } from '../daylight';
-import { type GardenLayout, PLACES, PLAYTHINGS } from '../layout';
+import { type GardenLayout, type Place, PLACES, PLAYTHINGS } from '../layout';
 import { PAINT } from './paints';
 import { daisy, TUFT } from './plants';
 
@@ -95,9 +95,9 @@ function sky({ screen, sun, unit, horizon }: GardenLayout, daylight: Daylight): 
       sun.width / 96,
       sunOrMoon(daylight),
     ),
-    at(inSky(0.18, 0.3), unit, shape(CLOUD, cloud, 0.92)),
-    at(inSky(0.59, 0.19), unit * 0.7, shape(CLOUD, cloud, 0.85)),
-    at(inSky(0.86, 0.55), unit * 0.62, shape(CLOUD, cloud, 0.85)),
+    at(inSky(0.15, 0.42), unit * 0.9, shape(CLOUD, cloud, 0.92)),
+    at(inSky(0.475, 0.13), unit * 0.7, shape(CLOUD, cloud, 0.85)),
+    at(inSky(0.84, 0.44), unit * 0.62, shape(CLOUD, cloud, 0.85)),
   ].join('');
 }
 
@@ -124,14 +124,37 @@ function boundary(layout: GardenLayout, light: Light): string {
   ].join('');
 }
 
+function clearingOf({ ela, bobi, unit }: GardenLayout): Box {
+  const centre = { x: (ela.x + bobi.x + bobi.width) / 2, y: ela.y + ela.height - 10 * unit };
+  return boxAround(centre, (ela.width + bobi.width) * 1.24, 54 * unit);
+}
+
+/** A point on the curve from a place's door, at 0, to the clearing, at 1. */
+function alongPath(layout: GardenLayout, place: Place, along: number): Point {
+  const door = footOf(layout[place]);
+  const end = centreOf(clearingOf(layout));
+  const drop = end.y - door.y;
+  // A long way down, the path makes for the middle at once, so that it passes between the nearer places.
+  const early = drop > 2 * Math.abs(end.x - door.x) + 120 * layout.unit;
+  return {
+    x: door.x + (end.x - door.x) * (early ? 1 - (1 - along) ** 5 : along * (0.32 + 0.68 * along)),
+    y: door.y - 8 * layout.unit + (drop - 6 * layout.unit) * (early ? along : along * (1.24 - 0.24 * along)),
+  };
+}
+
+function pathTo(layout: GardenLayout, place: Place): Point[] {
+  return Array.from({ length: 25 }, (_, step) => alongPath(layout, place, step / 24));
+}
+
 function lawn(layout: GardenLayout, light: Light): string {
-  const { screen, unit, horizon, ela, bobi } = layout;
-  const clearing = { x: (ela.x + bobi.x + bobi.width) / 2, y: ela.y + ela.height - 10 * unit };
-  const paths = PLACES.map((place) => {
-    const door = footOf(layout[place]);
-    const bend = { x: door.x + (clearing.x - door.x) * 0.16, y: door.y + (clearing.y - door.y) * 0.62 };
-    return `M${door.x} ${door.y - 8 * unit}Q${bend.x} ${bend.y} ${clearing.x} ${clearing.y - 14 * unit}`;
-  });
+  const { screen, unit, horizon } = layout;
+  const clearing = clearingOf(layout);
+  const paths = PLACES.map(
+    (place) =>
+      `M${pathTo(layout, place)
+        .map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`)
+        .join('L')}`,
+  );
   const shadows = PLACES.map((place) => {
     const { x, y } = footOf(layout[place]);
     return oval(
@@ -147,29 +170,28 @@ function lawn(layout: GardenLayout, light: Light): string {
     ground(layout, horizon + unit, 5 * unit, light.lawn),
     ground(layout, horizon + (screen.height - horizon) * 0.6, -12 * unit, light.foreground),
     stroke(paths.join(''), light.path, 21 * unit),
-    oval(clearing.x, clearing.y, (ela.width + bobi.width) * 0.62, 27 * unit, light.path),
+    oval(centreOf(clearing).x, centreOf(clearing).y, clearing.width / 2, clearing.height / 2, light.path),
     ...shadows,
   ].join('');
 }
 
-/** Grass and daisies, sown evenly wherever nothing else stands. */
+/** Grass and daisies, sown evenly wherever nothing stands and no path runs. */
 function meadow(layout: GardenLayout): string {
   const { screen, unit, horizon } = layout;
-  const taken = ([...PLAYTHINGS, 'ball', 'ela', 'bobi'] as const).map((thing) => layout[thing]);
+  const things = ([...PLACES, ...PLAYTHINGS, 'ball', 'ela', 'bobi'] as const).map((thing) =>
+    inset(layout[thing], 4 * unit),
+  );
+  const taken = [...things, clearingOf(layout)];
+  const trodden = PLACES.flatMap((place) => pathTo(layout, place));
   const colours = [PAINT.cream, PAINT.purple, PAINT.yellow, PAINT.cream, PAINT.coral];
-  const depth = screen.height - horizon - 14 * unit;
-  return repeat(Math.round((screen.width * depth) / (2600 * unit * unit)), (index) => {
-    const spot = {
-      x: screen.width * ((index * 0.618) % 1),
-      y: horizon + 14 * unit + depth * ((index * 0.755) % 1),
-    };
-    const onLawnEdge = spot.y < horizon + 30 * unit || spot.y > footOf(layout.ela).y - 14 * unit;
-    if (!onLawnEdge || taken.some((box) => distanceToBox(spot, box) < 6 * unit)) return '';
-    return at(
-      spot,
-      unit * 0.85,
-      index % 2 === 0 ? TUFT : daisy(colours[index % colours.length] ?? PAINT.cream),
-    );
+  const top = horizon + 16 * unit;
+  const depth = screen.height - top - 10 * unit;
+  return repeat(Math.round((screen.width * depth) / (1100 * unit * unit)), (index) => {
+    const spot = { x: screen.width * ((index * 0.7549) % 1), y: top + depth * ((index * 0.5698) % 1) };
+    if (taken.some((box) => distanceToBox(spot, box) < 9 * unit)) return '';
+    if (trodden.some((step) => distance(step, spot) < 20 * unit)) return '';
+    const plant = index % 2 === 0 ? TUFT : daisy(colours[index % colours.length] ?? PAINT.cream);
+    return at({ x: spot.x, y: spot.y + 8 * unit }, unit * 0.72, plant);
   });
 }
 

@@ -3,9 +3,9 @@ import { art, dot, group, mirrored, oval, repeat, shape, slab, softShape, star, 
 import { PAINT } from './paints';
 
 const flap = [
-  shape('M0-178q-4 110-42 178h-60q26-90 30-178z', '#FBE3D2'),
-  shape('M0-178q-4 110-42 178h-17q38-70 43-178z', PAINT.cream),
-  stroke('M-48-150q-6 70-30 132', '#F3CDB6', 4),
+  shape('M0-178q-8 112-62 178h-40q26-90 30-178z', '#FBE3D2'),
+  shape('M0-178q-8 112-62 178h-17q56-70 63-178z', PAINT.cream),
+  stroke('M-50-150q-8 64-34 120', '#F3CDB6', 4),
 ];
 
 const scallop = (index: number): string =>

@@ -26,6 +26,8 @@ const FETCH_POSES: Record<Fetch['step'], BobiPose> = {
   sniff: 'sniff',
   carry: 'run',
 };
+/** Bobi sits behind Ela's patting hand, but runs past in front of her. */
+const IN_FRONT = { zIndex: 1 };
 
 type GuideProps = { readonly layout: GardenLayout; readonly talk: GuideTalk; readonly fetch: Fetch | null };
 
@@ -74,7 +76,13 @@ export function GardenBobi({ layout, talk, fetch }: GuideProps): ReactElement {
   const pose = fetch ? FETCH_POSES[fetch.step] : (talk.cue?.bobi ?? (speaking ? 'wag' : 'sit'));
 
   return (
-    <Moving box={layout.bobi} to={away ? chase?.by : {}} ms={chase?.ms ?? 0} easing="linear">
+    <Moving
+      box={layout.bobi}
+      to={away ? chase?.by : {}}
+      ms={chase?.ms ?? 0}
+      easing="linear"
+      style={fetch ? IN_FRONT : undefined}
+    >
       <Tappable
         box={atOrigin(layout.bobi)}
         label={t('bobi')}

@@ -31,8 +31,8 @@ export function GardenPlay({ layout }: { readonly layout: GardenLayout }): React
       {PLAYTHINGS.map((name) => (
         <Prop key={name} name={name} box={layout[name]} onPlay={() => talk.remarkOn(name)} />
       ))}
-      <GardenEla layout={layout} talk={talk} fetch={fetch} />
       <GardenBobi layout={layout} talk={talk} fetch={fetch} />
+      <GardenEla layout={layout} talk={talk} fetch={fetch} />
       <Ball layout={layout} fetch={fetch} onThrow={throwBall} />
     </>
   );

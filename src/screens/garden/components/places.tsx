@@ -70,7 +70,7 @@ export function SleepBower({ box, touched }: PlaceProps): ReactElement {
   return (
     <Puppet box={box} bounds={BOWER.bounds}>
       <Part art={BOWER.arch} />
-      <Joint {...ANSWER} pivot={{ x: 0, y: -170 }} to={touched ? { scale: 1.08 } : { opacity: 0.7 }}>
+      <Joint {...ANSWER} pivot={{ x: 0, y: -170 }} to={touched ? { scale: 1.1 } : { opacity: 0.88 }}>
         <Part art={BOWER.stars} />
       </Joint>
       <Joint {...ANSWER} pivot={{ x: 0, y: -270 }} to={touched ? { rotate: -14 } : {}}>
