@@ -16,8 +16,8 @@ import {
 } from '@/kit';
 
 import { CLOTHES } from './art/clothes';
-import { PICTURES } from './art/pieces';
 import { roomArt } from './art/room';
+import { SHELVED } from './art/shelves';
 import { Cubby } from './components/Cubby';
 import { Doll } from './components/Doll';
 import { Mirror } from './components/Mirror';
@@ -70,7 +70,7 @@ export default function Wardrobe(game: GameProps): ReactElement {
         {(pressed) => (
           <Doll
             box={atOrigin(layout.doll)}
-            outfit={worn}
+            worn={worn}
             pressed={pressed}
             reaction={reaction && REACTIONS[reaction]}
           />
@@ -97,7 +97,6 @@ export default function Wardrobe(game: GameProps): ReactElement {
             <Cubby
               key={item}
               box={box}
-              category={open}
               item={item}
               worn={chosen[open] === item}
               target={layout.mirror}
@@ -110,10 +109,10 @@ export default function Wardrobe(game: GameProps): ReactElement {
         <Flight
           key={flying.item}
           from={flying.from}
-          to={onDoll(layout.doll, PICTURES[flying.item].box)}
+          to={onDoll(layout.doll, SHELVED[flying.item].inFlight.box)}
           ms={FLIGHT_MS}
         >
-          <Drawing art={PICTURES[flying.item]} />
+          <Drawing art={SHELVED[flying.item].inFlight} />
         </Flight>
       )}
       {trail !== undefined && <SparkleTrail key={trail} doll={layout.doll} />}

@@ -71,7 +71,7 @@ function sideBySide(
 ): Furniture & DressingCorner {
   const top = rightCorner.y + rightCorner.height;
   const height = safe.y + safe.height - top;
-  const columns = height > safe.width * 0.48 ? 2 : 4;
+  const columns = height > Math.max(safe.width * 0.48, 5 * TOUCH.piece) ? 2 : 4;
   const width = columns === 2 ? safe.width * 0.36 : Math.max(4 * TOUCH.piece + 2 * frame, safe.width * 0.45);
   const margin = clamp((safe.width - 640) * 0.05, SPACE.xs, SPACE.xl);
   const cabinet = { x: safe.x + safe.width - margin - width, y: top, width, height };

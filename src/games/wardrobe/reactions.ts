@@ -1,49 +1,32 @@
-import type { Frame, Move } from '@/kit/pure';
+import type { Move, Stance } from '@/kit/pure';
 
 import type { Category } from './rules';
 
-/** A move for each joint that takes part. Her right and left are as the child sees them. */
-export type Reaction = Partial<Record<'head' | 'eyes' | 'leftArm' | 'rightArm' | 'rightLeg', Move>>;
+/** How she holds each joint, and what she does with a hand or a foot meanwhile. Sides are as the child sees them. */
+export type Reaction = Partial<
+  Record<'head' | 'eyes' | 'leftArm' | 'rightArm', Stance> & Record<'hand' | 'foot', Move>
+>;
 
 export const REACTION_MS = 1400;
-
-function move(...frames: Frame[]): Move {
-  return { frames: [{}, ...frames, {}], ms: REACTION_MS };
-}
-
-function hold(frame: Frame): Move {
-  return move({ ...frame, at: 0.28 }, { ...frame, at: 0.72 });
-}
-
-const TOE_UP: Frame = { rotate: -6, y: -6 };
 
 /** She greets a touch, and answers each kind of new thing in its own way. */
 export const REACTIONS: Readonly<Record<Category | 'greeting', Reaction>> = {
   clothes: {
-    head: hold({ y: 6, rotate: -5 }),
-    eyes: hold({ y: 5, scaleY: 0.8 }),
-    leftArm: hold({ rotate: 26 }),
-    rightArm: hold({ rotate: -26 }),
+    head: { y: 6, rotate: -5 },
+    eyes: { y: 5, scaleY: 0.8 },
+    leftArm: { rotate: 26 },
+    rightArm: { rotate: -26 },
   },
   shoes: {
-    head: hold({ y: 4, rotate: 7 }),
-    eyes: hold({ x: 3, y: 5, scaleY: 0.8 }),
-    rightLeg: move(TOE_UP, {}, TOE_UP, {}, TOE_UP),
+    head: { y: 4, rotate: 7 },
+    eyes: { x: 3, y: 5, scaleY: 0.8 },
+    foot: { frames: [{}, { rotate: -6, y: -6 }, {}], ms: REACTION_MS / 3, loop: true },
   },
-  glasses: {
-    head: hold({ rotate: 5 }),
-    eyes: hold({ x: 3 }),
-    rightArm: hold({ rotate: -134 }),
-  },
+  glasses: { head: { rotate: 5 }, eyes: { x: 3 }, rightArm: { rotate: -132 } },
   greeting: {
-    head: hold({ rotate: -6 }),
-    rightArm: move(
-      { rotate: -112, at: 0.22 },
-      { rotate: -80, at: 0.36 },
-      { rotate: -112, at: 0.5 },
-      { rotate: -80, at: 0.64 },
-      { rotate: -112, at: 0.78 },
-    ),
+    head: { rotate: -6 },
+    rightArm: { rotate: -84 },
+    hand: { frames: [{}, { rotate: -28 }, {}], ms: REACTION_MS / 3, loop: true },
   },
 };
 

@@ -40,6 +40,13 @@ export type Category = (typeof CATEGORIES)[number];
 export type Item<Of extends Category = Category> = (typeof ITEMS)[Of][number];
 export type Outfit = { readonly [Of in Category]: Item<Of> };
 
+/** What the doll has on. A hat or hood comes with the clothes, but the wand reaches it sooner. */
+export type Worn = Outfit & { readonly headwear: Item<'clothes'> };
+
+export function wearing(outfit: Outfit): Worn {
+  return { ...outfit, headwear: outfit.clothes };
+}
+
 export const FIRST_OUTFIT: Outfit = { clothes: 'dungarees', shoes: 'trainers', glasses: 'no-glasses' };
 
 function outfitOf(choose: (category: Category, items: readonly Item[]) => Item): Outfit {
@@ -74,4 +81,9 @@ export function createWand(random: Random): (worn: Outfit) => Outfit {
 export const SWEEP_MS = 1200;
 
 /** When the sweep passes each piece, on its way from head to toe. */
-export const SWEEP_PASSES_MS: Readonly<Record<Category, number>> = { glasses: 280, clothes: 540, shoes: 900 };
+export const SWEEP_PASSES_MS: Readonly<Record<keyof Worn, number>> = {
+  headwear: 120,
+  glasses: 300,
+  clothes: 540,
+  shoes: 900,
+};

@@ -13,6 +13,8 @@ import {
   restoreOutfit,
   SWEEP_MS,
   SWEEP_PASSES_MS,
+  wearing,
+  type Worn,
 } from './rules';
 
 export const FLIGHT_MS = 320;
@@ -25,7 +27,7 @@ export type Dressing = {
   /** What is saved. */
   readonly chosen: Outfit;
   /** What she has on, which follows `chosen` as items reach her. */
-  readonly worn: Outfit;
+  readonly worn: Worn;
   readonly flying: { readonly item: Item; readonly from: Box } | null;
   readonly sweeping: boolean;
   readonly choose: (category: Category, item: Item, from: Box) => void;
@@ -39,7 +41,7 @@ export function useDressing({ progress, saveProgress }: GameProps, { onDressed, 
   const director = useDirector();
   const calm = useReduceMotion();
   const chosen = restoreOutfit(progress.outfit);
-  const [worn, setWorn] = useState(chosen);
+  const [worn, setWorn] = useState(wearing(chosen));
   const [flying, setFlying] = useState<Dressing['flying']>(null);
   const [sweeping, setSweeping] = useState(false);
   // Two fingers can act between one render and the next.
@@ -49,7 +51,7 @@ export function useDressing({ progress, saveProgress }: GameProps, { onDressed, 
     remark: createRemarker(Math.random),
     wandLine: createDeck(WAND_LINES, Math.random),
   }));
-  const arrivals = { clothes: useLater(), shoes: useLater(), glasses: useLater() };
+  const arrivals = { headwear: useLater(), clothes: useLater(), shoes: useLater(), glasses: useLater() };
   const landing = useLater();
   const sweepEnd = useLater();
 
@@ -58,10 +60,11 @@ export function useDressing({ progress, saveProgress }: GameProps, { onDressed, 
     saveProgress({ outfit });
   }
 
-  function putOn(category: Category, afterMs: number): void {
-    arrivals[category].after(afterMs, () =>
-      setWorn((before) => ({ ...before, [category]: latest.current.outfit[category] })),
-    );
+  function putOn(piece: keyof Worn, afterMs: number): void {
+    arrivals[piece].after(afterMs, () => {
+      const item = wearing(latest.current.outfit)[piece];
+      setWorn((before) => ({ ...before, [piece]: item }));
+    });
   }
 
   function choose(category: Category, item: Item, from: Box): void {
@@ -74,7 +77,9 @@ export function useDressing({ progress, saveProgress }: GameProps, { onDressed, 
     director.speak(itemLines[item], ...chance.remark(item, performance.now()));
     const flies = !calm && item !== 'no-glasses';
     setFlying(flies ? { item, from } : null);
-    putOn(category, flies ? NEARLY_LANDED_MS : 0);
+    const wait = flies ? NEARLY_LANDED_MS : 0;
+    putOn(category, wait);
+    if (category === 'clothes') putOn('headwear', wait);
     landing.after(LANDED_MS, () => {
       setFlying(null);
       onDressed(category);
@@ -90,7 +95,7 @@ export function useDressing({ progress, saveProgress }: GameProps, { onDressed, 
     onSweep();
     director.speak();
     director.effect('wand');
-    CATEGORIES.forEach((category) => putOn(category, calm ? 0 : SWEEP_PASSES_MS[category]));
+    for (const piece of ['headwear', ...CATEGORIES] as const) putOn(piece, calm ? 0 : SWEEP_PASSES_MS[piece]);
     sweepEnd.after(SWEEP_MS, () => {
       latest.current.sweeping = false;
       setSweeping(false);

@@ -58,15 +58,17 @@ const plait = (x: number, y: number, radius: number): string =>
   stroke(`M${x - radius * 0.6} ${y - 4}q${radius * 0.5} 11 ${radius * 1.3} 8`, WOOL.deep, 1.8) +
   stroke(`M${x - radius * 0.2} ${y - 7}q${radius * 0.3} 6 ${radius * 0.8} 6`, WOOL.light, 1.8);
 
+export const BACK_HAIR = oval(0, 98, 68, 60, WOOL.deep);
+
+export const PLAITS = mirrored(
+  stroke('M78 176l-7 17M79 176l-1 20M80 176l5 19M81 176l9 14', WOOL.base, 4.5),
+  plait(77, 163, 11),
+  plait(72, 145, 13),
+  plait(65, 125, 14),
+  bow(79, 176, 11, GREEN.base, GREEN.deep),
+);
+
 export const FACE = [
-  oval(0, 98, 68, 60, WOOL.deep),
-  mirrored(
-    stroke('M78 176l-7 17M79 176l-1 20M80 176l5 19M81 176l9 14', WOOL.base, 4.5),
-    plait(77, 163, 11),
-    plait(72, 145, 13),
-    plait(65, 125, 14),
-    bow(79, 176, 11, GREEN.base, GREEN.deep),
-  ),
   oval(0, 111, 60, 53, SKIN.base),
   mirrored(
     oval(39, 136, 10.5, 8.5, '#EE8374', 0.8),

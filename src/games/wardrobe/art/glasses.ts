@@ -2,7 +2,7 @@ import { dot, mirrored, shape, stroke } from '@/kit/pure';
 
 import type { Item } from '../rules';
 import { EYE_LEVEL } from './body';
-import { at, BLUE, GREEN, PINK, PURPLE, RED, ring, SOOT, WHITE, YELLOW } from './sewing';
+import { at, BLUE, GREEN, PINK, PURPLE, ring, SOOT, WHITE, YELLOW } from './sewing';
 
 const ROUND = 'M-19 0a19 19 0 1 0 38 0a19 19 0 1 0-38 0Z';
 
@@ -17,20 +17,20 @@ function lens(
   return shape(outline, glass, tint) + stroke(outline, frame, width);
 }
 
-function pair(frame: string, side: string, band: number = 4): string {
+function pair(frame: string, side: string): string {
   return at(
     0,
     EYE_LEVEL,
     stroke('M-6-1Q0-6 6-1', frame, 4),
-    mirrored(stroke('M46-3L60-7', frame, band), at(26, 0, side)),
+    mirrored(stroke('M46-3L60-7', frame, 4), at(26, 0, side)),
   );
 }
 
 export const GLASSES: Readonly<Record<Item<'glasses'>, string>> = {
   'round-glasses': pair(YELLOW.base, lens(ROUND, YELLOW.base, 5.5)),
   'heart-glasses': pair(
-    RED.base,
-    lens('M0 21C-36-2-18-29 0-14C18-29 36-2 0 21Z', RED.base, 5, PINK.base, 0.2),
+    '#DE3438',
+    lens('M0 21C-36-2-18-29 0-14C18-29 36-2 0 21Z', '#DE3438', 6, PINK.base, 0.2),
   ),
   'square-glasses': pair(
     GREEN.deep,
@@ -50,11 +50,18 @@ export const GLASSES: Readonly<Record<Item<'glasses'>, string>> = {
     ring(9, 20, (x, y) => dot(x, y, 6, PINK.base)) +
       lens('M-16 0a16 16 0 1 0 32 0a16 16 0 1 0-32 0Z', PINK.deep, 4),
   ),
-  goggles: pair(
-    BLUE.deep,
-    lens('M-19 2Q-18-14 2-14Q22-14 22 0T2 14Q-19 14-19 2Z', BLUE.deep, 8, BLUE.base, 0.3) +
-      stroke('M9-7q6 1 7 6', WHITE, 2.4, 0.9),
-    10,
+  goggles: at(
+    0,
+    EYE_LEVEL,
+    mirrored(stroke('M52-3L60-5', BLUE.deep, 12)),
+    lens(
+      'M-32-19H32Q50-19 50 0T30 19C12 19 10 6 0 6S-12 19-30 19Q-50 19-50 0T-32-19Z',
+      '#2B8FD0',
+      7,
+      '#BDE6FA',
+      0.4,
+    ),
+    stroke('M-40-3q1-7 9-8', WHITE, 2.6),
   ),
   'no-glasses': '',
 };

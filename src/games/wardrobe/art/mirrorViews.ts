@@ -4,7 +4,6 @@ import {
   type Box,
   COLORS,
   dot,
-  group,
   mirrored,
   type Move,
   oval,
@@ -18,6 +17,7 @@ import {
 } from '@/kit/pure';
 
 import type { Item } from '../rules';
+import { balloon, bee, cloud, fir, hills, shower, sun } from './scenery';
 import {
   at,
   BLUE,
@@ -52,66 +52,6 @@ function view(sky: string, still: string[], drifting: string, from: Stance): Mir
     drifting: art([-190, 0, 380, 400 - Math.min(from.y ?? 0, 0)], drifting),
     drift: { frames: [from, {}], ms: DRIFT_MS, easing: 'ease-out' },
   };
-}
-
-/** Spread evenly, with no rows to be seen. */
-function shower(count: number, depth: number, draw: (x: number, y: number, index: number) => string): string {
-  return repeat(count, (index) =>
-    draw(Math.round(((index * 0.618) % 1) * 370 - 185), Math.round((index / count) * depth), index),
-  );
-}
-
-function cloud(x: number, y: number, size: number, fill: string): string {
-  return group(
-    `translate(${x} ${y}) scale(${size})`,
-    slab(-38, -6, 76, 24, 12, fill),
-    dot(-12, -8, 17, fill),
-    dot(12, -3, 14, fill),
-  );
-}
-
-function hills(far: string, near: string): string {
-  return (
-    shape('M-190 286Q-110 246-20 284T190 268V400H-190Z', far) +
-    shape('M-190 330Q-60 300 40 326T190 318V400H-190Z', near)
-  );
-}
-
-function sun(x: number, y: number): string {
-  return dot(x, y, 33, YELLOW.tint, 0.7) + dot(x, y, 23, YELLOW.base);
-}
-
-function fir(x: number, y: number): string {
-  return at(
-    x,
-    y,
-    slab(-4, 0, 8, 14, 2, BROWN.base),
-    softShape('M0-66L17-36H9L25-4H-25L-9-36H-17Z', '#5A9E86', 6),
-    softShape('M0-67L11-47Q0-41-11-47Z', WHITE, 6),
-  );
-}
-
-function balloon(x: number, y: number, fill: string): string {
-  return at(
-    x,
-    y,
-    stroke('M0 24q-7 24 0 44t0 40', WHITE, 1.8),
-    softShape('M0 21l4 6h-8Z', fill, 2),
-    oval(0, 0, 19, 23, fill),
-    oval(-7, -9, 4, 6, WHITE, 0.5),
-  );
-}
-
-function bee(x: number, y: number): string {
-  return at(
-    x,
-    y,
-    oval(-4, -11, 6, 9, WHITE),
-    oval(5, -11, 5, 8, WHITE),
-    oval(0, 0, 14, 10, YELLOW.base),
-    stroke('M-6-7V7M1-8V8', SOOT, 3.6),
-    dot(8, -2, 1.6, SOOT),
-  );
 }
 
 const BRIGHTS = [PINK.deep, YELLOW.base, BLUE.base, GREEN.base, ORANGE.base];
@@ -155,7 +95,7 @@ export const MIRROR_VIEWS: Readonly<Record<Item<'clothes'>, MirrorView>> = {
       scatter([62, 36, 104, 150, -104, 132, 148, 84, -150, 200, 96, 226, -98, 240], (x, y) =>
         star(x, y, 7, '#FBE38A'),
       ),
-    { x: -14, opacity: 0.2 },
+    { x: -14, opacity: 0.6 },
   ),
   dungarees: view(
     '#CFEBF8',

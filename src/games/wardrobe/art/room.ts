@@ -18,7 +18,7 @@ import {
 import { archOf, type Layout } from '../layout';
 import { BLUE, CREAM, flower, PINK, PURPLE, twinkle, WHITE, YELLOW } from './sewing';
 
-export const WOOD = { base: '#C8935F', deep: '#A9744A', inside: '#FFF3DC', shaded: '#E9CDA2' } as const;
+export const WOOD = { base: '#C8935F', deep: '#A9744A', inside: '#FDECCE', shaded: '#E5C391' } as const;
 
 const WALL = '#FDEFEF';
 
@@ -88,7 +88,7 @@ function cabinet({ cabinet: box, cubbies }: Layout, unit: number): string {
       const niche = nicheOf(cubby);
       const shade = niche.height * 0.05;
       return (
-        panel(niche, nicheRadius(cubby), '#EBD3AC') +
+        panel(niche, nicheRadius(cubby), '#E8CB9E') +
         panel({ ...niche, y: niche.y + shade, height: niche.height - shade }, nicheRadius(cubby), WOOD.inside)
       );
     }),

@@ -8,7 +8,6 @@ import {
   CREAM,
   flower,
   GREEN,
-  ORANGE,
   PINK,
   PURPLE,
   RED,
@@ -24,6 +23,8 @@ import {
 function boot(height: number, fill: string): string {
   return shape(`M-18 ${-height}H18L17-32Q38-29 38-11V-3H-17Z`, fill);
 }
+
+const SANDAL_STRAPS = 'M-11-29H11M-10-28L-7-7M19-22L14-7M4-28L18-20';
 
 /** One shoe of each pair, drawn on the leg. */
 export const SHOES: Readonly<Record<Item<'shoes'>, string>> = {
@@ -43,7 +44,6 @@ export const SHOES: Readonly<Record<Item<'shoes'>, string>> = {
     ),
     slab(-17, -7, 55, 8, 4, PINK.deep),
     shape('M-16-5C-18-38 38-44 38-5Z', PINK.base),
-    dot(-14, -15, 6, WHITE),
     scatter([6, -20, 24, -20], (x, y) => dot(x, y, 2.4, SOOT)),
     oval(15, -12, 8, 5.5, PINK.tint),
     oval(15, -14.5, 3, 2.2, PINK.deep),
@@ -74,14 +74,15 @@ export const SHOES: Readonly<Record<Item<'shoes'>, string>> = {
   sandals: [
     shape('M-12-33H12Q14-25 24-22Q35-19 35-10Q35-5 28-5H-12Z', SKIN.base),
     stroke('M29-14h5M28-9.5h6', SKIN.deep, 1.4),
-    stroke('M-11-29H11M-10-28L-7-7M19-22L14-7M4-28L18-20', '#F7892B', 6.5),
-    slab(-17, -7, 56, 8, 4, ORANGE.deep),
+    stroke(SANDAL_STRAPS, WHITE, 9),
+    stroke(SANDAL_STRAPS, '#FB8420', 6.5),
+    slab(-17, -7, 56, 8, 4, '#FB8420'),
     flower(16, -20, 8.5, WHITE),
   ].join(''),
   'ballet-shoes': [
-    slab(-12, -56, 24, 40, 3, PURPLE.tint),
-    shape('M-12-28H12Q26-24 28-12H-12Z', PURPLE.tint),
-    stroke('M-11-22L11-37L-11-51M11-24L-11-37L11-51', PURPLE.base, 3.4),
+    slab(-13, -41, 26, 25, 4, '#E2D8FC'),
+    shape('M-12-28H12Q26-24 28-12H-12Z', '#E2D8FC'),
+    stroke('M-11-22L11-37H-11L11-22', PURPLE.deep, 3.4),
     shape('M-15-24Q2-8 20-24Q37-20 37-8Q37 0 26 0H-6Q-17 0-15-24Z', PURPLE.deep),
     bow(20, -20, 10, '#CDBEF9', WHITE),
   ].join(''),
@@ -89,7 +90,7 @@ export const SHOES: Readonly<Record<Item<'shoes'>, string>> = {
     shape('M-15-34H14Q30-22 54-14Q58-4 46-2Q44 8 30 4Q22 12 10 6Q-4 11-14 3Q-19-10-15-34Z', GREEN.base),
     stroke('M14-18L44-4M8-14L28 2M0-12L9 4', GREEN.deep, 2.6),
     shape('M-15-34H14Q22-22 12-15Q-2-10-16-16Z', GREEN.deep),
-    slab(-16.5, -38, 32, 8, 4, '#BFE5BD'),
+    slab(-17, -42, 34, 11, 5, '#BFE5BD'),
   ].join(''),
   skates: [
     shape('M-17-54H17L16-35Q37-32 37-17V-10H-17Z', YELLOW.base),

@@ -16,14 +16,13 @@ import {
   type Point,
 } from '@/kit';
 
-import { PICTURES, STANDS } from '../art/pieces';
 import { nicheOf, nicheRadius } from '../art/room';
+import { SHELVED } from '../art/shelves';
 import { itemLines } from '../lines';
-import type { Category, Item } from '../rules';
+import type { Item } from '../rules';
 
 type CubbyProps = {
   readonly box: Box;
-  readonly category: Category;
   readonly item: Item;
   readonly worn: boolean;
   /** A drop on or near this puts the item on. */
@@ -32,9 +31,9 @@ type CubbyProps = {
   readonly onChoose: (from: Box) => void;
 };
 
-export function Cubby({ box, category, item, worn, target, onChoose }: CubbyProps): ReactElement {
+export function Cubby({ box, item, worn, target, onChoose }: CubbyProps): ReactElement {
   const side = Math.min(box.width, box.height);
-  const picture = fitInside(PICTURES[item].box, inset(atOrigin(box), side * 0.07));
+  const picture = fitInside(SHELVED[item].picture.box, inset(atOrigin(box), side * 0.075));
   const drop = (at: Point): boolean => {
     const near = placeDroppedOn(at, [target]) === 0;
     if (near) onChoose(boxAround(at, picture.width, picture.height));
@@ -52,7 +51,7 @@ export function Cubby({ box, category, item, worn, target, onChoose }: CubbyProp
           }}
         />
       )}
-      {item !== 'no-glasses' && <Drawing art={STANDS[category]} box={picture} />}
+      <Drawing art={SHELVED[item].stand} box={picture} />
     </>
   );
   return (
@@ -65,7 +64,7 @@ export function Cubby({ box, category, item, worn, target, onChoose }: CubbyProp
       onDrop={drop}
       onTap={() => onChoose({ ...picture, x: box.x + picture.x, y: box.y + picture.y })}
     >
-      <Drawing art={PICTURES[item]} box={picture} />
+      <Drawing art={SHELVED[item].picture} box={picture} />
     </Draggable>
   );
 }

@@ -6,27 +6,29 @@ import { type Art, type Box, Joint, Part, Puppet, useReduceMotion } from '@/kit'
 import { DOLL_BOUNDS, EYE_LEVEL, HIP, NECK, SHOULDER } from '../art/body';
 import { DOLL, type Pieces, piecesOf } from '../art/pieces';
 import { BLINK, type Reaction } from '../reactions';
-import { CATEGORIES, type Category, type Outfit } from '../rules';
+import { CATEGORIES, type Worn } from '../rules';
 import { Changing } from './Changing';
 
 const CHANGE_MS = 220;
 const CALM_CHANGE_MS = 700;
+const TURN_MS = 380;
+const REST = {};
 const EYES = { x: 0, y: EYE_LEVEL };
 const LEFT_SHOULDER = { ...SHOULDER, x: -SHOULDER.x };
 
 type DollProps = {
   readonly box: Box;
-  readonly outfit: Outfit;
+  readonly worn: Worn;
   readonly pressed: boolean;
   readonly reaction?: Reaction;
 };
 
 /** Layered from back to front: boots go over trouser legs, a hood behind her hair, and sleeves on her arms. */
-export function Doll({ box, outfit, pressed, reaction = {} }: DollProps): ReactElement {
+export function Doll({ box, worn, pressed, reaction = {} }: DollProps): ReactElement {
   const ms = useReduceMotion() ? CALM_CHANGE_MS : CHANGE_MS;
-  const wear = (category: Category, piece: (pieces: Pieces) => Art): ReactElement => (
-    <Changing value={outfit[category]} ms={ms}>
-      {(item) => <Part art={piece(piecesOf({ ...outfit, [category]: item }))} />}
+  const wear = (slot: keyof Worn, piece: (pieces: Pieces) => Art): ReactElement => (
+    <Changing value={worn[slot]} ms={ms}>
+      {(item) => <Part art={piece(piecesOf({ ...worn, [slot === 'headwear' ? 'clothes' : slot]: item }))} />}
     </Changing>
   );
   const leg = (side: 'left' | 'right'): ReactElement => (
@@ -45,35 +47,34 @@ export function Doll({ box, outfit, pressed, reaction = {} }: DollProps): ReactE
 
   return (
     <Puppet box={box} bounds={DOLL_BOUNDS}>
-      <Joint pivot={NECK} move={reaction.head}>
-        {wear('clothes', ({ behind }) => behind)}
+      {wear('clothes', ({ wings }) => wings)}
+      <Joint pivot={NECK} to={reaction.head ?? REST} ms={TURN_MS}>
+        {wear('headwear', ({ hood }) => hood)}
       </Joint>
       {leg('left')}
-      <Joint pivot={HIP} move={reaction.rightLeg}>
+      <Joint pivot={HIP} move={reaction.foot}>
         {leg('right')}
       </Joint>
       <Part art={DOLL.trunk} />
       {wear('clothes', ({ body }) => body)}
-      <Joint pivot={NECK} move={reaction.head}>
+      <Joint pivot={NECK} to={reaction.head ?? REST} ms={TURN_MS}>
         <Part art={DOLL.face} />
-        <Joint pivot={EYES} move={reaction.eyes ?? BLINK}>
+        <Joint pivot={EYES} to={reaction.eyes ?? REST} move={reaction.eyes ? undefined : BLINK}>
           <Part art={pressed ? DOLL.smilingEyes : DOLL.eyes} />
         </Joint>
-        {wear('clothes', ({ hat }) => hat)}
+        {wear('headwear', ({ hat }) => hat)}
         {wear('glasses', ({ glasses }) => glasses)}
       </Joint>
-      <Joint pivot={LEFT_SHOULDER} move={reaction.leftArm}>
+      <Joint pivot={LEFT_SHOULDER} to={reaction.leftArm ?? REST} ms={TURN_MS}>
         {arm('left')}
       </Joint>
-      <Joint pivot={SHOULDER} move={reaction.rightArm}>
-        {arm('right')}
+      <Joint pivot={SHOULDER} to={reaction.rightArm ?? REST} ms={TURN_MS}>
+        <Joint pivot={SHOULDER} move={reaction.hand}>
+          {arm('right')}
+        </Joint>
       </Joint>
       {CATEGORIES.map((category) => (
-        <View
-          key={category}
-          testID={`worn-${category}-${outfit[category]}`}
-          style={StyleSheet.absoluteFill}
-        />
+        <View key={category} testID={`worn-${category}-${worn[category]}`} style={StyleSheet.absoluteFill} />
       ))}
     </Puppet>
   );

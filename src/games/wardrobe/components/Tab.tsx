@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { atOrigin, type Box, Drawing, inset, placeAt, Tappable } from '@/kit';
 
-import { TAB_PICTURES } from '../art/pieces';
+import { TAB_PICTURES } from '../art/shelves';
 import { WOOD } from '../art/room';
 import type { Category } from '../rules';
 import { useStrings } from '../strings';

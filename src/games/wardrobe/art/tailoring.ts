@@ -1,0 +1,37 @@
+import { mirrored, shape, slab, stroke } from '@/kit/pure';
+
+/** Cut into the pieces that move apart, listed from back to front. One sleeve and one leg serve both sides. */
+export type Garment = {
+  /** Bobi's scarf takes this. */
+  readonly colour: string;
+  readonly wings?: string;
+  readonly hood?: string;
+  readonly leg: string;
+  readonly body: string;
+  readonly hat?: string;
+  readonly sleeve: string;
+};
+
+export function top(hem: number, flare: number): string {
+  return `M-15 165Q0 178 15 165L34 171Q42 175 40 196L${flare} ${hem - 6}Q${flare + 1} ${hem} ${flare - 6} ${hem + 2}Q0 ${hem + 11} ${6 - flare} ${hem + 2}Q${-flare - 1} ${hem} ${-flare} ${hem - 6}L-40 196Q-42 175-34 171Z`;
+}
+
+export function sleeve(fill: string, seam: string, length: number): string {
+  return (
+    shape(`M-13 0A13 13 0 0 1 13 0L15 ${length}H-15Z`, fill) +
+    stroke(`M-13.2 12L-14.4 ${length - 2}`, seam, 1.6)
+  );
+}
+
+export function cuff(fill: string, y: number, depth: number = 9): string {
+  return slab(-16, y, 32, depth, depth / 2, fill);
+}
+
+/** Narrow enough at the ankle to go inside any boot. */
+export function trouserLeg(fill: string): string {
+  return shape('M-21-140H19L15-42H-15L-21-110Z', fill);
+}
+
+export function roundCollar(fill: string): string {
+  return mirrored(shape('M0 173L15 163Q27 168 24 180C20 192 2 190 0 173Z', fill));
+}
