@@ -1,4 +1,14 @@
-import { type Box, boxAround, clamp, fitInside, inset, SPACE, type Stage, TOUCH } from '@/kit/pure';
+import {
+  type Box,
+  boxAround,
+  clamp,
+  fitInside,
+  inset,
+  PAIR_SHAPE,
+  SPACE,
+  type Stage,
+  TOUCH,
+} from '@/kit/pure';
 
 import { DOLL_BOUNDS } from './art/body';
 import { CATEGORIES, type Category, ITEMS } from './rules';
@@ -19,7 +29,9 @@ type DressingCorner = {
 export type Layout = Furniture & DressingCorner & { readonly floorY: number };
 
 const CHOICES = ITEMS.clothes.length;
-const GUIDES_SHAPE = 340 / 390;
+const GUIDES_SHAPE = PAIR_SHAPE.height / PAIR_SHAPE.width;
+/** From this width on, a tall wardrobe of two columns still has room for its tabs. */
+const TABLET_WIDTH = 900;
 
 function furnish(cabinet: Box, columns: number, frame: number, tabRow: Box): Furniture {
   const inside = inset(cabinet, frame);
@@ -71,7 +83,7 @@ function sideBySide(
 ): Furniture & DressingCorner {
   const top = rightCorner.y + rightCorner.height;
   const height = safe.y + safe.height - top;
-  const columns = height > Math.max(safe.width * 0.48, 5 * TOUCH.piece) ? 2 : 4;
+  const columns = safe.width >= TABLET_WIDTH && height > safe.width * 0.48 ? 2 : 4;
   const width = columns === 2 ? safe.width * 0.36 : Math.max(4 * TOUCH.piece + 2 * frame, safe.width * 0.45);
   const margin = clamp((safe.width - 640) * 0.05, SPACE.xs, SPACE.xl);
   const cabinet = { x: safe.x + safe.width - margin - width, y: top, width, height };

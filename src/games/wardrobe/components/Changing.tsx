@@ -1,35 +1,43 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { Fragment, type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
 import { type Move, Moving, useLater } from '@/kit';
 
 type ChangingProps<Value> = {
   readonly value: Value;
   readonly ms: number;
+  /** Each look hides the whole of the one before, which then need not fade. */
+  readonly opaque?: boolean;
   readonly children: (value: Value) => ReactNode;
 };
 
+type Look<Value> = { readonly value: Value; readonly turn: number };
+
 /** Cross-fades when its value changes. The old look stays whole until the new one is, so nothing shows through. */
-export function Changing<Value extends string>({ value, ms, children }: ChangingProps<Value>): ReactElement {
-  const [shown, setShown] = useState<{ now: Value; before?: Value }>({ now: value });
+export function Changing<Value>({ value, ms, opaque, children }: ChangingProps<Value>): ReactElement {
+  const [{ now, before }, setLooks] = useState<{ now: Look<Value>; before?: Look<Value> }>({
+    now: { value, turn: 0 },
+  });
   const later = useLater();
-  if (shown.now !== value) setShown({ now: value, before: shown.now });
-  const { now, before } = shown;
+  if (now.value !== value) setLooks({ now: { value, turn: now.turn + 1 }, before: now });
   useEffect(() => {
-    if (before) later.after(ms + 100, () => setShown({ now }));
+    if (before) later.after(ms + 100, () => setLooks({ now }));
   }, [now, before, ms, later]);
 
   const fadeIn: Move = { frames: [{ opacity: 0 }, { opacity: 1, at: 0.6 }, { opacity: 1 }], ms };
   const fadeOut: Move = { frames: [{ opacity: 1 }, { opacity: 1, at: 0.5 }, { opacity: 0 }], ms };
+  // The first look has no animated view until it needs one, which keeps the game quick to open.
+  const draw = (look: Look<Value>, move?: Move): ReactElement =>
+    look.turn === 0 && !move ? (
+      <Fragment key={look.turn}>{children(look.value)}</Fragment>
+    ) : (
+      <Moving key={look.turn} move={move}>
+        {children(look.value)}
+      </Moving>
+    );
   return (
     <>
-      {before && (
-        <Moving key={before} move={fadeOut}>
-          {children(before)}
-        </Moving>
-      )}
-      <Moving key={now} move={before && fadeIn}>
-        {children(now)}
-      </Moving>
+      {before && draw(before, opaque ? undefined : fadeOut)}
+      {draw(now, before && fadeIn)}
     </>
   );
 }

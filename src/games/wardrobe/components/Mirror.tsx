@@ -23,7 +23,7 @@ export function Mirror({ box, clothes }: MirrorProps): ReactElement {
   );
   return (
     <View style={[placeAt(glass), styles.glass, { borderTopLeftRadius: arch, borderTopRightRadius: arch }]}>
-      <Changing value={clothes} ms={CHANGE_MS}>
+      <Changing value={clothes} ms={CHANGE_MS} opaque>
         {(item) => (
           <Puppet box={view} bounds={VIEW_BOUNDS}>
             <Part art={MIRROR_VIEWS[item].still} />
