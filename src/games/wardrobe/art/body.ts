@@ -44,6 +44,7 @@ export const ARM = onArm(
 export const LEG = onLeg(
   slab(-12, -134, 24, 124, 10, SKIN.base),
   shape('M-12-26H12Q28-22 28-11Q28-5 20-5H-5Q-12-5-12-12Z', SKIN.base),
+  stroke('M22-15h4M22-11h5', SKIN.deep, 1.3),
   stitches('M-9-72q9 3 18 0', SKIN.deep),
 );
 

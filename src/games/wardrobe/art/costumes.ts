@@ -60,7 +60,8 @@ const COAT_SEAM = '#C3D2DE';
 const SCRUBS = '#62C4B8';
 
 export const doctorCoat: Garment = {
-  colour: WHITE,
+  // A white scarf would be lost on Bobi's fur.
+  colour: SCRUBS,
   leg: trouserLeg(SCRUBS) + cuff('#47AB9F', -47, 7),
   body: [
     softShape(top(300, 54), COAT_SEAM, 3),
@@ -91,15 +92,15 @@ export const doctorCoat: Garment = {
 function wing(turn: number, length: number, breadth: number): string {
   return group(
     `translate(12 214) rotate(${turn})`,
-    oval(length, 0, length + 2, breadth + 2, '#9ED3EE'),
-    oval(length, 0, length - 1, breadth - 1, '#EDF8FE'),
-    stroke(`M20 0H${length * 1.7}M${length * 1.2} 0l14-9M${length * 1.2} 0l14 9`, '#BFE3F5', 2),
+    oval(length, 0, length + 2, breadth + 2, '#5FB0DE'),
+    oval(length, 0, length - 1, breadth - 1, '#DDF1FC'),
+    stroke(`M20 0H${length * 1.7}M${length * 1.2} 0l14-9M${length * 1.2} 0l14 9`, '#9ED3EE', 2),
   );
 }
 
 export const beeCostume: Garment = {
   colour: YELLOW.base,
-  wings: mirrored(wing(32, 44, 20), wing(-4, 44, 26)),
+  wings: mirrored(wing(26, 43, 19), wing(-14, 44, 25)),
   leg:
     slab(-13, -134, 26, 102, 4, SOOT) +
     repeat(2, (index) => slab(-13, -80 + index * 20, 26, 8, 0, YELLOW.base)),

@@ -27,7 +27,7 @@ function pair(frame: string, side: string): string {
 }
 
 export const GLASSES: Readonly<Record<Item<'glasses'>, string>> = {
-  'round-glasses': pair(YELLOW.base, lens(ROUND, YELLOW.base, 5.5)),
+  'round-glasses': pair(YELLOW.base, stroke(ROUND, YELLOW.deep, 8) + lens(ROUND, YELLOW.base, 5)),
   'heart-glasses': pair(
     '#DE3438',
     lens('M0 21C-36-2-18-29 0-14C18-29 36-2 0 21Z', '#DE3438', 6, PINK.base, 0.2),
@@ -59,7 +59,7 @@ export const GLASSES: Readonly<Record<Item<'glasses'>, string>> = {
       '#2B8FD0',
       7,
       '#BDE6FA',
-      0.4,
+      0.22,
     ),
     stroke('M-40-3q1-7 9-8', WHITE, 2.6),
   ),

@@ -242,10 +242,10 @@ export const MIRROR_VIEWS: Readonly<Record<Item<'clothes'>, MirrorView>> = {
       ),
     ],
     heart(70, 60, 16, PINK.base) + heart(96, 98, 9, PINK.base) + heart(-128, 150, 11, PINK.base),
-    { y: 40, opacity: 0 },
+    { y: 40, opacity: 0.5 },
   ),
   'bee-costume': view(
-    '#DDF2F6',
+    '#FFF4CF',
     [
       cloud(-70, 52, 0.8, WHITE),
       twinkle(130, 130, 7, WHITE),
@@ -264,6 +264,6 @@ export const MIRROR_VIEWS: Readonly<Record<Item<'clothes'>, MirrorView>> = {
       ),
     ],
     bee(76, 66) + bee(-98, 120) + bee(132, 180),
-    { x: -50, y: 30 },
+    { x: 30, y: 30 },
   ),
 };

@@ -1,6 +1,6 @@
 import { type Art, art, group } from '@/kit/pure';
 
-import type { Outfit } from '../rules';
+import type { Worn } from '../rules';
 import { ARM, BACK_HAIR, EYES, FACE, LEG, onArm, onLeg, PLAITS, SMILING_EYES, TRUNK } from './body';
 import { CLOTHES } from './clothes';
 import { GLASSES } from './glasses';
@@ -16,7 +16,7 @@ const BODY: Bounds = [-86, 146, 172, 180];
 /** Left and right are as the child sees them. */
 function pairOf([x, y, width, height]: Bounds, markup: string): Pair {
   return {
-    left: art([-x - width, y, width, height], markup && group('scale(-1 1)', markup)),
+    left: art([-x - width, y, width, height], group('scale(-1 1)', markup)),
     right: art([x, y, width, height], markup),
   };
 }
@@ -34,20 +34,21 @@ export const DOLL = {
   arms: arms(ARM),
 };
 
-export type Pieces = Record<'wings' | 'hood' | 'body' | 'hat' | 'glasses', Art> &
+type Pieces = Record<'wings' | 'hood' | 'body' | 'hat' | 'glasses', Art> &
   Record<'trousers' | 'shoes' | 'sleeves', Pair>;
 
 /** What she wears, cut to move with those parts. A piece that an outfit lacks has no markup. */
-export function piecesOf(outfit: Outfit): Pieces {
-  const { wings = '', leg, body, hood = '', hat = '', sleeve } = CLOTHES[outfit.clothes];
+export function piecesOf(worn: Worn): Pieces {
+  const { wings = '', leg, body, sleeve } = CLOTHES[worn.clothes];
+  const { hood = '', hat = '' } = CLOTHES[worn.headwear];
   return {
-    wings: art([-106, 170, 212, 120], wings),
+    wings: art([-106, 160, 212, 130], wings),
     hood: art(HEAD, hood),
     trousers: legs(onLeg(leg)),
-    shoes: legs(onLeg(SHOES[outfit.shoes])),
+    shoes: legs(onLeg(SHOES[worn.shoes])),
     body: art(BODY, body),
     hat: art(HEAD, hat),
-    glasses: art(HEAD, GLASSES[outfit.glasses]),
+    glasses: art(HEAD, GLASSES[worn.glasses]),
     sleeves: arms(onArm(sleeve)),
   };
 }

@@ -12,7 +12,6 @@ import {
   PURPLE,
   RED,
   scatter,
-  SKIN,
   SOOT,
   stitches,
   WHITE,
@@ -24,7 +23,7 @@ function boot(height: number, fill: string): string {
   return shape(`M-18 ${-height}H18L17-32Q38-29 38-11V-3H-17Z`, fill);
 }
 
-const SANDAL_STRAPS = 'M-11-29H11M-10-28L-7-7M19-22L14-7M4-28L18-20';
+const SANDAL_STRAPS = 'M-11-29H11M-10-28L-7-7M16-21L12-7M4-28L15-20';
 
 /** One shoe of each pair, drawn on the leg. */
 export const SHOES: Readonly<Record<Item<'shoes'>, string>> = {
@@ -72,12 +71,10 @@ export const SHOES: Readonly<Record<Item<'shoes'>, string>> = {
     repeat(5, (index) => slab(-16 + index * 11.5, -4, 8, 6, 2, BROWN.deep)),
   ].join(''),
   sandals: [
-    shape('M-12-33H12Q14-25 24-22Q35-19 35-10Q35-5 28-5H-12Z', SKIN.base),
-    stroke('M29-14h5M28-9.5h6', SKIN.deep, 1.4),
     stroke(SANDAL_STRAPS, WHITE, 9),
     stroke(SANDAL_STRAPS, '#FB8420', 6.5),
-    slab(-17, -7, 56, 8, 4, '#FB8420'),
-    flower(16, -20, 8.5, WHITE),
+    slab(-17, -7, 52, 8, 4, '#FB8420'),
+    flower(12, -23, 8, WHITE),
   ].join(''),
   'ballet-shoes': [
     slab(-13, -41, 26, 25, 4, '#E2D8FC'),

@@ -25,15 +25,16 @@ export function Changing<Value>({ value, ms, opaque, children }: ChangingProps<V
 
   const fadeIn: Move = { frames: [{ opacity: 0 }, { opacity: 1, at: 0.6 }, { opacity: 1 }], ms };
   const fadeOut: Move = { frames: [{ opacity: 1 }, { opacity: 1, at: 0.5 }, { opacity: 0 }], ms };
-  // The first look has no animated view until it needs one, which keeps the game quick to open.
-  const draw = (look: Look<Value>, move?: Move): ReactElement =>
-    look.turn === 0 && !move ? (
-      <Fragment key={look.turn}>{children(look.value)}</Fragment>
-    ) : (
+  const draw = (look: Look<Value>, move?: Move): ReactElement => {
+    const drawn = children(look.value);
+    // The first look has no animated view until it needs one, which keeps the game quick to open.
+    if (!drawn || (look.turn === 0 && !move)) return <Fragment key={look.turn}>{drawn}</Fragment>;
+    return (
       <Moving key={look.turn} move={move}>
-        {children(look.value)}
+        {drawn}
       </Moving>
     );
+  };
   return (
     <>
       {before && draw(before, opaque ? undefined : fadeOut)}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { type Art, type Box, Joint, Part, Puppet, useReduceMotion } from '@/kit';
 
 import { DOLL_BOUNDS, EYE_LEVEL, HIP, NECK, SHOULDER } from '../art/body';
-import { DOLL, type Pieces, piecesOf } from '../art/pieces';
+import { DOLL, piecesOf } from '../art/pieces';
 import { BLINK, type Reaction } from '../reactions';
 import { CATEGORIES, type Worn } from '../rules';
 import { Changing } from './Changing';
@@ -16,6 +16,14 @@ const REST = {};
 const EYES = { x: 0, y: EYE_LEVEL };
 const LEFT_SHOULDER = { ...SHOULDER, x: -SHOULDER.x };
 
+function Piece({ art: { box, markup } }: { readonly art: Art }): ReactElement {
+  return (
+    <Changing value={markup} ms={useReduceMotion() ? CALM_CHANGE_MS : CHANGE_MS}>
+      {(shown) => (shown ? <Part art={{ box, markup: shown }} /> : null)}
+    </Changing>
+  );
+}
+
 type DollProps = {
   readonly box: Box;
   readonly worn: Worn;
@@ -25,45 +33,40 @@ type DollProps = {
 
 /** Layered from back to front: boots go over trouser legs, a hood behind her hair, and sleeves on her arms. */
 export function Doll({ box, worn, pressed, reaction = {} }: DollProps): ReactElement {
-  const ms = useReduceMotion() ? CALM_CHANGE_MS : CHANGE_MS;
-  const wear = (slot: keyof Worn, piece: (pieces: Pieces) => Art): ReactElement => (
-    <Changing value={worn[slot]} ms={ms}>
-      {(item) => <Part art={piece(piecesOf({ ...worn, [slot === 'headwear' ? 'clothes' : slot]: item }))} />}
-    </Changing>
-  );
+  const pieces = piecesOf(worn);
   const leg = (side: 'left' | 'right'): ReactElement => (
     <>
       <Part art={DOLL.legs[side]} />
-      {wear('clothes', ({ trousers }) => trousers[side])}
-      {wear('shoes', ({ shoes }) => shoes[side])}
+      <Piece art={pieces.trousers[side]} />
+      <Piece art={pieces.shoes[side]} />
     </>
   );
   const arm = (side: 'left' | 'right'): ReactElement => (
     <>
       <Part art={DOLL.arms[side]} />
-      {wear('clothes', ({ sleeves }) => sleeves[side])}
+      <Piece art={pieces.sleeves[side]} />
     </>
   );
 
   return (
     <Puppet box={box} bounds={DOLL_BOUNDS}>
-      {wear('clothes', ({ wings }) => wings)}
+      <Piece art={pieces.wings} />
       <Joint pivot={NECK} to={reaction.head ?? REST} ms={TURN_MS}>
-        {wear('headwear', ({ hood }) => hood)}
+        <Piece art={pieces.hood} />
       </Joint>
       {leg('left')}
       <Joint pivot={HIP} move={reaction.foot}>
         {leg('right')}
       </Joint>
       <Part art={DOLL.trunk} />
-      {wear('clothes', ({ body }) => body)}
+      <Piece art={pieces.body} />
       <Joint pivot={NECK} to={reaction.head ?? REST} ms={TURN_MS}>
         <Part art={DOLL.face} />
         <Joint pivot={EYES} to={reaction.eyes ?? REST} move={reaction.eyes ? undefined : BLINK}>
           <Part art={pressed ? DOLL.smilingEyes : DOLL.eyes} />
         </Joint>
-        {wear('headwear', ({ hat }) => hat)}
-        {wear('glasses', ({ glasses }) => glasses)}
+        <Piece art={pieces.hat} />
+        <Piece art={pieces.glasses} />
       </Joint>
       <Joint pivot={LEFT_SHOULDER} to={reaction.leftArm ?? REST} ms={TURN_MS}>
         {arm('left')}
