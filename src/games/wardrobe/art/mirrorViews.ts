@@ -45,10 +45,11 @@ export type MirrorView = { readonly still: Art; readonly drifting: Art; readonly
 
 const DRIFT_MS = 7000;
 const FALL = 400;
+const GLINT = shape('M-190 210L10 0H62L-190 264ZM-190 280L78 0H92L-190 296Z', WHITE, 0.13);
 
 function view(sky: string, still: string[], drifting: string, from: Stance): MirrorView {
   return {
-    still: art([-190, 0, 380, 400], slab(-190, 0, 380, 400, 0, sky), ...still),
+    still: art([-190, 0, 380, 400], slab(-190, 0, 380, 400, 0, sky), ...still, GLINT),
     drifting: art([-190, 0, 380, 400 - Math.min(from.y ?? 0, 0)], drifting),
     drift: { frames: [from, {}], ms: DRIFT_MS, easing: 'ease-out' },
   };
@@ -185,7 +186,7 @@ export const MIRROR_VIEWS: Readonly<Record<Item<'clothes'>, MirrorView>> = {
   'party-dress': view(
     '#FFEFC9',
     [
-      slab(-190, 326, 380, 74, 0, '#F9CFDC'),
+      slab(-190, 326, 380, 74, 0, '#BFE4F3'),
       shower(40, 320, (x, y, index) => dot(x, y, 2.8, bright(index), 0.6)),
       stroke('M-190 14Q0 70 190 14', WHITE, 2.4),
       repeat(11, (index) =>
@@ -194,7 +195,7 @@ export const MIRROR_VIEWS: Readonly<Record<Item<'clothes'>, MirrorView>> = {
       at(
         -86,
         376,
-        slab(-20, -34, 40, 34, 4, BLUE.base),
+        slab(-20, -34, 40, 34, 4, ORANGE.base),
         slab(-4, -34, 8, 34, 0, WHITE),
         mirrored(oval(8, -39, 8, 5, WHITE)),
       ),
