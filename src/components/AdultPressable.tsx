@@ -1,18 +1,35 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 
 import { TOUCH } from '@/constants/sizes';
 
-type AdultPressableProps = Omit<PressableProps, 'style' | 'children'> & {
+type AdultPressableProps = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
+  readonly onPress: () => void;
   readonly style?: StyleProp<ViewStyle>;
   readonly children: ReactNode;
 };
 
 /** The base of every control on a parent's page: large enough for a thumb, silent, and paler while pressed. */
-export function AdultPressable({ style, ...rest }: AdultPressableProps): ReactElement {
+export function AdultPressable({ style, role = 'button', ...rest }: AdultPressableProps): ReactElement {
+  // A browser gives the space bar to buttons only, and switches and radios are expected to take it too.
+  const spaceBar = Platform.OS === 'web' && {
+    onKeyDown(event: { nativeEvent: { key: string }; preventDefault: () => void }): void {
+      if (event.nativeEvent.key !== ' ' || role === 'button' || rest.disabled) return;
+      event.preventDefault();
+      rest.onPress();
+    },
+  };
   return (
     <Pressable
-      role="button"
+      role={role}
+      {...spaceBar}
       android_disableSound
       {...rest}
       style={({ pressed }) => [styles.reachable, style, (pressed || rest.disabled) && styles.pale]}

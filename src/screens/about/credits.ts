@@ -2,7 +2,7 @@ type Credit = { readonly work: string; readonly by: string; readonly licence: st
 
 /** The works named in CREDITS.md, under the key of their heading. A test holds the two together. */
 export const CREDITS = {
-  voiceCredit: [],
+  voiceCredit: [{ work: 'Kokoro-82M', by: 'hexgrad', licence: 'Apache-2.0' }],
   soundCredit: [
     { work: 'BigSoundBank', by: 'Joseph Sardin', licence: 'CC0' },
     { work: 'Scratch 1.4', by: 'Massachusetts Institute of Technology', licence: 'CC BY-SA 3.0' },

@@ -13,6 +13,7 @@ import { useCornerStrings } from '@/kit/screen/strings';
 import { useLater } from '@/kit/screen/useLater';
 import { useSystemBack } from '@/kit/screen/useSystemBack';
 import { useUnsavedStores } from '@/kit/stores/savedStore';
+import { settings } from '@/kit/stores/settings';
 import { touches } from '@/kit/touch/touches';
 import { placeAt } from '@/utils/geometry';
 
@@ -47,7 +48,9 @@ export function ParentPage({ name, title, wide = false, children }: ParentPagePr
   useEffect(() => {
     if (!showing) return;
     onActivity();
-    return touches.watch(() => onActivity());
+    // A screen reader changes a setting without a touch.
+    const stops = [touches.watch(() => onActivity()), settings.use.subscribe(() => onActivity())];
+    return () => stops.forEach((stop) => stop());
   }, [showing]);
 
   const column = wide ? styles.wide : styles.narrow;

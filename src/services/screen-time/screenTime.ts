@@ -37,7 +37,7 @@ export function refreshDate(): void {
   useDate.setState(dateOf(Date.now()), true);
 }
 
-/** Renders again on every counted tick, so it is for the parent screens only. */
+/** Renders again on every counted tick, so no play screen may use it. */
 export function useToday(): UsageDay {
   const date = useDate();
   return usage.use(useShallow(({ days }) => dayOn(days, date)));
