@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import { type Art, type Fit, svgDocument } from '@/utils/art';
-import { type Box, placeAt } from '@/utils/geometry';
+import type { Box } from '@/utils/geometry';
+
+import { placeOrFill } from './placeOrFill';
 
 export type DrawingProps = {
   readonly art: Art;
@@ -14,10 +16,8 @@ export type DrawingProps = {
 
 export function Drawing({ art, box, fit }: DrawingProps): ReactElement {
   return (
-    <View style={[box ? placeAt(box) : StyleSheet.absoluteFill, styles.untouchable]}>
+    <View style={placeOrFill(box)}>
       <SvgXml xml={svgDocument(art, fit)} width="100%" height="100%" />
     </View>
   );
 }
-
-const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });

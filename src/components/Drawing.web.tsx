@@ -1,11 +1,9 @@
 import { type ReactElement, useId, useMemo } from 'react';
 
 import { FITS, viewBoxOf } from '@/utils/art';
-import { placeAt } from '@/utils/geometry';
 
 import type { DrawingProps } from './Drawing';
-
-const WHOLE_PARENT = { position: 'absolute', left: 0, top: 0, width: '100%', height: '100%' } as const;
+import { placeOrFill } from './placeOrFill';
 
 /** A browser parses SVG itself, far quicker than React builds it one element at a time. */
 export function Drawing({ art, box, fit = 'contain' }: DrawingProps): ReactElement {
@@ -20,7 +18,7 @@ export function Drawing({ art, box, fit = 'contain' }: DrawingProps): ReactEleme
       aria-hidden
       viewBox={viewBoxOf(art)}
       preserveAspectRatio={FITS[fit]}
-      style={{ ...(box ? placeAt(box) : WHOLE_PARENT), pointerEvents: 'none' }}
+      style={placeOrFill(box)}
       dangerouslySetInnerHTML={markup}
     />
   );

@@ -6,6 +6,9 @@ export { Writing } from '@/components/Writing';
 export { loadable } from '@/utils/loadable';
 
 export { type Game, type GameProps, useInnerBack } from './game/game';
+export { Meadow } from './game/Meadow';
+export { type MenuChoice, PictureMenu } from './game/PictureMenu';
+export { nextPraise, useCelebration } from './game/useCelebration';
 export { Bobi } from './guides/Bobi';
 export type { Wanted } from './guides/Bubble';
 export { Companions } from './guides/Companions';

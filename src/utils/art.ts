@@ -85,3 +85,6 @@ export function star(x: number, y: number, radius: number, fill: string): string
   const points = 'M0-10L3.1-4.2L9.5-3.1L4.9 1.6L5.9 8.1L0 5.2L-5.9 8.1L-4.9 1.6L-9.5-3.1L-3.1-4.2Z';
   return group(`translate(${x} ${y}) scale(${radius / 10})`, softShape(points, fill, 3));
 }
+
+/** A path about 75 wide, around the origin. */
+export const CLOUD = 'M-36 8a11 11 0 0 1 3-22a18 18 0 0 1 31-9a15 15 0 0 1 25 8a12 12 0 0 1 5 23z';

@@ -1,6 +1,7 @@
 import {
   type Art,
   art,
+  CLOUD,
   dot,
   group,
   mirrored,
@@ -18,7 +19,6 @@ import { PAINT } from '../garden/art/paints';
 import { daisy } from '../garden/art/plants';
 
 const BOUNDS = [-150, -150, 300, 300] as const;
-const CLOUD = 'M-30 8a10 10 0 0 1 3-19a15 15 0 0 1 26-8a13 13 0 0 1 21 7a10 10 0 0 1 4 20z';
 
 export const CINEMA_DOOR = art(
   BOUNDS,
@@ -53,8 +53,8 @@ export const WINDOW_DOOR = art(
     return stroke(`M${-radius} 36a${radius} ${radius} 0 0 1 ${2 * radius} 0`, colour, 13);
   }),
   shape('M-102 52q50-30 102-8t102-8v54h-204z', '#A4D495'),
-  group('translate(-62 40)', shape(CLOUD, '#FFFFFF')),
-  group('translate(66 36) scale(.9)', shape(CLOUD, '#FFFFFF')),
+  group('translate(-62 40) scale(.85)', shape(CLOUD, '#FFFFFF')),
+  group('translate(66 36) scale(.78)', shape(CLOUD, '#FFFFFF')),
   dot(-42, -78, 17, '#FADB7E'),
   star(40, -86, 9, '#FFFFFF'),
   star(66, -60, 5, '#FFFFFF'),

@@ -1,4 +1,4 @@
-import { type Art, art, dot, group, oval, repeat, shape, slab, star, stroke } from '@/utils/art';
+import { type Art, art, CLOUD, dot, group, oval, repeat, shape, slab, star, stroke } from '@/utils/art';
 import { type Box, boxAround, centreOf, distance, distanceToBox, inset, type Point } from '@/utils/geometry';
 
 import type { Daylight } from '../daylight';
@@ -43,8 +43,6 @@ const LIGHTS = {
 } as const;
 
 type Light = (typeof LIGHTS)[Daylight];
-
-const CLOUD = 'M-36 8a11 11 0 0 1 3-22a18 18 0 0 1 31-9a15 15 0 0 1 25 8a12 12 0 0 1 5 23z';
 
 function at({ x, y }: Point, scale: number, ...shapes: string[]): string {
   return group(`translate(${x} ${y}) scale(${scale})`, ...shapes);

@@ -1,0 +1,32 @@
+import { SPACE } from '@/constants/sizes';
+import { type Box, boxAround } from '@/utils/geometry';
+
+import { PAIR_SHAPE } from '../guides/pairLayout';
+import type { Stage } from '../screen/stageLayout';
+
+export type GameLayout = {
+  /** For `Companions`. */
+  readonly guides: Box;
+  readonly bubble: Box;
+  /** All that is left for the pieces, clear of the corners, the guides and their bubble. */
+  readonly area: Box;
+};
+
+/** The guides stand at the bottom left with their bubble above them, or beside them on an upright screen. */
+export function layOutGame({ safe, board, leftCorner, portrait, unit }: Stage): GameLayout {
+  const width = 148 * unit;
+  const height = (width * PAIR_SHAPE.height) / PAIR_SHAPE.width;
+  const guides = { x: safe.x + SPACE.s, y: safe.y + safe.height - height, width, height };
+  const side = 104 * unit;
+  if (portrait) {
+    const bubble = boxAround({ x: guides.x + width + side * 0.6, y: guides.y + side * 0.55 }, side);
+    return { guides, bubble, area: { ...board, height: guides.y - board.y - SPACE.s } };
+  }
+  const top = Math.max(leftCorner.y + leftCorner.height, guides.y - side - SPACE.s);
+  const left = guides.x + width + SPACE.s;
+  return {
+    guides,
+    bubble: { x: guides.x + (width - side) / 2, y: top, width: side, height: side },
+    area: { ...board, x: left, width: board.x + board.width - left },
+  };
+}

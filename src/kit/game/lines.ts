@@ -1,0 +1,16 @@
+import { bobi, declareLines, ela } from '../voice/line';
+
+/** For a right answer in any game. */
+export const praiseLines = declareLines('praise', {
+  found: ela('Yes, you found it!', 'Evet, onu buldun!'),
+  thatsIt: ela("That's the one, well done!", 'İşte bu, aferin sana!'),
+  looked: ela('You looked so carefully!', 'Ne kadar dikkatli baktın!'),
+  right: ela("Well done, that's right!", 'Aferin, doğru bildin!'),
+});
+
+/** For a finished round in any game. */
+export const cheerLines = declareLines('cheer', {
+  together: ela('We did it together!', 'Hep birlikte başardık!'),
+  allDone: bobi("Hooray, we're all done!", 'Yaşasın, hepsini bitirdik!'),
+  clap: ela("Let's clap, we finished!", 'Bitirdik, hadi alkışlayalım!'),
+});
