@@ -1,0 +1,15 @@
+import { bobi, declareLines, ela } from '@/kit/pure';
+
+export const stepLines = declareLines('car-wash-step', {
+  soap: bobi('Put soap on the muddy car!', 'Çamurlu arabayı sabunla köpürtelim!'),
+  scrub: bobi('Now scrub it with the sponge!', 'Şimdi süngerle güzelce silelim!'),
+  rinse: bobi('Now wash the bubbles away!', 'Şimdi köpükleri suyla yıkayalım!'),
+  dry: bobi('Now dry it with the towel!', 'Şimdi havluyla kurulayalım!'),
+});
+
+export const doneLines = declareLines('car-wash-done', {
+  soap: ela('Look at all those bubbles!', 'Her yer köpük oldu!'),
+  scrub: ela('The mud is all gone!', 'Hiç çamur kalmadı!'),
+  rinse: ela('You washed it so well!', 'Ne kadar güzel yıkadın!'),
+  dry: ela('The car is clean and shiny!', 'Araba tertemiz oldu!'),
+});

@@ -1,0 +1,11 @@
+import { bobi, declareLines, ela } from '@/kit/pure';
+
+export const lines = declareLines('piano', {
+  ask: bobi('Can you play us a song?', 'Bize bir şarkı çalar mısın?'),
+});
+
+export const applauseLines = declareLines('piano-applause', {
+  song: ela('What a lovely song!', 'Ne güzel bir şarkı!'),
+  played: ela('You played so nicely!', 'Ne kadar güzel çaldın!'),
+  tail: bobi('Your music makes my tail wag!', 'Şarkını duyunca kuyruğumu salladım!'),
+});
