@@ -11,13 +11,14 @@ import type { Box, Size } from '@/utils/geometry';
 import { NIGHT_GARDEN } from './nightArt';
 
 /** What every screen shows of the drawing. A wider one sees more garden, and a taller one mostly more sky. */
-const ALWAYS_SEEN = { width: 660, above: 400, below: 84 } as const;
+const ALWAYS_SEEN = { wide: 960, upright: 660, above: 400, below: 84 } as const;
 const SKY_SHARE = 0.68;
 
 export function NightScene(): ReactElement {
   const stage = useStage();
+  const seenWidth = stage.portrait ? ALWAYS_SEEN.upright : ALWAYS_SEEN.wide;
   const seenHeight = ALWAYS_SEEN.above + ALWAYS_SEEN.below;
-  const scale = Math.min(stage.width / ALWAYS_SEEN.width, stage.height / seenHeight);
+  const scale = Math.min(stage.width / seenWidth, stage.height / seenHeight);
   const width = stage.width / scale;
   const height = stage.height / scale;
   const above = ALWAYS_SEEN.above + (height - seenHeight) * SKY_SHARE;
