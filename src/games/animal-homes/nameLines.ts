@@ -1,0 +1,5 @@
+import { declareLines, ela } from '@/kit/pure';
+
+export const nameLines = declareLines('homes-game', {
+  name: ela("Let's find the animals' homes!", 'Hadi, hayvanların evlerini bulalım!'),
+});
