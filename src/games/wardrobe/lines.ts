@@ -5,10 +5,10 @@ export const itemLines = declareLines('wardrobe-item', {
   raincoat: ela('A yellow raincoat!', 'Sarı yağmurluk!'),
   pyjamas: ela('Soft blue pyjamas!', 'Yumuşacık mavi pijama!'),
   dungarees: ela('Green dungarees with a pocket!', 'Yeşil bahçıvan tulumu!'),
-  'winter-coat': ela('A red winter coat!', 'Kırmızı kışlık mont!'),
+  'winter-coat': ela('A red winter coat!', 'Kırmızı kışlık montunu giydi.'),
   'beach-clothes': ela('Orange clothes for the beach!', 'Turuncu plaj kıyafeti!'),
   'party-dress': ela('A purple party dress!', 'Mor parti elbisesi!'),
-  'doctor-coat': ela("A white doctor's coat!", 'Beyaz doktor önlüğü!'),
+  'doctor-coat': ela("A white doctor's coat!", 'Beyaz doktor önlüğünü giydi.'),
   'bee-costume': ela('A yellow and black bee costume!', 'Sarı siyah arı kostümü!'),
 
   'rain-boots': ela('Red rain boots!', 'Kırmızı yağmur çizmeleri!'),
@@ -20,13 +20,13 @@ export const itemLines = declareLines('wardrobe-item', {
   flippers: ela('Big green flippers!', 'Kocaman yeşil paletler!'),
   skates: ela('Yellow roller skates!', 'Sarı tekerlekli patenler!'),
 
-  'round-glasses': ela('Round yellow glasses!', 'Sarı yuvarlak gözlük!'),
-  'heart-glasses': ela('Red glasses with hearts!', 'Kırmızı kalpli gözlük!'),
-  'star-glasses': ela('Purple star glasses!', 'Mor yıldızlı gözlük!'),
+  'round-glasses': ela('Round yellow glasses!', 'Yuvarlak sarı gözlüğünü taktı.'),
+  'heart-glasses': ela('Red glasses with hearts!', 'Kırmızı kalpli gözlüğünü taktı.'),
+  'star-glasses': ela('Purple star glasses!', 'Mor yıldızlı gözlüğünü taktı.'),
   'square-glasses': ela('Square green glasses!', 'Yeşil kare gözlük!'),
-  'flower-glasses': ela('Pink flower glasses!', 'Pembe çiçekli gözlük!'),
+  'flower-glasses': ela('Pink flower glasses!', 'Pembe çiçekli gözlüğünü taktı.'),
   sunglasses: ela('Black sunglasses for sunny days!', 'Siyah güneş gözlüğü!'),
-  goggles: ela('Blue swimming goggles!', 'Mavi yüzücü gözlüğü!'),
+  goggles: ela('Blue swimming goggles!', 'Bu da mavi deniz gözlüğü.'),
   'no-glasses': ela('No glasses this time!', 'Bu sefer gözlük yok!'),
 });
 
@@ -68,7 +68,7 @@ export const lines = declareLines('wardrobe', {
   snowBootsWarm: bobi('Now her feet are warm.', 'Ayakları şimdi sıcacık.'),
   sandalsToes: bobi('I can see her toes!', 'Ayak parmakları görünüyor!'),
   balletTiptoe: bobi('Dancers walk on their toes.', 'Dansçılar parmak ucunda yürür.'),
-  flippersDuck: bobi('She has feet like a duck!', 'Ayakları ördek gibi oldu!'),
+  flippersDuck: bobi('Her feet look like duck feet!', 'Ayakları ördek gibi oldu!'),
   skatesWheels: bobi('The wheels go round and round!', 'Tekerlekler dönüp duruyor!'),
 
   glassesNose: bobi('The glasses sit on her nose.', 'Gözlüğü burnunun üstüne taktı.'),
