@@ -5,10 +5,16 @@ export { Tile } from '@/components/Tile';
 export { Writing } from '@/components/Writing';
 export { loadable } from '@/utils/loadable';
 
+export { FindBoard, FindGame, REPLIES } from './find/FindBoard';
+export { ItemCard, Piece } from './find/Piece';
+export { type Findable, type FindRound, FINDS_IN_A_ROUND, useFindRound } from './find/useFindRound';
+export { type Prompt, usePrompt } from './find/usePrompt';
 export { type Game, type GameProps, useInnerBack } from './game/game';
 export { Meadow } from './game/Meadow';
+export { MoreArrow } from './game/MoreArrow';
 export { type MenuChoice, PictureMenu } from './game/PictureMenu';
 export { nextPraise, useCelebration } from './game/useCelebration';
+export { usePages } from './game/usePages';
 export { Bobi } from './guides/Bobi';
 export type { Wanted } from './guides/Bubble';
 export { Companions } from './guides/Companions';

@@ -8,6 +8,7 @@ export * from '@/utils/geometry';
 export * from '@/utils/grid';
 export * from '@/utils/random';
 
+export * from './find/question';
 export * from './game/gameLayout';
 export * from './guides/pairLayout';
 export * from './guides/portraits';

@@ -30,3 +30,9 @@ export function layOutGame({ safe, board, leftCorner, portrait, unit }: Stage): 
     area: { ...board, x: left, width: board.x + board.width - left },
   };
 }
+
+/** Below the sound switch: halfway down, outside the board, or at the foot of an upright screen. */
+export function moreArrowBox({ safe, rightCorner, portrait }: Stage): Box {
+  const room = safe.height - rightCorner.height;
+  return { ...rightCorner, y: safe.y + (portrait ? room - SPACE.m : room / 2) };
+}

@@ -32,7 +32,7 @@ export function declareStrings<Key extends string>(
 }
 
 /** What a screen reader calls a control: a written string, or the words of the line that names it. */
-export type Label = string | Line;
+export type Label = string | Pick<Line, 'words'>;
 
 export function labelText(label: Label, language: Language): string {
   return typeof label === 'string' ? label : (label.words[language] ?? '');

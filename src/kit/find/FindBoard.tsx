@@ -1,0 +1,80 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import type { Family } from '@/constants/colors';
+import { SPACE } from '@/constants/sizes';
+import { type Box, inset } from '@/utils/geometry';
+import { gridCells } from '@/utils/grid';
+
+import { layOutGame } from '../game/gameLayout';
+import { Companions } from '../guides/Companions';
+import { HOP, type Move, WOBBLE } from '../motion/moves';
+import { Moving } from '../motion/Moving';
+import { useStage } from '../screen/stage';
+import { ItemCard, Piece } from './Piece';
+import { type Findable, type FindRound, type FindRules, useFindRound } from './useFindRound';
+
+/** How a piece answers each outcome of `choose`. */
+export const REPLIES = { right: HOP, miss: WOBBLE, ignored: undefined } as const;
+
+const FADE_IN: Move = { frames: [{ opacity: 0 }, { opacity: 1 }], ms: 300 };
+const LARGEST_CARD = 150;
+
+type FindBoardProps<Item extends Findable> = {
+  readonly round: FindRound<Item>;
+  /** One for each choice. */
+  readonly boxes: readonly Box[];
+  /** Draws a choice in its own points. */
+  readonly children: (item: Item, box: Box, pressed: boolean) => ReactNode;
+};
+
+/** The question's choices, each with the handle `choice-<id>`. */
+export function FindBoard<Item extends Findable>(props: FindBoardProps<Item>): ReactElement {
+  const { round, boxes, children } = props;
+  return (
+    <Moving key={round.turn} move={FADE_IN}>
+      {boxes.map((box, place) => {
+        const item = round.question.choices[place];
+        return (
+          item && (
+            <Piece
+              key={item.id}
+              box={box}
+              label={item.label}
+              testID={`choice-${item.id}`}
+              onTap={() => REPLIES[round.choose(item)]}
+            >
+              {(pressed) => children(item, box, pressed)}
+            </Piece>
+          )
+        );
+      })}
+    </Moving>
+  );
+}
+
+type FindGameProps<Item extends Findable> = FindRules<Item> & { readonly family: Family };
+
+/** A whole find game but for its backdrop: the choices on tiles, and the guides who ask. */
+export function FindGame<Item extends Findable>({ family, ...rules }: FindGameProps<Item>): ReactElement {
+  const stage = useStage();
+  const { guides, bubble, area } = layOutGame(stage);
+  const round = useFindRound(rules);
+  const { choices, answer } = round.question;
+  const grid = { largest: LARGEST_CARD * stage.unit, gap: SPACE.s };
+  return (
+    <>
+      <FindBoard round={round} boxes={gridCells(choices.length, inset(area, 0, SPACE.s), grid)}>
+        {(item, box, pressed) => (
+          <ItemCard
+            item={item}
+            size={box}
+            family={family}
+            pressed={pressed}
+            outlined={round.answered && item === answer}
+          />
+        )}
+      </FindBoard>
+      <Companions box={guides} bubbleBox={bubble} {...round.guides} />
+    </>
+  );
+}
