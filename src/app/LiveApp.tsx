@@ -13,6 +13,7 @@ import { replayEarlyTouch } from './earlyTouch';
 import { Navigator } from './Navigator';
 import { followLanguage } from './pageLanguage';
 import { preloadScreens } from './screenList';
+import { startContent } from './startContent';
 
 director.attach(openLoudspeaker());
 followLanguage();
@@ -20,6 +21,7 @@ followLanguage();
 function start(): void {
   replayEarlyTouch();
   preloadScreens();
+  startContent();
 }
 
 export function LiveApp(): ReactElement {

@@ -1,0 +1,65 @@
+import * as v from 'valibot';
+
+import { type Language, LANGUAGES } from '@/constants/languages';
+
+import { type BookPage, BookPageSchema, type CatalogItem, CatalogItemSchema } from './catalog';
+import { type FileStore, readText } from './fileStore';
+import type { Copy } from './item';
+
+const RECORD_NAME = 'item.json';
+
+const Pages = v.array(BookPageSchema);
+
+/** Written into an item's folder last of all. A folder with one is whole, and says what it is without the saved list. */
+const RecordSchema = v.object({
+  item: CatalogItemSchema,
+  files: v.array(v.object({ path: v.string(), name: v.string(), bytes: v.number() })),
+  pages: v.object({ tr: Pages, en: Pages }),
+});
+
+export type FolderRecord = v.InferOutput<typeof RecordSchema>;
+export type SavedFile = FolderRecord['files'][number];
+
+export function remotePathOf(item: CatalogItem, language: Language): string | null {
+  return language === 'tr' ? item.remotePathTr : item.remotePathEn;
+}
+
+export function captionPathOf(item: CatalogItem, language: Language): string | null {
+  if (item.kind !== 'picture') return null;
+  return (language === 'tr' ? item.captionPathTr : item.captionPathEn) ?? null;
+}
+
+export function audioOf(page: BookPage, language: Language): string | null {
+  return language === 'tr' ? page.audioTr : page.audioEn;
+}
+
+export function copyOf({ item, files, pages }: FolderRecord): Copy {
+  return {
+    kind: item.kind,
+    bytes: files.reduce((sum, { bytes }) => sum + bytes, 0),
+    languages: LANGUAGES.filter(
+      (language) => remotePathOf(item, language) && pages[language].every((page) => audioOf(page, language)),
+    ),
+  };
+}
+
+export function writeRecord(files: FileStore, folder: string, record: FolderRecord): Promise<void> {
+  return files.writeText(folder, RECORD_NAME, JSON.stringify(record));
+}
+
+/** `null` when there is none or it is damaged. Rejects when the disk could not be read, which says nothing of the folder. */
+export async function readRecord(files: FileStore, folder: string): Promise<FolderRecord | null> {
+  if ((await files.size(folder, RECORD_NAME)) === 0) return null;
+  const text = await readText(files, folder, RECORD_NAME);
+  const record = v.safeParse(v.pipe(v.string(), v.parseJson(), RecordSchema), text);
+  return record.success ? record.output : null;
+}
+
+/** As `readRecord`, and `null` too when a file is gone or has changed its size. */
+export async function readWholeRecord(files: FileStore, folder: string): Promise<FolderRecord | null> {
+  const record = await readRecord(files, folder);
+  for (const { name, bytes } of record?.files ?? []) {
+    if ((await files.size(folder, name)) !== bytes) return null;
+  }
+  return record;
+}
