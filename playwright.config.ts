@@ -10,5 +10,11 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
-  use: { launchOptions: CHROMIUM, viewport: { width: 844, height: 390 }, hasTouch: true, locale: 'en-GB' },
+  use: {
+    launchOptions: CHROMIUM,
+    viewport: { width: 844, height: 390 },
+    hasTouch: true,
+    locale: 'en-GB',
+    serviceWorkers: 'block',
+  },
 });

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { runExpo } from './lib/expo';
+import { addOfflineWorker } from './offline/addWorker';
 
 const { values: options } = parseArgs({
   options: {
@@ -24,3 +25,4 @@ const exportWeb = ['export', '--platform', 'web', '--output-dir', options.out];
 if (options.quick) runExpo([...exportWeb, '--no-minify']);
 else runExpo(exportWeb, TREE_SHAKING);
 holdBackSharedCode(join(options.out, 'index.html'));
+addOfflineWorker(options.out);

@@ -21,8 +21,13 @@ function guides(scale: number, feet: number): string {
   return group(`translate(-14 ${feet}) scale(${scale})`, pair);
 }
 
+const ICON = art(SQUARE, GARDEN, guides(1.14, 214));
+
 const FILES: readonly (readonly [name: string, side: number, drawing: Art])[] = [
-  ['assets/app/icon.png', 1024, art(SQUARE, GARDEN, guides(1.14, 214))],
+  ['assets/app/icon.png', 1024, ICON],
+  ['public/icon-192.png', 192, ICON],
+  ['public/icon-512.png', 512, ICON],
+  ['public/icon-maskable.png', 512, art(SQUARE, GARDEN, guides(0.86, 150))],
   // Android cuts its own shape from the middle two thirds.
   ['assets/app/android-foreground.png', 1024, art(SQUARE, guides(0.7, 114))],
   ['assets/app/android-background.png', 1024, art(SQUARE, GARDEN)],

@@ -10,6 +10,7 @@ import { TouchSurface } from '@/kit/touch/TouchSurface';
 import { keepDailyLimit } from './dailyLimit';
 import { DuskFade } from './DuskFade';
 import { replayEarlyTouch } from './earlyTouch';
+import { keepOffline } from './keepOffline';
 import { Navigator } from './Navigator';
 import { followLanguage } from './pageLanguage';
 import { preloadScreens } from './screenList';
@@ -22,6 +23,7 @@ function start(): void {
   replayEarlyTouch();
   preloadScreens();
   startContent();
+  keepOffline();
 }
 
 export function LiveApp(): ReactElement {

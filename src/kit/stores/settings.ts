@@ -1,8 +1,8 @@
-import { getLocales } from 'expo-localization';
 import * as v from 'valibot';
 
 import { type Language, LANGUAGES } from '@/constants/languages';
 
+import { deviceLanguageTag } from './deviceLanguage';
 import { createSavedStore } from './savedStore';
 
 export const DAILY_LIMITS = [15, 30, 45, 60] as const;
@@ -20,7 +20,7 @@ export type Settings = v.InferOutput<typeof SettingsSchema>;
 
 export const settings = createSavedStore<Settings>({ name: 'settings', schema: SettingsSchema });
 
-const DEVICE_LANGUAGE: Language = getLocales()[0].languageCode === 'tr' ? 'tr' : 'en';
+const DEVICE_LANGUAGE: Language = /^tr\b/.test(deviceLanguageTag) ? 'tr' : 'en';
 
 export function languageOf(state: Settings): Language {
   return state.language ?? DEVICE_LANGUAGE;
