@@ -27,12 +27,14 @@ export const SCREENS: { readonly [Name in keyof Routes]: Screen<Name> } = {
   Gate: lazyScreen(async () => (await import('@/screens/parent-gate/GateScreen')).GateScreen),
   Grant: lazyScreen(async () => (await import('@/screens/grant/GrantScreen')).GrantScreen),
   Settings: lazyScreen(async () => (await import('@/screens/settings/SettingsScreen')).SettingsScreen),
+  Downloads: lazyScreen(async () => (await import('@/screens/downloads/DownloadsScreen')).DownloadsScreen),
   About: lazyScreen(async () => (await import('@/screens/about/AboutScreen')).AboutScreen),
   StoryTree: lazyScreen(async () => (await import('@/screens/story-tree/StoryTreeScreen')).StoryTreeScreen),
   PictureHouse: lazyScreen(
     async () => (await import('@/screens/picture-house/PictureHouseScreen')).PictureHouseScreen,
   ),
   Cinema: lazyScreen(async () => (await import('@/screens/cinema/CinemaScreen')).CinemaScreen),
+  Video: lazyScreen(async () => (await import('@/screens/video/VideoScreen')).VideoScreen),
   Window: lazyScreen(async () => (await import('@/screens/window/WindowScreen')).WindowScreen),
   Sleep: lazyScreen(async () => (await import('@/screens/sleep/SleepScreen')).SleepScreen),
 };
@@ -43,6 +45,11 @@ const NEAR_THE_GARDEN: readonly (keyof Routes)[] = ['PlayTent', 'Game', 'StoryTr
 /** A browser may be offline by the time the day's play ends. */
 const AT_THE_LIMIT: readonly (keyof Routes)[] = ['TimesUp', 'Gate', 'Grant', 'Settings'];
 
-export function preloadScreens(): void {
-  for (const name of [...NEAR_THE_GARDEN, ...AT_THE_LIMIT]) SCREENS[name].preload?.().catch(() => undefined);
+/** What was downloaded must play in a browser that has since gone offline. */
+export const FOR_DOWNLOADS: readonly (keyof Routes)[] = ['Cinema', 'Video', 'Window', 'Downloads'];
+
+export function preloadScreens(
+  names: readonly (keyof Routes)[] = [...NEAR_THE_GARDEN, ...AT_THE_LIMIT],
+): void {
+  for (const name of names) SCREENS[name].preload?.().catch(() => undefined);
 }

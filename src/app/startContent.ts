@@ -1,3 +1,5 @@
+import { FOR_DOWNLOADS, preloadScreens } from './screenList';
+
 /** Reading a long list takes a moment, which should not fall on the Garden's first frames. */
 const AFTER_MS = 500;
 
@@ -5,5 +7,6 @@ const AFTER_MS = 500;
 export function startContent(): void {
   setTimeout(() => {
     import('@/services/content/content').then(({ content }) => content.start()).catch(() => undefined);
+    preloadScreens(FOR_DOWNLOADS);
   }, AFTER_MS);
 }

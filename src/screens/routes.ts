@@ -16,16 +16,18 @@ export type Routes = {
   Gate: { target: 'Settings' | 'Grant' };
   Grant: undefined;
   Settings: undefined;
+  Downloads: undefined;
   About: undefined;
   StoryTree: undefined;
   PictureHouse: undefined;
   Cinema: undefined;
+  Video: { id: string };
   Window: undefined;
   Sleep: undefined;
 };
 
 /** Time on these is not counted, and they close when the parent's visit ends. */
-export const PARENT_SCREENS: readonly (keyof Routes)[] = ['Gate', 'Grant', 'Settings', 'About'];
+export const PARENT_SCREENS: readonly (keyof Routes)[] = ['Gate', 'Grant', 'Settings', 'Downloads', 'About'];
 
 export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 

@@ -11,7 +11,8 @@ import { useTouchTarget } from '../touch/useTouchTarget';
 import { PageCorner } from './PageCorner';
 import { type Step, stepOf } from './swipe';
 
-const TURN = { duration: 420, easing: Easing.out(Easing.cubic), reduceMotion: ReduceMotion.Never };
+const TURN_MS = 420;
+const TURN = { easing: Easing.out(Easing.cubic), reduceMotion: ReduceMotion.Never };
 /** A finger that has moved less than this is only resting. */
 const TREMOR = 8;
 
@@ -25,6 +26,7 @@ type PagerProps<Page> = {
   readonly renderPage: (page: Page, index: number) => ReactElement;
   /** The showing page's handle. */
   readonly testID?: string;
+  readonly turnMs?: number;
 };
 
 function fade(distance: number): ViewStyle {
@@ -32,7 +34,8 @@ function fade(distance: number): ViewStyle {
   return { opacity: Math.max(0, 1 - Math.abs(distance)) };
 }
 
-function SizedPager<Page>({ pages, index, onTurn, renderPage, testID }: PagerProps<Page>): ReactElement {
+function SizedPager<Page>(props: PagerProps<Page>): ReactElement {
+  const { pages, index, onTurn, renderPage, testID, turnMs = TURN_MS } = props;
   const { width, height } = useStage();
   const calm = useReduceMotion();
   const [firstIndex] = useState(index);
@@ -43,7 +46,7 @@ function SizedPager<Page>({ pages, index, onTurn, renderPage, testID }: PagerPro
   function rest(): void {
     const target = -index * width;
     const far = Math.abs(offset.get() - target) > 2 * width;
-    offset.set(far ? target : withTiming(target, TURN));
+    offset.set(far ? target : withTiming(target, { ...TURN, duration: turnMs }));
   }
   const restOnPage = useEffectEvent(rest);
   useEffect(() => restOnPage(), [index]);

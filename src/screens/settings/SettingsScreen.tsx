@@ -61,6 +61,12 @@ export function SettingsScreen(): ReactElement {
               onChange={(wifiOnlyVideos) => settings.save({ wifiOnlyVideos })}
             />
             <PageRow
+              testID="open-downloads"
+              icon="download-outline"
+              label={t('downloads')}
+              onPress={() => go.open('Downloads')}
+            />
+            <PageRow
               testID="open-about"
               icon="information-circle-outline"
               label={t('about')}

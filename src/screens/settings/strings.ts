@@ -14,6 +14,7 @@ export const useSettingsStrings = declareStrings('settings', {
     soundDetail: "The same switch as your child's",
     wifiOnly: 'Videos on Wi-Fi only',
     wifiOnlyDetail: 'Pictures and books use any network',
+    downloads: 'Downloads',
     about: 'About this app',
   },
   tr: {
@@ -29,6 +30,7 @@ export const useSettingsStrings = declareStrings('settings', {
     soundDetail: 'Çocuğunuzun ses düğmesiyle aynı',
     wifiOnly: 'Videolar yalnızca Wi-Fi ile',
     wifiOnlyDetail: 'Resimler ve kitaplar her ağda iner',
+    downloads: 'İndirilenler',
     about: 'Uygulama hakkında',
   },
 });

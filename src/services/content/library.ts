@@ -43,9 +43,11 @@ export type Library = Pick<Shelf, 'hold'> &
     readonly useStatus: UseBoundStore<Omit<StoreApi<LibraryState>, 'setState'>>;
     /** Reads the list, clears strays, resumes the queue and checks the catalog if that is due. Runs once. */
     readonly start: () => Promise<void>;
+    readonly hasHost: boolean;
+    readonly freeBytes: FileStore['freeBytes'];
     readonly check: () => Promise<void>;
-    /** Retries a failed item, or brings back a deleted one. */
-    readonly request: (id: string) => void;
+    /** Retries failed items, or brings back deleted ones. */
+    readonly request: (ids: readonly string[]) => void;
     readonly remove: (id: string) => Promise<void>;
     readonly reportUnplayable: (folder: string) => void;
   };
@@ -144,15 +146,18 @@ export function createLibrary(surroundings: Surroundings): Library {
     useProgress: queue.useProgress,
     hold: shelf.hold,
     start,
+    hasHost: baseUrl !== null,
+    freeBytes: files.freeBytes,
     async check() {
       await start();
       checkOwed = true;
       await fetchCatalog(0);
     },
-    request(id) {
-      if (!shelf.find(id)?.listed) return;
-      shelf.change(id, wanted);
-      shelf.saveNow();
+    request(ids) {
+      const asked = new Set(ids);
+      shelf.replaceAll(
+        shelf.use.getState().map((item) => (asked.has(item.id) && item.listed ? wanted(item) : item)),
+      );
       queue.review();
     },
     async remove(id) {

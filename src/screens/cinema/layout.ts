@@ -1,0 +1,31 @@
+import { SPACE } from '@/constants/sizes';
+import { layOutGame } from '@/kit/game/gameLayout';
+import type { Stage } from '@/kit/screen/stageLayout';
+import { type Box, inset } from '@/utils/geometry';
+import { gridCells } from '@/utils/grid';
+
+export const FILMS_PER_PAGE = 6;
+
+/** A card's width over its height. */
+const CARD_SHAPE = 1.4;
+
+export function layOutFilms(stage: Stage, count: number): Box[] {
+  const area = inset(layOutGame(stage).area, 0, SPACE.xs);
+  // The grid makes squares, so it is given a narrowed area and its cells are widened again.
+  const narrowed = { ...area, x: area.x / CARD_SHAPE, width: area.width / CARD_SHAPE };
+  const cells = gridCells(count, narrowed, { largest: 180 * stage.unit, gap: SPACE.xs * stage.unit });
+  return cells.map((cell) => ({ ...cell, x: cell.x * CARD_SHAPE, width: cell.width * CARD_SHAPE }));
+}
+
+/** With nothing to show: the guides on the floor, and the thing that they wait at beside or above them. */
+export function layOutWaiting({ board, portrait }: Stage): { readonly guides: Box; readonly thing: Box } {
+  const part = (x: number, y: number, width: number, height: number): Box => ({
+    x: board.x + board.width * x,
+    y: board.y + board.height * y,
+    width: board.width * width,
+    height: board.height * height,
+  });
+  return portrait
+    ? { thing: part(0.05, 0.04, 0.9, 0.52), guides: part(0.12, 0.6, 0.76, 0.38) }
+    : { thing: part(0.42, 0.02, 0.58, 0.72), guides: part(0, 0.34, 0.42, 0.64) };
+}
