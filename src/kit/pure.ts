@@ -10,6 +10,7 @@ export * from '@/utils/random';
 
 export * from './find/question';
 export * from './game/gameLayout';
+export * from './guides/art/elaBarefoot';
 export * from './guides/pairLayout';
 export * from './guides/portraits';
 export * from './guides/poses';

@@ -7,7 +7,7 @@ import { gridCells } from '@/utils/grid';
 
 import { layOutGame } from '../game/gameLayout';
 import { Companions } from '../guides/Companions';
-import { HOP, type Move, WOBBLE } from '../motion/moves';
+import { FADE_IN, HOP, WOBBLE } from '../motion/moves';
 import { Moving } from '../motion/Moving';
 import { useStage } from '../screen/stage';
 import { ItemCard, Piece } from './Piece';
@@ -16,7 +16,6 @@ import { type Findable, type FindRound, type FindRules, useFindRound } from './u
 /** How a piece answers each outcome of `choose`. */
 export const REPLIES = { right: HOP, miss: WOBBLE, ignored: undefined } as const;
 
-const FADE_IN: Move = { frames: [{ opacity: 0 }, { opacity: 1 }], ms: 300 };
 const LARGEST_CARD = 150;
 
 type FindBoardProps<Item extends Findable> = {
@@ -60,7 +59,8 @@ export function FindGame<Item extends Findable>({ family, ...rules }: FindGamePr
   const { guides, bubble, area } = layOutGame(stage);
   const round = useFindRound(rules);
   const { choices, answer } = round.question;
-  const grid = { largest: LARGEST_CARD * stage.unit, gap: SPACE.s };
+  const columns = choices.length === 3 && !stage.portrait ? 3 : undefined;
+  const grid = { largest: LARGEST_CARD * stage.unit, gap: SPACE.s, columns };
   return (
     <>
       <FindBoard round={round} boxes={gridCells(choices.length, inset(area, 0, SPACE.s), grid)}>

@@ -43,3 +43,5 @@ export const APPEAR: Move = {
   ms: 300,
   easing: 'ease-out',
 };
+
+export const FADE_IN: Move = { frames: [{ opacity: 0 }, { opacity: 1 }], ms: 300 };

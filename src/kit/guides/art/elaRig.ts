@@ -3,8 +3,8 @@ import { art, type Art, dot, group, mirrored, oval, shape, slab, softShape, star
 import { type Bone, bone, type Face, type Piece, type Rig } from '../rig';
 import { CORAL, DARK, eyes, groundShadow, MOUTH, TONGUE } from './features';
 
-const SKIN = '#F7CFAE';
-const SKIN_SHADE = '#E9B088';
+export const SKIN = '#F7CFAE';
+export const SKIN_SHADE = '#E9B088';
 const HAIR = '#6B4231';
 const HAIR_SHINE = '#8A5A44';
 const DRESS = '#F6CB5B';
@@ -56,7 +56,7 @@ function head(x: number, y: number, face: Face): Bone {
 }
 
 /** Lines of skin, as path and width, with one darker rim round them all so that a hand shows against a cheek. */
-function flesh(lines: readonly (readonly [string, number])[]): string {
+export function flesh(lines: readonly (readonly [string, number])[]): string {
   const pass = (colour: string, extra: number): string =>
     lines.map(([path, width]) => stroke(path, colour, width + extra)).join('');
   return pass(SKIN_SHADE, 3) + pass(SKIN, 0);
@@ -137,13 +137,13 @@ const PINAFORE = art(
 );
 
 /** The near arm is on the side she faces. */
-export function standingEla(near: Hand, far: Hand): Rig {
+export function standingEla(near: Hand, far: Hand, legs: Art = LEGS): Rig {
   return (face) => [
     bone(
       'feet',
       0,
       0,
-      art([-72, -96, 144, 108], groundShadow(0, 72).markup, LEGS.markup),
+      art([-72, -96, 144, 108], groundShadow(0, 72).markup, legs.markup),
       bone(
         'waist',
         0,

@@ -1,0 +1,69 @@
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import {
+  type Box,
+  FindGame,
+  type Hearable,
+  ListenBoard,
+  ListenOrFind,
+  makeQuestion,
+  Picture,
+  placeAt,
+  useCurrentLanguage,
+  Writing,
+} from '@/kit';
+
+import { ALPHABETS, type Letter } from './alphabets';
+import { askLines, inviteLines, tellLines } from './lines';
+
+function LetterFace({ letter, box }: { readonly letter: Letter; readonly box: Box }): ReactElement {
+  const { x, y, width, height } = box;
+  // The line is taller than its letters, so that no phone clips a dot or a cedilla.
+  const line = { x: x - width * 0.1, y: y - height * 0.1, width: width * 1.2, height: height * 0.68 };
+  return (
+    <>
+      <Picture source={letter.picture} box={{ x, y: y + height * 0.52, width, height: height * 0.5 }} />
+      <Writing
+        kind="title"
+        allowFontScaling={false}
+        style={[placeAt(line), styles.letters, { fontSize: height * 0.5, lineHeight: line.height }]}
+      >
+        {letter.capital + letter.small}
+      </Writing>
+    </>
+  );
+}
+
+function toItem(letter: Letter): Hearable {
+  const { id } = letter;
+  return {
+    id,
+    label: tellLines[id],
+    tell: [tellLines[id]],
+    example: letter.picture,
+    ask: [askLines[id]],
+    draw: (box) => <LetterFace letter={letter} box={box} />,
+  };
+}
+
+export default function Letters(): ReactElement {
+  const language = useCurrentLanguage();
+  const letters = useMemo(() => ALPHABETS[language].map(toItem), [language]);
+  // The keys start afresh in a new language, whose alphabet may lack the letter being asked for.
+  return (
+    <ListenOrFind
+      family="orange"
+      listen={<ListenBoard key={language} items={letters} family="blue" invitation={inviteLines.touch} />}
+      find={
+        <FindGame<Hearable>
+          key={language}
+          family="blue"
+          deal={(last) => makeQuestion(letters, 3, last, Math.random)}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ letters: { textAlign: 'center', pointerEvents: 'none' } });
