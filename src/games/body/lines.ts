@@ -5,7 +5,7 @@ export const tellLines = declareLines('body-name', {
   eyes: ela('I see with my eyes.', 'Ben gözlerimle görürüm.'),
   ears: ela('I hear with my ears.', 'Ben kulaklarımla duyarım.'),
   nose: ela('I smell with my nose.', 'Bak, bu benim küçük burnum.'),
-  mouth: ela('I eat with my mouth.', 'Ben ağzımla yemek yerim.'),
+  mouth: ela('I use my mouth to eat.', 'Ben ağzımla yemek yerim.'),
   head: ela('This is my head.', 'Bak, burası benim başım.'),
   hands: ela('I clap with my hands.', 'Ben ellerimle alkışlarım.'),
   tummy: ela('This is my tummy.', 'Bak, burası benim karnım.'),
@@ -15,7 +15,7 @@ export const tellLines = declareLines('body-name', {
 
 export const askLines = declareLines('body-find', {
   hair: ela('Can you find my hair?', 'Saçlarım nerede, göster bakalım!'),
-  eyes: ela('Where are my eyes?', 'Gözlerim nerede, göster bakalım!'),
+  eyes: ela('Can you find my eyes?', 'Gözlerim nerede, göster bakalım!'),
   ears: ela('Can you find my ears?', 'Kulaklarım nerede, göster bakalım!'),
   nose: ela('Where is my nose?', 'Burnum nerede, göster bakalım!'),
   mouth: ela('Can you find my mouth?', 'Ağzım nerede, göster bakalım!'),

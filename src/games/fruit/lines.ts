@@ -18,7 +18,7 @@ export const praiseLines = declareLines('fruit-praise', {
   banana: ela('Yes, you found the banana!', 'Aferin sana, muzu buldun!'),
   pear: ela('Well done, a juicy pear!', 'Harika, armudu buldun!'),
   strawberry: ela('Lovely, a sweet strawberry!', 'Aferin, çileği buldun!'),
-  grapes: ela('Yes, you found the grapes!', 'Harika, üzümü buldun!'),
+  grapes: ela('Yes, you found the grapes!', 'Aferin sana, mor üzümleri buldun!'),
   orange: ela('Well done, a round orange!', 'Aferin, portakalı buldun!'),
   watermelon: ela('Lovely, a slice of watermelon!', 'Harika, karpuzu buldun!'),
   cherries: ela('Yes, you found the cherries!', 'Aferin, kirazları buldun!'),

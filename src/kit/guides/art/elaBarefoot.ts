@@ -28,7 +28,7 @@ const BAREFOOT: Posture = {
     waist: { y: -50 },
     head: { scale: 0.8 },
     blink: { y: -6, scale: 1.18 },
-    mouth: { y: 5, scale: 1.15 },
+    mouth: { y: 3 },
     nearArm: { rotate: -58 },
     nearForearm: { rotate: -14, scale: 1.15 },
     farArm: { rotate: 58 },
