@@ -8,7 +8,7 @@ export { loadable } from '@/utils/loadable';
 export { FindBoard, FindGame, REPLIES } from './find/FindBoard';
 export { type Hearable, ListenBoard, ListenOrFind, useInvitation } from './find/ListenOrFind';
 export { ItemCard, Piece } from './find/Piece';
-export { type Findable, type FindRound, FINDS_IN_A_ROUND, useFindRound } from './find/useFindRound';
+export { type Findable, type FindRound, useFindRound } from './find/useFindRound';
 export { type Prompt, usePrompt } from './find/usePrompt';
 export { type Game, type GameProps, useInnerBack } from './game/game';
 export { Meadow } from './game/Meadow';

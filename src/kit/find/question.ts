@@ -1,5 +1,7 @@
 import { pick, pickAnother, type Random, shuffled } from '@/utils/random';
 
+export const FINDS_IN_A_ROUND = 5;
+
 type Named = { readonly id: string };
 
 export type Question<Item extends Named> = {

@@ -9,7 +9,7 @@ import type { Utterance } from '../sound/director';
 import { useDirector } from '../sound/useDirector';
 import { touches } from '../touch/touches';
 import type { Line } from '../voice/line';
-import type { Question } from './question';
+import { FINDS_IN_A_ROUND, type Question } from './question';
 import { usePrompt } from './usePrompt';
 
 /** Something to find: how it looks, what a screen reader calls it, and how it is asked for. */
@@ -44,7 +44,6 @@ export type FindRound<Item extends Findable> = {
   readonly guides: Pick<CompanionsProps, 'ela' | 'bobi' | 'wanted' | 'onTap'>;
 };
 
-export const FINDS_IN_A_ROUND = 5;
 const PRAISE_MS = 1800;
 
 /** Question after question, with a celebration at every fifth. */
