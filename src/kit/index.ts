@@ -36,7 +36,7 @@ export { useIdle } from './screen/useIdle';
 export { useLater } from './screen/useLater';
 export { useSounding, type Utterance } from './sound/director';
 export type { Effect } from './sound/library';
-export { useDirector } from './sound/useDirector';
+export { useDirector, useWarmed } from './sound/useDirector';
 export { useCurrentLanguage, useSoundOn } from './stores/settings';
 export { Draggable } from './touch/Draggable';
 export type { Ending, Finger } from './touch/router';

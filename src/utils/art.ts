@@ -70,6 +70,12 @@ export function dot(x: number, y: number, radius: number, fill: string, opacity:
   return oval(x, y, radius, radius, fill, opacity);
 }
 
+/** A circle as path data, so that many can be one shape. */
+export function circlePath(x: number, y: number, radius: number): string {
+  const half = `a${radius} ${radius} 0 1 0`;
+  return `M${x - radius} ${y}${half} ${2 * radius} 0${half} ${-2 * radius} 0z`;
+}
+
 export function slab(
   x: number,
   y: number,

@@ -17,11 +17,6 @@ export type Mark = {
 /** Marks from back to front, within a view box. */
 export type Painting = { readonly box: Box; readonly marks: readonly Mark[] };
 
-export function circlePath(x: number, y: number, radius: number): string {
-  const half = `a${radius} ${radius} 0 1 0`;
-  return `M${x - radius} ${y}${half} ${2 * radius} 0${half} ${-2 * radius} 0z`;
-}
-
 function gradientMarkup(gradient: Gradient, id: string): string {
   const stops = gradient.colours.map((colour, index, all) => {
     const opacity = parseInt(colour.slice(7) || 'FF', 16) / 255;

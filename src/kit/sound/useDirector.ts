@@ -2,7 +2,7 @@ import { use, useEffect, useMemo } from 'react';
 
 import { IsShowingNow, useShowing } from '../screen/showing';
 import type { Director } from './director';
-import type { Music } from './library';
+import type { Effect, Music } from './library';
 import { director, useAudible } from './sound';
 
 export type ScreenSound = Pick<Director, 'speak' | 'speakNext' | 'effect' | 'warm'>;
@@ -33,4 +33,12 @@ export function useMusic(music: Music | null): void {
     director.playMusic(wanted);
     return director.stopMusic;
   }, [wanted]);
+}
+
+/** Keeps these effects loaded, again after each hush, so that they start without delay. */
+export function useWarmed(effects: readonly Effect[]): void {
+  const wanted = [useShowing(), useAudible()].every(Boolean);
+  useEffect(() => {
+    if (wanted) director.warm(effects);
+  }, [wanted, effects]);
 }

@@ -1,0 +1,52 @@
+import { type ReactElement, useRef } from 'react';
+
+import {
+  Companions,
+  type Effect,
+  layOutGame,
+  Meadow,
+  useDirector,
+  usePose,
+  usePrompt,
+  useStage,
+  useWarmed,
+} from '@/kit';
+
+import { drawBalloon } from './art';
+import { Lane } from './components/Lane';
+import { lines, poppedLines } from './lines';
+import { type BalloonColour, lanesOn } from './rules';
+
+/** Ela names a colour no more often than this, so that quick popping is not all talk. */
+const QUIET_MS = 7000;
+const CLAP_MS = 1600;
+const SOUNDS: readonly Effect[] = ['pop'];
+const ASK = { key: 'pop', say: [lines.ask], wanted: { id: 'balloon', picture: drawBalloon('red') } };
+
+export default function Balloons(): ReactElement {
+  const stage = useStage();
+  const { guides, bubble } = layOutGame(stage);
+  const { effect, speak } = useDirector();
+  const prompt = usePrompt(ASK);
+  const [pose, strike] = usePose<'clap'>();
+  const praisedAt = useRef(-Infinity);
+  useWarmed(SOUNDS);
+
+  const pop = (colour: BalloonColour): void => {
+    effect('pop');
+    if (performance.now() - praisedAt.current < QUIET_MS) return;
+    praisedAt.current = performance.now();
+    speak(poppedLines[colour]);
+    strike('clap', CLAP_MS);
+  };
+
+  return (
+    <>
+      <Meadow family="blue" />
+      <Companions box={guides} bubbleBox={bubble} ela={pose} bobi={pose && 'wag'} {...prompt.guides} />
+      {lanesOn(stage).map((lane, index) => (
+        <Lane key={index} index={index} lane={lane} onPop={pop} />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+
+import {
+  atOrigin,
+  type Box,
+  createDeck,
+  Drawing,
+  type Move,
+  Moving,
+  Tappable,
+  useReduceMotion,
+  useShowing,
+} from '@/kit';
+
+import { drawBalloon, drawPetals, RUBBER } from '../art';
+import { type BalloonColour, blowUp, flightOf, MOST_LANES } from '../rules';
+import { useStrings } from '../strings';
+
+const POP: Move = { frames: [{ opacity: 1 }, { scale: 1.18, opacity: 0 }], ms: 140, easing: 'ease-out' };
+const FADE: Move = { frames: [{ opacity: 1 }, { opacity: 0 }], ms: 500, easing: 'ease-out' };
+const SCATTER: Move = {
+  frames: [{ scale: 0.7 }, { scale: 1.25 }, { y: 14, scale: 1.4, opacity: 0 }],
+  ms: 800,
+  easing: 'ease-out',
+};
+const NEXT_BALLOON_MS = 1000;
+
+const nextColour = createDeck(Object.keys(RUBBER) as BalloonColour[], Math.random);
+
+type LaneProps = {
+  readonly index: number;
+  readonly lane: Box;
+  readonly onPop: (colour: BalloonColour) => void;
+};
+
+/** One balloon after another. A missed one simply fades, and the next comes just the same. */
+export function Lane({ index, lane, onPop }: LaneProps): ReactElement {
+  const t = useStrings();
+  const calm = useReduceMotion();
+  const showing = useShowing();
+  const [balloon, setBalloon] = useState(() => blowUp(index + 1, nextColour(), Math.random));
+  const [lastPopped, setLastPopped] = useState<number>();
+  const { number, colour, lifeMs } = balloon;
+  const popped = lastPopped === number;
+  const { box, move } = flightOf(balloon, lane, calm);
+
+  const replace = useEffectEvent(() => setBalloon(blowUp(number + MOST_LANES, nextColour(), Math.random)));
+  useEffect(() => {
+    if (!showing) return;
+    const timer = setTimeout(replace, popped ? NEXT_BALLOON_MS : lifeMs);
+    return () => clearTimeout(timer);
+    // A new size or a change of reduce motion starts the flight again, and the wait with it.
+  }, [showing, number, popped, lifeMs, calm, box.y]);
+
+  const pop = (): void => {
+    setLastPopped(number);
+    onPop(colour);
+  };
+  const gone = calm ? FADE : POP;
+  const skin = { ...atOrigin(box), height: box.width * 1.15 };
+  return (
+    <Moving key={number} box={box} move={move}>
+      <Tappable box={skin} label={t(colour)} testID={`balloon-${number}`} enabled={!popped} onDown={pop}>
+        {() => (
+          <Moving box={atOrigin(box)} move={popped ? gone : undefined}>
+            <Drawing art={drawBalloon(colour)} />
+          </Moving>
+        )}
+      </Tappable>
+      {popped && !calm && (
+        <Moving box={skin} move={SCATTER} testID="petals">
+          <Drawing art={drawPetals(colour)} />
+        </Moving>
+      )}
+    </Moving>
+  );
+}
