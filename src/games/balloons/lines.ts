@@ -11,6 +11,6 @@ export const poppedLines = declareLines('balloons-popped', {
   yellow: ela('You popped a yellow balloon!', 'Sarı balonu patlattın!'),
   green: ela('You popped a green balloon!', 'Yeşil balonu patlattın!'),
   blue: ela('You popped a blue balloon!', 'Mavi balonu patlattın!'),
-  purple: ela('You popped a purple balloon!', 'Mor balonu patlattın!'),
+  purple: ela('You popped a purple balloon!', 'Mor renkli balon patladı!'),
   pink: ela('You popped a pink balloon!', 'Pembe balonu patlattın!'),
 });

@@ -2,18 +2,18 @@ import { bobi, declareLines, ela } from '@/kit/pure';
 
 /** These are also the swatches' labels. */
 export const colourLines = declareLines('colouring-colour', {
-  red: ela('This colour is red.', 'Bu renk kırmızı.'),
-  orange: ela('This colour is orange.', 'Bu renk turuncu.'),
-  yellow: ela('This colour is yellow.', 'Bu renk sarı.'),
-  green: ela('This colour is green.', 'Bu renk yeşil.'),
-  'light-blue': ela('This colour is light blue.', 'Bu renk açık mavi.'),
-  'dark-blue': ela('This colour is dark blue.', 'Bu renk koyu mavi.'),
-  purple: ela('This colour is purple.', 'Bu renk mor.'),
-  pink: ela('This colour is pink.', 'Bu renk pembe.'),
-  brown: ela('This colour is brown.', 'Bu renk kahverengi.'),
-  grey: ela('This colour is grey.', 'Bu renk gri.'),
-  black: ela('This colour is black.', 'Bu renk siyah.'),
-  white: ela('This colour is white.', 'Bu renk beyaz.'),
+  red: ela('This colour is red.', 'İşte sana kırmızı boya!'),
+  orange: ela('This colour is orange.', 'İşte sana turuncu boya!'),
+  yellow: ela('This colour is yellow.', 'İşte sana sarı boya!'),
+  green: ela('This colour is green.', 'İşte sana yeşil boya!'),
+  'light-blue': ela('This colour is light blue.', 'İşte sana açık mavi boya!'),
+  'dark-blue': ela('This colour is dark blue.', 'İşte sana koyu mavi boya!'),
+  purple: ela('This colour is purple.', 'İşte sana mor boya!'),
+  pink: ela('This colour is pink.', 'İşte sana pembe boya!'),
+  brown: ela('This colour is brown.', 'İşte sana kahverengi boya!'),
+  grey: ela('This colour is grey.', 'İşte sana gri boya!'),
+  black: ela('This colour is black.', 'İşte sana siyah boya!'),
+  white: ela('This colour is white.', 'İşte sana beyaz boya!'),
 });
 
 /** These are also the menu's labels. */
