@@ -26,14 +26,19 @@ export async function ffmpeg(args: readonly string[]): Promise<string> {
   return stderr;
 }
 
-/** Integrated loudness (EBU R 128) and true peak of a file, mixed down to mono. */
-export async function measureLoudness(file: string): Promise<Loudness> {
+/** Integrated loudness (EBU R 128) and true peak of a file, mixed down to mono. `null` for silence. */
+export async function findLoudness(file: string): Promise<Loudness | null> {
   // The meter reads 400 ms blocks, so a shorter clip would measure as silence without the padding.
   const meter = 'aformat=channel_layouts=mono,apad=whole_dur=0.5,ebur128=peak=true:framelog=verbose';
-  const log = await ffmpeg(['-i', file, '-af', meter, '-f', 'null', '-']);
+  const log = await ffmpeg(['-i', file, '-vn', '-af', meter, '-f', 'null', '-']);
   const summary = /I:\s+(-?[\d.]+) LUFS[\s\S]*Peak:\s+(-?[\d.]+) dBFS/.exec(log);
-  if (!summary) throw new Error(`${file} is silent, so it cannot be levelled.`);
-  return { lufs: Number(summary[1]), peakDb: Number(summary[2]) };
+  return summary && { lufs: Number(summary[1]), peakDb: Number(summary[2]) };
+}
+
+export async function measureLoudness(file: string): Promise<Loudness> {
+  const loudness = await findLoudness(file);
+  if (!loudness) throw new Error(`${file} is silent, so it cannot be levelled.`);
+  return loudness;
 }
 
 /** Writes mono AAC at the wanted loudness, or quieter where its peaks would pass the ceiling. */

@@ -1,20 +1,27 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import sirv from 'sirv';
 
 export type FolderServer = { readonly url: string; readonly close: () => void };
 
-/** Serves a folder on the loopback address. Port 0 takes any free one. */
-export async function serveFolder(folder: string, port: number = 0): Promise<FolderServer> {
-  const server = createServer(sirv(folder, { dev: true, etag: true })).listen(port, '127.0.0.1');
-  await once(server, 'listening');
+/** Starts a server, on the loopback address unless told otherwise. Port 0 takes any free one. */
+export async function listen(
+  server: Server,
+  port: number = 0,
+  address: string = '127.0.0.1',
+): Promise<FolderServer> {
+  await once(server.listen(port, address), 'listening');
   return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    url: `http://${address}:${(server.address() as AddressInfo).port}`,
     close() {
       server.closeAllConnections();
       server.close();
     },
   };
+}
+
+export function serveFolder(folder: string, port?: number): Promise<FolderServer> {
+  return listen(createServer(sirv(folder, { dev: true, etag: true })), port);
 }

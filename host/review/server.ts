@@ -1,0 +1,118 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { createServer } from 'node:http';
+
+import { getRequestListener } from '@hono/node-server';
+import { serveStatic } from '@hono/node-server/serve-static';
+import { Hono } from 'hono';
+import { csrf } from 'hono/csrf';
+import { HTTPException } from 'hono/http-exception';
+import { secureHeaders } from 'hono/secure-headers';
+import * as v from 'valibot';
+
+import { type FolderServer, listen } from '../../scripts/lib/serveFolder';
+import { LANGUAGES } from '../../src/constants/languages';
+import { itemsFolder, needsReview, readEntry, readLibrary } from '../library';
+import { Refusal } from '../refusal';
+import { decide } from './decide';
+import { type Draft, itemPage, listPage, problemPage } from './pages';
+import { reportOn } from './report';
+import { FONTS, STYLE } from './style';
+
+const Line = v.pipe(
+  v.optional(v.string(), ''),
+  v.transform((text) => text.replace(/\p{Cc}+/gu, ' ')),
+);
+
+const FormSchema = v.object({
+  verdict: v.picklist(['approved', 'rejected']),
+  hash: v.string(),
+  by: Line,
+  note: Line,
+  checked: v.array(v.picklist(LANGUAGES)),
+});
+
+const SELF = ["'self'"];
+
+const HEADERS = secureHeaders({
+  referrerPolicy: 'same-origin',
+  strictTransportSecurity: false,
+  contentSecurityPolicy: {
+    defaultSrc: SELF,
+    imgSrc: [...SELF, 'data:'],
+    scriptSrc: ["'none'"],
+    formAction: SELF,
+    frameAncestors: ["'none'"],
+  },
+});
+
+function reviewApp(library: string, root: string, reviewer: string): Hono {
+  const app = new Hono().basePath(root);
+  let lastName = reviewer;
+
+  async function pageOf(id: string, draft: Draft): Promise<string> {
+    const entry = await readEntry(library, id);
+    return itemPage(root, entry, await reportOn(entry), draft);
+  }
+
+  app.use(HEADERS, csrf(), async (c, next) => {
+    // Another name for this address is a site that has pointed its own name here.
+    if (!['127.0.0.1', 'localhost'].includes(new URL(c.req.url).hostname)) throw new HTTPException(403);
+    c.header('Cache-Control', 'no-store');
+    await next();
+  });
+  app.get('/next', async (c) => {
+    const next = (await readLibrary(library)).entries.find(needsReview);
+    return c.redirect(next ? `${root}/items/${next.id}` : `${root}/all`);
+  });
+  app.get('/all', async (c) => c.html(listPage(root, await readLibrary(library))));
+  app.get('/items/:id', async (c) => c.html(await pageOf(c.req.param('id'), { by: lastName })));
+  app.post('/items/:id', async (c) => {
+    const form = new URLSearchParams(await c.req.text());
+    const decision = v.safeParse(FormSchema, {
+      ...Object.fromEntries(form),
+      checked: form.getAll('checked'),
+    });
+    if (!decision.success) throw new HTTPException(400);
+    try {
+      await decide(library, c.req.param('id'), decision.output, new Date());
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      return c.html(await pageOf(c.req.param('id'), { ...decision.output, problem: error.message }), 409);
+    }
+    lastName = decision.output.by;
+    return c.redirect(`${root}/next`, 303);
+  });
+  app.get('/style.css', (c) => c.body(STYLE, 200, { 'Content-Type': 'text/css' }));
+  for (const [name, file] of Object.entries(FONTS))
+    app.get(`/fonts/${name}`, async (c) =>
+      c.body(await readFile(require.resolve(file)), 200, { 'Content-Type': 'font/ttf' }),
+    );
+  app.get(
+    '/files/*',
+    serveStatic({
+      root: itemsFolder(library),
+      rewriteRequestPath: (path) => path.slice(`${root}/files`.length),
+    }),
+  );
+  app.onError((error, c) =>
+    error instanceof HTTPException ? error.getResponse() : c.html(problemPage(root, error.message), 500),
+  );
+  return app;
+}
+
+export type ReviewOptions = { readonly id?: string; readonly reviewer?: string; readonly port?: number };
+
+/** Listens on loopback only, under an address that no other site or user of this computer can guess. */
+export async function serveReview(
+  library: string,
+  { id, reviewer = '', port }: ReviewOptions = {},
+): Promise<FolderServer> {
+  await (id ? readEntry(library, id) : readLibrary(library));
+  const root = `/${randomUUID()}`;
+  const answer = getRequestListener(reviewApp(library, root, reviewer).fetch, {
+    overrideGlobalObjects: false,
+  });
+  const { url, close } = await listen(createServer(answer), port);
+  return { url: `${url}${root}/${id ? `items/${id}` : 'next'}`, close };
+}
