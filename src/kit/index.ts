@@ -10,12 +10,14 @@ export { type Hearable, ListenBoard, ListenOrFind, useInvitation } from './find/
 export { ItemCard, Piece } from './find/Piece';
 export { type Findable, type FindRound, useFindRound } from './find/useFindRound';
 export { type Prompt, usePrompt } from './find/usePrompt';
+export { Carried } from './game/Carried';
 export { type Game, type GameProps, useInnerBack } from './game/game';
 export { Meadow } from './game/Meadow';
 export { Modes } from './game/Modes';
 export { MoreArrow } from './game/MoreArrow';
 export { type MenuChoice, PictureMenu } from './game/PictureMenu';
 export { nextPraise, useCelebration } from './game/useCelebration';
+export { useLiveState } from './game/useLiveState';
 export { usePages } from './game/usePages';
 export { Bobi } from './guides/Bobi';
 export type { Wanted } from './guides/Bubble';

@@ -1,13 +1,12 @@
 import { bobi, declareLines, ela } from '@/kit/pure';
 
 export const lines = declareLines('homes', {
-  begin: bobi('Take each animal to its home!', 'Hayvanları evlerine götürelim!'),
   everyone: ela('Now everyone is at home!', 'Artık herkes kendi evinde!'),
 });
 
 export const askLines = declareLines('homes-ask', {
   dog: bobi('Where does the dog live?', 'Köpek nerede yaşar?'),
-  cat: bobi('Where does the cat sleep?', 'Kedi nerede uyur?'),
+  cat: bobi('Where does the cat sleep?', 'Kedinin yatağı nerede?'),
   cow: bobi('Where does the cow live?', 'İnek nerede yaşar?'),
   sheep: bobi('Where does the sheep live?', 'Koyun nerede yaşar?'),
   pig: bobi('Where does the pig live?', 'Domuz nerede yaşar?'),
@@ -15,7 +14,7 @@ export const askLines = declareLines('homes-ask', {
   duck: bobi('Where does the duck live?', 'Ördek nerede yaşar?'),
   frog: bobi('Where does the frog live?', 'Kurbağa nerede yaşar?'),
   bird: bobi('Where does the bird live?', 'Kuş nerede yaşar?'),
-  owl: bobi('Where does the owl live?', 'Baykuş nerede yaşar?'),
+  owl: bobi('Where does the owl live?', 'Baykuşun evi nerede?'),
 });
 
 export const arrivalLines = declareLines('homes-arrival', {
@@ -24,7 +23,7 @@ export const arrivalLines = declareLines('homes-arrival', {
   cow: ela('The cow lives in a barn.', 'İnek ahırda yaşar.'),
   sheep: ela('The sheep lives in a field.', 'Koyun çayırda yaşar.'),
   pig: ela('The pig loves its muddy puddle.', 'Domuz çamuru çok sever.'),
-  hen: ela('The hen lives in a henhouse.', 'Tavuk kümeste yaşar.'),
+  hen: ela('The hen lives in a henhouse.', 'Tavuğun evi bu kümes.'),
   duck: ela('The duck lives on a pond.', 'Ördek gölde yaşar.'),
   frog: ela('The frog sits on a lily pad.', 'Kurbağa nilüfer yaprağında oturur.'),
   bird: ela('The bird lives in a nest.', 'Kuş yuvasında yaşar.'),

@@ -6,7 +6,7 @@ export const lines = declareLines('memory', {
 });
 
 export const pairLines = declareLines('memory-pair', {
-  same: ela('Look, they are the same!', 'Bak, ikisi de aynı!'),
-  both: ela('You found them both!', 'İkisini de buldun!'),
+  same: ela('Look, they are the same!', 'Evet, bu resimler aynı!'),
+  both: ela('You found them both!', 'Harika, bir çift buldun!'),
   remembered: ela('Well done, they go together!', 'Aferin, eşini buldun!'),
 });

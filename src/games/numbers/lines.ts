@@ -1,5 +1,7 @@
 import { bobi, declareLines, ela } from '@/kit/pure';
 
+import type { Amount } from './rules';
+
 export const lines = declareLines('numbers', {
   count: bobi('Touch each one and count!', 'Hepsine tek tek dokunup sayalım!'),
   order: bobi("Let's put the numbers in order!", 'Hadi, sayıları sıraya dizelim!'),
@@ -7,7 +9,7 @@ export const lines = declareLines('numbers', {
 });
 
 /** The bare words, for counting aloud. */
-export const wordLines = declareLines('numbers-word', {
+export const wordLines = declareLines<`${Amount}`>('numbers-word', {
   1: ela('One.', 'Bir.'),
   2: ela('Two.', 'İki.'),
   3: ela('Three.', 'Üç.'),
@@ -21,21 +23,21 @@ export const wordLines = declareLines('numbers-word', {
 });
 
 /** Recognise. */
-export const findLines = declareLines('numbers-find', {
-  1: bobi('Where is number one?', 'Bir sayısı nerede?'),
-  2: bobi('Where is number two?', 'İki sayısı nerede?'),
-  3: bobi('Where is number three?', 'Üç sayısı nerede?'),
-  4: bobi('Where is number four?', 'Dört sayısı nerede?'),
-  5: bobi('Where is number five?', 'Beş sayısı nerede?'),
-  6: bobi('Where is number six?', 'Altı sayısı nerede?'),
-  7: bobi('Where is number seven?', 'Yedi sayısı nerede?'),
-  8: bobi('Where is number eight?', 'Sekiz sayısı nerede?'),
-  9: bobi('Where is number nine?', 'Dokuz sayısı nerede?'),
-  10: bobi('Where is number ten?', 'On sayısı nerede?'),
+export const findLines = declareLines<`${Amount}`>('numbers-find', {
+  1: bobi('Where is number one?', 'Göster bakalım, bir nerede?'),
+  2: bobi('Where is number two?', 'Göster bakalım, iki nerede?'),
+  3: bobi('Where is number three?', 'Göster bakalım, üç nerede?'),
+  4: bobi('Where is number four?', 'Göster bakalım, dört nerede?'),
+  5: bobi('Where is number five?', 'Göster bakalım, beş nerede?'),
+  6: bobi('Where is number six?', 'Göster bakalım, altı nerede?'),
+  7: bobi('Where is number seven?', 'Göster bakalım, yedi nerede?'),
+  8: bobi('Where is number eight?', 'Göster bakalım, sekiz nerede?'),
+  9: bobi('Where is number nine?', 'Göster bakalım, dokuz nerede?'),
+  10: bobi('Where is number ten?', 'Göster bakalım, on nerede?'),
 });
 
 /** Place. */
-export const placeLines = declareLines('numbers-place', {
+export const placeLines = declareLines<`${Amount}`>('numbers-place', {
   1: bobi('Please put one in the box.', 'Kutuya bir tane koyalım.'),
   2: bobi('Please put two in the box.', 'Kutuya iki tane koyalım.'),
   3: bobi('Please put three in the box.', 'Kutuya üç tane koyalım.'),
@@ -49,7 +51,7 @@ export const placeLines = declareLines('numbers-place', {
 });
 
 /** Match. */
-export const matchLines = declareLines('numbers-match', {
+export const matchLines = declareLines<`${Amount}`>('numbers-match', {
   1: bobi('Which plate has one on it?', 'Hangi tabakta bir tane var?'),
   2: bobi('Which plate has two on it?', 'Hangi tabakta iki tane var?'),
   3: bobi('Which plate has three on it?', 'Hangi tabakta üç tane var?'),
@@ -63,7 +65,7 @@ export const matchLines = declareLines('numbers-match', {
 });
 
 /** The last number counted is how many there are. */
-export const totalLines = declareLines('numbers-total', {
+export const totalLines = declareLines<`${Amount}`>('numbers-total', {
   1: ela('Yes, there is just one!', 'Evet, tam bir tane var!'),
   2: ela('Yes, there are two of them!', 'Evet, tam iki tane var!'),
   3: ela('Yes, there are three of them!', 'Evet, tam üç tane var!'),

@@ -36,3 +36,16 @@ export function moreArrowBox({ safe, rightCorner, portrait }: Stage): Box {
   const room = safe.height - rightCorner.height;
   return { ...rightCorner, y: safe.y + (portrait ? room - SPACE.m : room / 2) };
 }
+
+export type CarryLayout = { readonly pieces: Box; readonly places: Box };
+
+/** Pieces wait in the upper `share` of the area. Their places are below, and run on under the sound button. */
+export function layOutCarrying(stage: Stage, share: number): CarryLayout {
+  const { area } = layOutGame(stage);
+  const height = area.height * share;
+  const width = stage.safe.x + stage.safe.width - SPACE.s - area.x;
+  return {
+    pieces: { ...area, height },
+    places: { x: area.x, y: area.y + height, width, height: area.height - height },
+  };
+}

@@ -1,0 +1,36 @@
+import { declareStrings } from '@/kit';
+
+export const useStrings = declareStrings('memory', {
+  en: {
+    apple: 'Apple',
+    fish: 'Fish',
+    car: 'Car',
+    chick: 'Chick',
+    butterfly: 'Butterfly',
+    teddy: 'Teddy bear',
+    turtle: 'Turtle',
+    grapes: 'Grapes',
+    rainbow: 'Rainbow',
+    boat: 'Boat',
+    hidden: 'Card {{number}}',
+    '2x2': 'Four cards',
+    '2x3': 'Six cards',
+    '3x4': 'Twelve cards',
+  },
+  tr: {
+    apple: 'Elma',
+    fish: 'Balık',
+    car: 'Araba',
+    chick: 'Civciv',
+    butterfly: 'Kelebek',
+    teddy: 'Oyuncak ayı',
+    turtle: 'Kaplumbağa',
+    grapes: 'Üzüm',
+    rainbow: 'Gökkuşağı',
+    boat: 'Yelkenli',
+    hidden: 'Kart {{number}}',
+    '2x2': 'Dört kart',
+    '2x3': 'Altı kart',
+    '3x4': 'On iki kart',
+  },
+});
