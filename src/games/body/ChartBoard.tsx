@@ -14,6 +14,7 @@ import {
   RADIUS,
   usePose,
   useStage,
+  WOBBLE,
 } from '@/kit';
 
 import { type Chart, onScreen } from './chart';
@@ -28,6 +29,8 @@ type ChartBoardProps = {
 };
 
 const RING_MS = 1500;
+// A ring that only turned would seem to stand still.
+const RING_WOBBLE: Move = { ...WOBBLE, frames: [{}, { x: -8 }, { x: 7 }, { x: -4 }, {}] };
 
 /** A picture of Ela, on which a ring shows the part that was touched. */
 export function ChartBoard({ chart, area, handle, onTap }: ChartBoardProps): ReactElement {
@@ -36,7 +39,7 @@ export function ChartBoard({ chart, area, handle, onTap }: ChartBoardProps): Rea
   const tap = (part: PartItem): Move | undefined => {
     const reply = onTap(part);
     if (reply) ring(part.id, RING_MS);
-    return reply;
+    return reply === WOBBLE ? RING_WOBBLE : reply;
   };
   return (
     <Moving move={FADE_IN}>

@@ -1,4 +1,4 @@
-import picture from '@assets/pictures/raised-hand-light-skin-tone.webp';
+import picture from '@assets/pictures/raised-hand-medium-light-skin-tone.webp';
 
 import { type Game, loadable } from '@/kit';
 

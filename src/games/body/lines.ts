@@ -18,7 +18,7 @@ export const askLines = declareLines('body-find', {
   eyes: ela('Can you find my eyes?', 'Gözlerim nerede, göster bakalım!'),
   ears: ela('Can you find my ears?', 'Kulaklarım nerede, göster bakalım!'),
   nose: ela('Where is my nose?', 'Burnum nerede, göster bakalım!'),
-  mouth: ela('Can you find my mouth?', 'Ağzım nerede, göster bakalım!'),
+  mouth: ela('Show me where my mouth is!', 'Ağzım nerede, göster bakalım!'),
   head: ela('Can you find my head?', 'Başım nerede, göster bakalım!'),
   hands: ela('Where are my hands?', 'Ellerim nerede, göster bakalım!'),
   tummy: ela('Can you find my tummy?', 'Karnım nerede, göster bakalım!'),

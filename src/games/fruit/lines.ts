@@ -5,7 +5,7 @@ export const askLines = declareLines('fruit-find', {
   banana: bobi('Where is the banana?', 'Hadi, sarı muzu bulalım!'),
   pear: bobi('Can you find the green pear?', 'Hadi, armudu bulalım!'),
   strawberry: bobi('Where is the strawberry?', 'Hadi, çileği bulalım!'),
-  grapes: bobi('Can you find the grapes?', 'Hadi, mor üzümü bulalım!'),
+  grapes: bobi('Can you find the grapes?', 'Hadi, bir salkım üzüm bulalım!'),
   orange: bobi('Where is the orange?', 'Portakal nerede, bulalım mı?'),
   watermelon: bobi('Can you find the watermelon?', 'Karpuz nerede, bulalım mı?'),
   cherries: bobi('Where are the cherries?', 'Hadi, kirazları bulalım!'),
@@ -23,7 +23,7 @@ export const praiseLines = declareLines('fruit-praise', {
   watermelon: ela('Lovely, a slice of watermelon!', 'Harika, karpuzu buldun!'),
   cherries: ela('Yes, you found the cherries!', 'Aferin, kirazları buldun!'),
   lemon: ela('Well done, a yellow lemon!', 'Harika, limonu buldun!'),
-  pineapple: ela('Lovely, a big pineapple!', 'Aferin, ananası buldun!'),
+  pineapple: ela('Well done, a big pineapple!', 'Aferin, ananası buldun!'),
 });
 
 export const basketLines = declareLines('fruit-basket', {

@@ -5,6 +5,7 @@ import {
   type Box,
   FindGame,
   type Hearable,
+  type Language,
   ListenBoard,
   ListenOrFind,
   makeQuestion,
@@ -35,21 +36,22 @@ function LetterFace({ letter, box }: { readonly letter: Letter; readonly box: Bo
   );
 }
 
-function toItem(letter: Letter): Hearable {
+function toItem(letter: Letter, language: Language): Hearable {
   const { id } = letter;
   return {
     id,
     label: tellLines[id],
     tell: [tellLines[id]],
     example: letter.picture,
-    ask: [askLines[id]],
+    // Turkish letter names differ by a single sound, and its question has no picture word to tell them apart.
+    ask: language === 'tr' ? [askLines[id], tellLines[id]] : [askLines[id]],
     draw: (box) => <LetterFace letter={letter} box={box} />,
   };
 }
 
 export default function Letters(): ReactElement {
   const language = useCurrentLanguage();
-  const letters = useMemo(() => ALPHABETS[language].map(toItem), [language]);
+  const letters = useMemo(() => ALPHABETS[language].map((letter) => toItem(letter, language)), [language]);
   // The keys start afresh in a new language, whose alphabet may lack the letter being asked for.
   return (
     <ListenOrFind

@@ -1,12 +1,11 @@
-import picture from '@assets/pictures/input-latin-letters.webp';
-
 import { type Game, loadable } from '@/kit';
 
+import { BLOCKS } from './blocks';
 import { nameLines } from './nameLines';
 
 export const letters: Game = {
   id: 'letters',
-  picture,
+  picture: BLOCKS,
   family: 'orange',
   name: nameLines.name,
   code: loadable(() => import('./Letters')),

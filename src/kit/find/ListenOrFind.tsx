@@ -30,6 +30,7 @@ export type Hearable = Findable & {
 };
 
 const MOST_ON_A_PAGE = 12;
+const LARGEST_CARD = 106;
 
 const useStrings = declareStrings('listen-or-find', {
   en: { listen: 'Touch and listen', find: 'Find it' },
@@ -89,11 +90,12 @@ type ListenBoardProps = {
 
 /** Tiles to touch and hear, each with the handle `item-<id>`, in pages of about the same length. */
 export function ListenBoard({ items, family, invitation }: ListenBoardProps): ReactElement {
-  const { guides, bubble, area } = layOutGame(useStage());
+  const stage = useStage();
+  const { guides, bubble, area } = layOutGame(stage);
   const listening = useInvitation(invitation);
   const perPage = Math.ceil(items.length / Math.ceil(items.length / MOST_ON_A_PAGE));
   const { shown, count, turn } = usePages(items, perPage);
-  const boxes = gridCells(shown.length, area, { largest: gridCells(perPage, area)[0]?.width });
+  const boxes = gridCells(shown.length, area, { largest: LARGEST_CARD * stage.unit });
   return (
     <>
       {shown.map((item, place) => {

@@ -7,6 +7,7 @@ import type { Box } from '@/utils/geometry';
 import { gridCells } from '@/utils/grid';
 
 import type { Label } from '../i18n/strings';
+import { useStage } from '../screen/stage';
 import { Tappable } from '../touch/Tappable';
 import { touches } from '../touch/touches';
 
@@ -26,12 +27,12 @@ type PictureMenuProps<Name extends string> = {
   readonly onChoose: (name: Name) => void;
 };
 
-const LARGEST_TILE = 220;
+const LARGEST_TILE = 200;
 
 /** A game's ways of playing, as tiles. */
 export function PictureMenu<Name extends string>(props: PictureMenuProps<Name>): ReactElement[] {
   const { choices, area, chosen, onChoose } = props;
-  const cells = gridCells(choices.length, area, { largest: LARGEST_TILE, gap: 4 });
+  const cells = gridCells(choices.length, area, { largest: LARGEST_TILE * useStage().unit, gap: 4 });
   return choices.map(({ name, picture, family, label }, index) => {
     const box = cells[index] ?? area;
     const choose = (): void => {
