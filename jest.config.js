@@ -32,6 +32,7 @@ module.exports = {
         '^@react-native-async-storage/async-storage$':
           '@react-native-async-storage/async-storage/jest/async-storage-mock',
       },
+      transformIgnorePatterns: ['/node_modules/(?!expo-file-system/|expo/virtual/)'],
       transform: { ...babelFor('ios'), '\\.(m4a|webp)$': '<rootDir>/jest/assetPath.js' },
     },
     phone('ios'),
