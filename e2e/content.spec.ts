@@ -44,9 +44,11 @@ test('acceptance 8: Wi-Fi-only videos', async ({ app, family }) => {
 
 test('acceptance 9: Offline playback', async ({ app, family, context, page }) => {
   await family.launchWith([FILM]);
-  await app.restart();
-  await page.waitForResponse(/VideoScreen/);
-  await page.waitForLoadState('networkidle');
+  // A browser, unlike a phone, first has to fetch the screens themselves.
+  const screens = [/CinemaScreen/, /VideoScreen/].map(async (name) =>
+    (await page.waitForResponse(name)).finished(),
+  );
+  await Promise.all([app.restart(), ...screens]);
   await context.setOffline(true);
   await family.open('cinema');
   await app.go('video-rain', 'screen-video');
