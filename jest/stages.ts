@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { measureStage } from '@/kit/screen/stageLayout';
+import { measureStage, type Stage } from '@/kit/screen/stageLayout';
+import { type Box, distanceToBox, inset, overlaps } from '@/utils/geometry';
 
 const NOTCH = { top: 0, right: 47, bottom: 21, left: 47 };
 
@@ -19,3 +20,16 @@ export const anyStage = fc.oneof(
     measureStage({ width: 820, height: 1180 }),
   ),
 );
+
+/** Each box is at least this large, inside the safe area, and clear of the others and of the corner buttons. */
+export function expectRoomy(stage: Stage, boxes: readonly Box[], least: number) {
+  const ROUNDING = 0.01;
+  boxes.forEach((whole, index) => {
+    const box = inset(whole, ROUNDING);
+    expect(Math.min(whole.width, whole.height)).toBeGreaterThanOrEqual(least - ROUNDING);
+    expect(distanceToBox(box, stage.safe)).toBe(0);
+    expect(distanceToBox({ x: box.x + box.width, y: box.y + box.height }, stage.safe)).toBe(0);
+    const others = [stage.leftCorner, stage.rightCorner, ...boxes.slice(index + 1)];
+    expect(others.filter((other) => overlaps(box, other))).toEqual([]);
+  });
+}

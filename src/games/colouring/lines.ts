@@ -11,7 +11,7 @@ export const colourLines = declareLines('colouring-colour', {
   purple: ela('This colour is purple.', 'İşte sana mor boya!'),
   pink: ela('This colour is pink.', 'İşte sana pembe boya!'),
   brown: ela('This colour is brown.', 'İşte sana kahverengi boya!'),
-  grey: ela('This colour is grey.', 'İşte sana gri boya!'),
+  grey: ela('This paint is grey.', 'İşte sana gri boya!'),
   black: ela('This colour is black.', 'İşte sana siyah boya!'),
   white: ela('This colour is white.', 'İşte sana beyaz boya!'),
 });
