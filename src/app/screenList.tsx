@@ -30,6 +30,7 @@ export const SCREENS: { readonly [Name in keyof Routes]: Screen<Name> } = {
   Downloads: lazyScreen(async () => (await import('@/screens/downloads/DownloadsScreen')).DownloadsScreen),
   About: lazyScreen(async () => (await import('@/screens/about/AboutScreen')).AboutScreen),
   StoryTree: lazyScreen(async () => (await import('@/screens/story-tree/StoryTreeScreen')).StoryTreeScreen),
+  Book: lazyScreen(async () => (await import('@/screens/book/BookScreen')).BookScreen),
   PictureHouse: lazyScreen(
     async () => (await import('@/screens/picture-house/PictureHouseScreen')).PictureHouseScreen,
   ),

@@ -4,6 +4,7 @@ export * from '@/constants/languages';
 export * from '@/constants/sizes';
 export * from '@/constants/timing';
 export * from '@/utils/art';
+export * from '@/utils/framing';
 export * from '@/utils/geometry';
 export * from '@/utils/grid';
 export * from '@/utils/random';

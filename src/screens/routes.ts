@@ -19,6 +19,7 @@ export type Routes = {
   Downloads: undefined;
   About: undefined;
   StoryTree: undefined;
+  Book: { id: string; downloaded: boolean };
   PictureHouse: undefined;
   Cinema: undefined;
   Video: { id: string };

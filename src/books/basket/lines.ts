@@ -1,4 +1,4 @@
-import { bobi, declareLines } from '@/kit/voice/line';
+import { bobi, declareLines } from '@/kit/pure';
 
 export const lines = declareLines('book-basket', {
   empty: bobi(

@@ -1,4 +1,4 @@
-import { declareLines, ela } from '@/kit/voice/line';
+import { declareLines, ela } from '@/kit/pure';
 
 export const lines = declareLines('book-kite', {
   flying: ela(

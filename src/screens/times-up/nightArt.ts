@@ -3,7 +3,7 @@ import { dot, group, mirrored, oval, repeat, shape, slab, softShape, star, strok
 
 // The Garden after dark, in the guides' units. They lie on y = 0, and the scenery runs on far past any screen's edge.
 
-const MOONLIGHT = '#FBE7A8';
+export const MOONLIGHT = '#FBE7A8';
 const LEAF = { shade: '#27525E', base: '#31656A', lit: '#417B78' } as const;
 const GRASS = { far: '#35406F', middle: '#2F506A', near: '#2A4862', blade: '#427480' } as const;
 
@@ -37,8 +37,8 @@ const sky =
     ([x, y, radius]) => star(x, y, radius, MOONLIGHT) + dot(x + 52 - radius * 14, y + 44, 1.8, '#B9B0E8'),
   ).join('');
 
-const moon = group(
-  'translate(196 -300) rotate(-14)',
+export const MOON = group(
+  'rotate(-14)',
   dot(0, 0, 84, MOONLIGHT, 0.05),
   dot(0, 0, 66, MOONLIGHT, 0.07),
   softShape('M14-46A48 48 0 1 0 46 14A38 38 0 0 1 14-46Z', MOONLIGHT, 4),
@@ -137,4 +137,5 @@ const meadow =
   tuft(20, 150) +
   tuft(130, 270);
 
-export const NIGHT_GARDEN = sky + moon + hills + tent + tree + lantern + rug + meadow;
+export const NIGHT_GARDEN =
+  sky + group('translate(196 -300)', MOON) + hills + tent + tree + lantern + rug + meadow;

@@ -114,15 +114,19 @@ function arm(side: 'near' | 'far', hand: Hand): Bone {
   );
 }
 
-const LEGS = art(
-  [-56, -96, 112, 98],
-  mirrored(
-    stroke('M21-82v50', SKIN, 23),
-    slab(9, -48, 24, 12, 3, BLOUSE),
-    shape('M36-38h-29v29q0 9 9 9h27q9 0 8-9q-1-11-15-14z', CORAL),
-    stroke('M36-38h-29M11-2h36', CORAL_SHADE, 5),
-    stroke('M30-29v6', '#FBB8AC', 3.5),
-  ),
+const LEG = [
+  stroke('M21-82v50', SKIN, 23),
+  slab(9, -48, 24, 12, 3, BLOUSE),
+  shape('M36-38h-29v29q0 9 9 9h27q9 0 8-9q-1-11-15-14z', CORAL),
+  stroke('M36-38h-29M11-2h36', CORAL_SHADE, 5),
+  stroke('M30-29v6', '#FBB8AC', 3.5),
+];
+
+const LEGS = art([-56, -96, 112, 98], mirrored(...LEG));
+export const STRIDING_LEGS = art(
+  [-110, -96, 200, 104],
+  group('translate(-44 0) rotate(52 21 -82)', ...LEG),
+  group('rotate(-24 21 -82)', ...LEG),
 );
 
 const PINAFORE = art(
