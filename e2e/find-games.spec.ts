@@ -108,6 +108,20 @@ test('ten taps beside a resting palm count once, and a guide or unmuting asks ag
   expect(await askedFor(app, 'fruit')).toBe(next);
 });
 
+test('the prompt comes again after the background, and only once to an idle child', async ({ app, page }) => {
+  await page.clock.install();
+  await enter(app, 'fruit');
+  const wanted = await askedFor(app, 'fruit');
+  await app.setInBackground(true);
+  await app.setInBackground(false);
+  expect(await askedFor(app, 'fruit')).toBe(wanted);
+  await page.clock.fastForward(21_000);
+  expect(await askedFor(app, 'fruit')).toBe(wanted);
+  await page.clock.fastForward(60_000);
+  await page.waitForTimeout(300);
+  expect(await app.heard()).toEqual([]);
+});
+
 for (const [game, mode] of [
   ['attention', 'odd'],
   ['attention', 'same'],

@@ -71,6 +71,8 @@ export function Basket({ box, round, from }: BasketProps): ReactElement {
       </View>
     );
   });
+  // The fruits that land last lie at the back.
+  heap.reverse();
   return (
     <Piece box={box} label={LABEL} testID={`basket-${found.length}`} onTap={nudge}>
       {(pressed) => (

@@ -38,13 +38,13 @@ export function fruitBoxes(count: number, counter: Box): Box[] {
   return gridCells(count, counter, { columns: count, gap: count < 4 ? counter.width * 0.04 : 0 });
 }
 
-/** Across, down and tilt for each fruit in the order that they land: the back row, then the front. */
+/** Across, down and tilt for each fruit in the order that they land: three along the rim, then two heaped behind. */
 const HEAP = [
-  [115, 48, 0],
-  [57, 58, -14],
-  [173, 58, 14],
-  [88, 69, -6],
-  [144, 69, 8],
+  [115, 70, 0],
+  [60, 68, -14],
+  [170, 68, 14],
+  [87, 42, -8],
+  [143, 42, 8],
 ] as const;
 
 /** Where the fruits lie, in the basket's own points. */

@@ -21,14 +21,14 @@ import { askLines, inviteLines, tellLines } from './lines';
 function LetterFace({ letter, box }: { readonly letter: Letter; readonly box: Box }): ReactElement {
   const { x, y, width, height } = box;
   // The line is taller than its letters, so that no phone clips a dot or a cedilla.
-  const line = { x: x - width * 0.1, y: y - height * 0.1, width: width * 1.2, height: height * 0.68 };
+  const line = { x: x - width * 0.1, y: y - height * 0.06, width: width * 1.2, height: height * 0.68 };
   return (
     <>
-      <Picture source={letter.picture} box={{ x, y: y + height * 0.52, width, height: height * 0.5 }} />
+      <Picture source={letter.picture} box={{ x, y: y + height * 0.54, width, height: height * 0.5 }} />
       <Writing
         kind="title"
         allowFontScaling={false}
-        style={[placeAt(line), styles.letters, { fontSize: height * 0.5, lineHeight: line.height }]}
+        style={[placeAt(line), styles.letters, { fontSize: height * 0.47, lineHeight: line.height }]}
       >
         {letter.capital + letter.small}
       </Writing>

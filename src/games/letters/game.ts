@@ -1,11 +1,11 @@
 import { type Game, loadable } from '@/kit';
 
-import { BLOCKS } from './blocks';
 import { nameLines } from './nameLines';
+import { ABC } from './sign';
 
 export const letters: Game = {
   id: 'letters',
-  picture: BLOCKS,
+  picture: ABC,
   family: 'orange',
   name: nameLines.name,
   code: loadable(() => import('./Letters')),

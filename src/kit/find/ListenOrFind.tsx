@@ -48,7 +48,7 @@ export function ListenOrFind({ family, listen, find }: ListenOrFindProps): React
       <Modes
         modes={[
           { name: 'listen', picture: ear, family: 'purple', label: t('listen'), view: listen },
-          { name: 'find', picture: lens, family: 'orange', label: t('find'), view: find },
+          { name: 'find', picture: lens, family: 'green', label: t('find'), view: find },
         ]}
       />
     </>
