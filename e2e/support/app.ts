@@ -38,6 +38,14 @@ export class App {
     return this.page.getByTestId(handle).filter({ visible: true });
   }
 
+  /** What follows the prefix in each handle that is showing: `namesAfter('card-')` is `['1', '2', …]`. */
+  async namesAfter(prefix: string) {
+    const handles = await this.see(new RegExp(`^${prefix}`)).evaluateAll((all) =>
+      all.map((one) => one.getAttribute('data-testid')!),
+    );
+    return handles.map((handle) => handle.slice(prefix.length));
+  }
+
   /** Opens the app. `saved` is what its stores held beforehand, by name: `{ settings: { soundOn: false } }`. */
   async launch(saved: Record<string, object> = {}) {
     await this.page.addInitScript((records) => {
