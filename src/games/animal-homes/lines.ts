@@ -22,7 +22,7 @@ export const arrivalLines = declareLines('homes-arrival', {
   cat: ela('The cat sleeps in a basket.', 'Kedi sepetinde uyur.'),
   cow: ela('The cow lives in a barn.', 'İnek ahırda yaşar.'),
   sheep: ela('The sheep lives in a field.', 'Koyun çayırda yaşar.'),
-  pig: ela('The pig loves its muddy puddle.', 'Domuz çamuru çok sever.'),
+  pig: ela('The pig loves its muddy puddle.', 'Minik domuz çamuru seviyor.'),
   hen: ela('The hen lives in a henhouse.', 'Tavuğun evi bu kümes.'),
   duck: ela('The duck lives on a pond.', 'Ördek gölde yaşar.'),
   frog: ela('The frog sits on a lily pad.', 'Kurbağa nilüfer yaprağında oturur.'),

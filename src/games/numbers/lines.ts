@@ -10,16 +10,16 @@ export const lines = declareLines('numbers', {
 
 /** The bare words, for counting aloud. */
 export const wordLines = declareLines<`${Amount}`>('numbers-word', {
-  1: ela('One.', 'Bir.'),
-  2: ela('Two.', 'İki.'),
-  3: ela('Three.', 'Üç.'),
-  4: ela('Four.', 'Dört.'),
-  5: ela('Five.', 'Beş.'),
-  6: ela('Six.', 'Altı.'),
-  7: ela('Seven.', 'Yedi.'),
-  8: ela('Eight.', 'Sekiz.'),
-  9: ela('Nine.', 'Dokuz.'),
-  10: ela('Ten.', 'On.'),
+  1: ela('One.', 'Bir!'),
+  2: ela('Two!', 'İki!'),
+  3: ela('Three!', 'Üç!'),
+  4: ela('Four!', 'Dört!'),
+  5: ela('Five!', 'Beş!'),
+  6: ela('Six!', 'Altı!'),
+  7: ela('Seven!', 'Yedi.'),
+  8: ela('Eight!', 'Sekiz.'),
+  9: ela('Nine.', 'Dokuz!'),
+  10: ela('Ten.', 'On!'),
 });
 
 /** Recognise. */
