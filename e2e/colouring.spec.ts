@@ -99,6 +99,16 @@ test('Skia is fetched only for a sheet, which can be coloured while it comes', a
   await expectColour(app, 'roof', RED);
 });
 
+test('a sheet is still coloured when Skia cannot be fetched', async ({ app, fingers, page }) => {
+  await page.route('**/*.wasm', (route) => route.abort());
+  const refused = page.waitForEvent('requestfailed', (request) => request.url().endsWith('.wasm'));
+  await app.launch();
+  await openHouse(app);
+  await refused;
+  await fingers.tap(await spotIn(app, 'roof'));
+  await expectColour(app, 'roof', RED);
+});
+
 test('thirty visits ask for no WebGL and leave nothing in the memory of Skia', async ({
   app,
   fingers,

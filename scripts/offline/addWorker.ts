@@ -4,10 +4,11 @@ import { join, relative, sep } from 'node:path';
 
 import { buildSync } from 'esbuild';
 
-/** Writes the service worker that keeps every file of the site for use offline. */
+/** Writes the service worker that keeps the site's files for use offline. */
 export function addOfflineWorker(site: string): void {
   const files = readdirSync(site, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile())
+    // Skia's 8 MB engine waits until a screen needs it, and without it that screen is drawn as SVG.
+    .filter((entry) => entry.isFile() && !entry.name.endsWith('.wasm'))
     .map((entry) => join(entry.parentPath, entry.name))
     .map((path) => ({
       url: relative(site, path).replaceAll(sep, '/'),

@@ -9,8 +9,8 @@ export const poppedLines = declareLines('balloons-popped', {
   red: ela('You popped a red balloon!', 'Kırmızı balonu patlattın!'),
   orange: ela('You popped an orange balloon!', 'Turuncu balonu patlattın!'),
   yellow: ela('You popped a yellow balloon!', 'Sarı balonu patlattın!'),
-  green: ela('You popped a green balloon!', 'Yeşil balonu patlattın!'),
-  blue: ela('You popped a blue balloon!', 'Mavi balonu patlattın!'),
-  purple: ela('You popped a purple balloon!', 'Mor renkli balon patladı!'),
-  pink: ela('You popped a pink balloon!', 'Pembe balonu patlattın!'),
+  green: ela('You popped a green balloon!', 'İşte yeşil balon da patladı!'),
+  blue: ela('You popped a blue balloon!', 'İşte mavi balon da patladı!'),
+  purple: ela('You popped a purple balloon!', 'İşte mor balon da patladı!'),
+  pink: ela('You popped a pink balloon!', 'İşte pembe balon da patladı!'),
 });

@@ -35,7 +35,7 @@ export const CARS: readonly Car[] = [
   },
   {
     id: 'van',
-    paint: FAMILIES.blue,
+    paint: { base: '#5CCBC0', deep: '#3DAFA4' },
     cabin: 'M14 110V42q0-30 30-30H208q20 0 30 18l34 62z',
     windows: 'M34 32H88V76H34zM103 32H156V76H103zM171 32H208q8 0 12 8l20 36H171z',
     patches: [...row(38, 42, 208), ...row(68, 40, 228), ...BODY],

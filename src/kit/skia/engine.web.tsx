@@ -33,6 +33,11 @@ function Easel({ painting, box }: EaselProps): ReactElement {
 }
 
 export async function startEngine(): Promise<Engine> {
-  await LoadSkiaWeb({ locateFile: () => Asset.fromModule(wasm).uri });
+  // Fetched here, because the library turns a failed fetch into an uncaught error and never tries again.
+  const response = await fetch(Asset.fromModule(wasm).uri);
+  if (!response.ok) throw new Error(`Skia's engine answered ${response.status}`);
+  const address = URL.createObjectURL(new Blob([await response.blob()], { type: 'application/wasm' }));
+  await LoadSkiaWeb({ locateFile: () => address });
+  URL.revokeObjectURL(address);
   return { Easel };
 }
