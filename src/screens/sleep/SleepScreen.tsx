@@ -20,7 +20,7 @@ import { lines } from './lines';
 import { SleepScene } from './SleepScene';
 import { useSleepStrings } from './strings';
 import { useTimeHere } from './useTimeHere';
-import { ASLEEP_MS, DIMMING_MS, dimnessAt, MUSIC_FADE_MS, posesAt } from './windDown';
+import { ASLEEP_MS, DIMMING_MS, dimnessAt, dimnessToHandOn, MUSIC_FADE_MS, posesAt } from './windDown';
 
 const BACK_SHOWN_MS = 4000;
 
@@ -59,7 +59,7 @@ export function SleepScreen(): ReactElement {
     if (dim && showing && audible) director.fadeOut(MUSIC_FADE_MS);
   }, [dim, showing, audible]);
   useEffect(() => {
-    screenDimness.setState(dimness, true);
+    screenDimness.setState(dimnessToHandOn(dimness), true);
     return () => screenDimness.setState(0, true);
   }, [dimness]);
 
