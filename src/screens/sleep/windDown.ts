@@ -19,7 +19,7 @@ export function dimnessAt(ms: number): number {
 
 /** The overlay under which Time's Up, a lighter picture than this sky, is no brighter than it. */
 export function dimnessToHandOn(dimness: number): number {
-  return 1 - (1 - dimness) * 0.8;
+  return 1 - (1 - dimness) * 0.9;
 }
 
 export type Poses = { readonly ela: ElaPose; readonly bobi: BobiPose };

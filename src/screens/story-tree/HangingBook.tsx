@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Illustration } from '@/books/book';
 import { COVER_FRAME } from '@/books/compose';
+import { Picture } from '@/components/Picture';
 import { COLORS, FAMILIES, type Family } from '@/constants/colors';
 import { Tappable } from '@/kit/touch/Tappable';
 import { type Box, placeAt } from '@/utils/geometry';
@@ -33,8 +34,10 @@ export function HangingBook({ id, title, family, cover, box, onOpen }: HangingBo
     <Tappable box={box} label={title} testID={`book-${id}`} onDown={onOpen}>
       <View style={[StyleSheet.absoluteFill, boards]} />
       <View style={[placeAt(window), styles.window, { borderRadius: rim, backgroundColor: tint }]}>
-        {cover && (
+        {typeof cover === 'function' ? (
           <Illustrated image={cover} frame={COVER_FRAME} width={window.width} height={window.height} />
+        ) : (
+          cover && <Picture source={cover} fit="cover" />
         )}
       </View>
     </Tappable>

@@ -7,7 +7,7 @@ import { type Box, centreOf } from '@/utils/geometry';
 import type { TreeLayout } from './layout';
 
 const [SHADE, LEAF, LIGHT] = GREEN;
-const LOBES = 22;
+const LOBES = 32;
 
 function foliage(crown: Box, unit: number): string {
   const { x, y } = centreOf(crown);
