@@ -25,7 +25,7 @@ module.exports = {
   projects: [
     {
       displayName: 'rules',
-      testMatch: ['<rootDir>/{src,scripts,host}/**/*.test.ts'],
+      testMatch: ['<rootDir>/{src,scripts,host}/**/*.test.ts', '!**/*.host.test.ts'],
       setupFiles: ['<rootDir>/jest/seed.ts'],
       moduleNameMapper: {
         ...moduleNameMapper,
@@ -35,6 +35,8 @@ module.exports = {
       transformIgnorePatterns: ['/node_modules/(?!expo-file-system/|expo/virtual/)'],
       transform: { ...babelFor('ios'), '\\.(m4a|webp)$': '<rootDir>/jest/assetPath.js' },
     },
+    // These need ffmpeg, nginx and openssl, so `npm test` leaves them to `npm run test:host`.
+    { displayName: 'host', testMatch: ['<rootDir>/host/**/*.host.test.ts'], transform: babelFor('ios') },
     phone('ios'),
     phone('android'),
   ],

@@ -27,7 +27,11 @@ export const TitleSchema = v.pipe(
 const FileName = v.pipe(v.string(), v.regex(/^[a-z0-9-]+\.(jpg|mp4|m4a)$/));
 const Files = v.object({ tr: v.nullable(FileName), en: v.nullable(FileName) });
 const PageText = v.pipe(v.string(), v.maxLength(LIMITS.pageTextLength));
-const Page = v.object({ picture: FileName, voice: Files, text: v.object({ tr: PageText, en: PageText }) });
+const PageSchema = v.object({
+  picture: FileName,
+  voice: Files,
+  text: v.object({ tr: PageText, en: PageText }),
+});
 const title = v.object({ tr: TitleSchema, en: TitleSchema });
 
 /** An item's `item.json`. File names are those of its own folder. */
@@ -37,12 +41,12 @@ export const ItemSchema = v.variant('kind', [
   v.object({
     kind: v.literal('book'),
     title,
-    pages: v.pipe(v.array(Page), v.nonEmpty(), v.maxLength(LIMITS.bookPages)),
+    pages: v.pipe(v.array(PageSchema), v.nonEmpty(), v.maxLength(LIMITS.bookPages)),
   }),
 ]);
 
 export type Item = v.InferOutput<typeof ItemSchema>;
-export type Page = v.InferOutput<typeof Page>;
+export type Page = v.InferOutput<typeof PageSchema>;
 
 function soundsIn(item: Item, language: Language): (string | null)[] {
   if (item.kind === 'book') return item.pages.map((page) => page.voice[language]);

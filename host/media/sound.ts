@@ -9,7 +9,8 @@ import { assertWhole, convert, NO_METADATA, probe, type Stream } from './program
 const MAX_GAIN_DB = 24;
 /** The limiter sees samples, and AAC rings above them. */
 const LIMITER_DB = PEAK_CEILING_DB - 2;
-const MONO = 'aresample=48000,aformat=channel_layouts=mono';
+/** Without `rematrix_maxval`, the mix that is measured and the mix that is encoded differ in level. */
+const MONO = 'aresample=48000:rematrix_maxval=1,aformat=channel_layouts=mono';
 
 /** ffmpeg's arguments for mono AAC as loud as the guides' voices, or `null` for a silent track. */
 export async function levelledSound(source: string, track: Stream, workIn: string): Promise<string[] | null> {

@@ -1,9 +1,13 @@
 import { execFileSync } from 'node:child_process';
 
-/** Runs Expo's command line with no account, telemetry or version look-up. */
+export const EXPO_CLI = require.resolve('expo/bin/cli');
+
+/** No account, telemetry or version look-up. */
+export const EXPO_QUIET_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
 export function runExpo(args: readonly string[], env: Record<string, string> = {}): void {
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+  execFileSync(process.execPath, [EXPO_CLI, ...args], {
     stdio: 'inherit',
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    env: { ...process.env, ...EXPO_QUIET_ENV, ...env },
   });
 }

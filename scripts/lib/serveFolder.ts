@@ -6,7 +6,7 @@ import sirv from 'sirv';
 
 export type FolderServer = { readonly url: string; readonly close: () => void };
 
-/** Starts a server, on the loopback address unless told otherwise. Port 0 takes any free one. */
+/** Starts a server, on loopback alone unless `address` is wider. Port 0 takes any free one. */
 export async function listen(
   server: Server,
   port: number = 0,
@@ -14,7 +14,7 @@ export async function listen(
 ): Promise<FolderServer> {
   await once(server.listen(port, address), 'listening');
   return {
-    url: `http://${address}:${(server.address() as AddressInfo).port}`,
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     close() {
       server.closeAllConnections();
       server.close();

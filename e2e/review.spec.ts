@@ -1,0 +1,93 @@
+import { join } from 'node:path';
+
+import { test as base, expect, type Page } from '@playwright/test';
+
+import { copySamples, editJson } from '../host/__tests__/support';
+import { readEntry } from '../host/library';
+import { serveReview } from '../host/review/server';
+
+const test = base.extend<{ library: string; url: string }>({
+  async library({}, provide, info) {
+    copySamples(info.outputPath('content'));
+    await provide(info.outputPath('content'));
+  },
+  async url({ library }, provide) {
+    const server = await serveReview(library);
+    await provide(server.url);
+    server.close();
+  },
+});
+
+const approve = (page: Page) => page.getByRole('button', { name: 'Approve', exact: true }).click();
+
+async function goThrough(page: Page) {
+  for (const language of ['Turkish', 'English']) await page.getByLabel(`all of it in ${language}`).check();
+  await page.getByLabel('Your name').fill('Tester');
+}
+
+test('items are approved or rejected one at a time, and titles stay text', async ({ page, library, url }) => {
+  const title = '<img src=x> "Kuş" & </title>';
+  editJson(join(library, 'items/sample-bird/item.json'), (item) => (item.title.en = title));
+  await page.goto(url);
+  await expect(page.getByRole('heading', { name: title })).toBeVisible();
+  await expect(page.getByText('As loud as the guides')).toHaveCount(2);
+  await approve(page);
+  expect((await readEntry(library, 'sample-bird')).status).toBe('waiting');
+
+  await goThrough(page);
+  await approve(page);
+  await expect(page.getByText('sample-boots: waiting')).toBeVisible();
+  await page.getByLabel('Note').fill('Too pale');
+  await page.getByRole('button', { name: 'Reject' }).click();
+  await page.getByText('sample-ears: waiting').waitFor();
+  await page.getByRole('link', { name: 'All items' }).click();
+  await expect(page.getByText('7 waiting for review')).toBeVisible();
+  await expect(page.getByText(/approved by Tester/)).toHaveCount(1);
+  await expect(page.getByText(/rejected by Tester.*Too pale/)).toHaveCount(1);
+});
+
+test('a video plays in both languages, and cannot be approved if it flashes', async ({
+  page,
+  library,
+  url,
+}) => {
+  await page.goto(new URL('items/sample-slow-snail', url).href);
+  await expect(page.locator('video')).toHaveCount(2);
+  for (const video of await page.locator('video').all()) {
+    await video.evaluate((player: HTMLVideoElement) => ((player.currentTime = 6), player.play()));
+    await expect
+      .poll(() => video.evaluate((player: HTMLVideoElement) => player.currentTime))
+      .toBeGreaterThan(6);
+  }
+  editJson(join(library, 'items/sample-slow-snail/report.json'), (report) => {
+    report.recordings[1].flashes.red = { perSecond: 4, atSeconds: 7 };
+  });
+  await goThrough(page);
+  await approve(page);
+  await expect(page.getByText(/4 red flashes.*near 7 s/)).toBeVisible();
+  await expect(page.getByRole('button', { name: 'cannot be approved' })).toBeDisabled();
+  expect((await readEntry(library, 'sample-slow-snail')).status).toBe('waiting');
+});
+
+test('an item that changes under the reviewer is shown again', async ({ page, library, url }) => {
+  await page.goto(url);
+  await goThrough(page);
+  editJson(join(library, 'items/sample-bird/item.json'), (item) => (item.title.tr = 'Başka'));
+  await approve(page);
+  await expect(page.getByRole('alert')).toContainText('changed while you were reviewing');
+  await expect(page.getByLabel('Your name')).toHaveValue('Tester');
+  await expect(page.getByLabel('all of it in Turkish')).not.toBeChecked();
+});
+
+test('another site can neither read nor decide', async ({ request, library, url }) => {
+  const { hash } = await readEntry(library, 'sample-bird');
+  const { origin, href } = new URL('items/sample-bird', url);
+  const form = { verdict: 'rejected', by: 'Tester', hash };
+  const post = async (to: string, from: string) =>
+    (await request.post(to, { form, headers: { origin: from } })).status();
+  expect(await post(href, 'http://other.test')).toBe(403);
+  expect(await post(`${origin}/items/sample-bird`, origin)).toBe(404);
+  expect((await request.get(href, { headers: { host: 'other.test' } })).status()).toBe(403);
+  expect((await readEntry(library, 'sample-bird')).status).toBe('waiting');
+  expect(await post(href, origin)).toBe(200);
+});
