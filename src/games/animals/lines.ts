@@ -9,7 +9,7 @@ export const tellLines = declareLines('animals-name', {
   pig: ela('This is a pig.', 'Bak, burada bir domuz var.'),
   duck: ela('This is a duck.', 'Bak, burada bir ördek var.'),
   rooster: ela('This is a rooster.', 'Bak, burada bir horoz var.'),
-  frog: ela('This is a frog.', 'Bak, burada bir kurbağa var.'),
+  frog: ela('This is a frog.', 'Bu yeşil bir kurbağa.'),
   owl: ela('This is an owl.', 'Bak, burada bir baykuş var.'),
 });
 
@@ -20,7 +20,7 @@ export const askLines = declareLines('animals-find', {
   sheep: bobi('Can you find the sheep?', 'Hadi, şimdi koyunu bulalım!'),
   horse: bobi('Can you find the horse?', 'Hadi, şimdi atı bulalım!'),
   pig: bobi('Can you find the pig?', 'Hadi, şimdi domuzu bulalım!'),
-  duck: bobi('Can you find the duck?', 'Hadi, şimdi ördeği bulalım!'),
+  duck: bobi('Can you find the duck?', 'Ördek nerede, göster bakalım!'),
   rooster: bobi('Can you find the rooster?', 'Hadi, şimdi horozu bulalım!'),
   frog: bobi('Can you find the frog?', 'Hadi, şimdi kurbağayı bulalım!'),
   owl: bobi('Can you find the owl?', 'Hadi, şimdi baykuşu bulalım!'),

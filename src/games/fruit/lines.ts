@@ -7,7 +7,7 @@ export const askLines = declareLines('fruit-find', {
   strawberry: bobi('Where is the strawberry?', 'Hadi, çileği bulalım!'),
   grapes: bobi('Can you find the grapes?', 'Hadi, bir salkım üzüm bulalım!'),
   orange: bobi('Where is the orange?', 'Portakal nerede, bulalım mı?'),
-  watermelon: bobi('Can you find the watermelon?', 'Karpuz nerede, bulalım mı?'),
+  watermelon: bobi('Can you find the watermelon?', 'Hadi, şimdi karpuzu bulalım!'),
   cherries: bobi('Where are the cherries?', 'Hadi, kirazları bulalım!'),
   lemon: bobi('Can you find the lemon?', 'Limon nerede, bulalım mı?'),
   pineapple: bobi('Where is the pineapple?', 'Ananas nerede, bulalım mı?'),
@@ -27,5 +27,5 @@ export const praiseLines = declareLines('fruit-praise', {
 });
 
 export const basketLines = declareLines('fruit-basket', {
-  full: bobi('Hooray, our basket is full!', 'Yaşasın, sepetimiz doldu!'),
+  full: bobi('Look, our basket is full!', 'Yaşasın, sepetimiz doldu!'),
 });
