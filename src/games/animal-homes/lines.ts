@@ -23,9 +23,9 @@ export const arrivalLines = declareLines('homes-arrival', {
   cow: ela('The cow lives in a barn.', 'İnek ahırda yaşar.'),
   sheep: ela('The sheep lives in a field.', 'Koyun çayırda yaşar.'),
   pig: ela('The pig loves its muddy puddle.', 'Minik domuz çamuru seviyor.'),
-  hen: ela('The hen lives in a henhouse.', 'Tavuğun evi bu kümes.'),
+  hen: ela('The hen lives in a henhouse.', 'Tavuk artık kümeste dinleniyor.'),
   duck: ela('The duck lives on a pond.', 'Ördek gölde yaşar.'),
   frog: ela('The frog sits on a lily pad.', 'Kurbağa nilüfer yaprağında oturur.'),
   bird: ela('The bird lives in a nest.', 'Kuş yuvasında yaşar.'),
-  owl: ela('The owl lives in a tree.', 'Baykuş ağaç kovuğunda yaşar.'),
+  owl: ela('The owl lives in a tree.', 'Baykuşun evi bu ağaçta.'),
 });

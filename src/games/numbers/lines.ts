@@ -52,16 +52,16 @@ export const placeLines = declareLines<`${Amount}`>('numbers-place', {
 
 /** Match. */
 export const matchLines = declareLines<`${Amount}`>('numbers-match', {
-  1: bobi('Which plate has one on it?', 'Hangi tabakta bir tane var?'),
-  2: bobi('Which plate has two on it?', 'Hangi tabakta iki tane var?'),
-  3: bobi('Which plate has three on it?', 'Hangi tabakta üç tane var?'),
-  4: bobi('Which plate has four on it?', 'Hangi tabakta dört tane var?'),
-  5: bobi('Which plate has five on it?', 'Hangi tabakta beş tane var?'),
-  6: bobi('Which plate has six on it?', 'Hangi tabakta altı tane var?'),
-  7: bobi('Which plate has seven on it?', 'Hangi tabakta yedi tane var?'),
-  8: bobi('Which plate has eight on it?', 'Hangi tabakta sekiz tane var?'),
-  9: bobi('Which plate has nine on it?', 'Hangi tabakta dokuz tane var?'),
-  10: bobi('Which plate has ten on it?', 'Hangi tabakta on tane var?'),
+  1: bobi("Let's find the plate with one.", 'Hangi tabakta bir tane var?'),
+  2: bobi("Let's find the plate with two.", 'Hangi tabakta iki tane var?'),
+  3: bobi("Let's find the plate with three.", 'Hangi tabakta üç tane var?'),
+  4: bobi("Let's find the plate with four.", 'Hangi tabakta dört tane var?'),
+  5: bobi("Let's find the plate with five.", 'Hangi tabakta beş tane var?'),
+  6: bobi("Let's find the plate with six.", 'Hangi tabakta altı tane var?'),
+  7: bobi("Let's find the plate with seven.", 'Hangi tabakta yedi tane var?'),
+  8: bobi("Let's find the plate with eight.", 'Hangi tabakta sekiz tane var?'),
+  9: bobi("Let's find the plate with nine.", 'Hangi tabakta dokuz tane var?'),
+  10: bobi("Let's find the plate with ten.", 'Hangi tabakta on tane var?'),
 });
 
 /** The last number counted is how many there are. */
