@@ -10,7 +10,7 @@ export const poppedLines = declareLines('balloons-popped', {
   orange: ela('You popped an orange balloon!', 'Turuncu balonu patlattın!'),
   yellow: ela('You popped a yellow balloon!', 'Sarı balonu patlattın!'),
   green: ela('You popped a green balloon!', 'İşte yeşil balon da patladı!'),
-  blue: ela('You popped a blue balloon!', 'İşte mavi balon da patladı!'),
-  purple: ela('You popped a purple balloon!', 'İşte mor balon da patladı!'),
+  blue: ela('You popped a blue balloon!', 'Patlayan balonun rengi maviydi.'),
+  purple: ela('You popped a purple balloon!', 'Rengi mor olan balonu patlattın!'),
   pink: ela('You popped a pink balloon!', 'İşte pembe balon da patladı!'),
 });

@@ -1,10 +1,10 @@
 import { bobi, declareLines, ela } from '@/kit/pure';
 
 export const stepLines = declareLines('car-wash-step', {
-  soap: bobi('Put soap on the muddy car!', 'Çamurlu arabayı sabunla köpürtelim!'),
+  soap: bobi("Let's put soap on the car!", 'Çamurlu arabayı sabunla köpürtelim!'),
   scrub: bobi('Now scrub it with the sponge!', 'Şimdi süngerle güzelce silelim!'),
   rinse: bobi('Now wash the bubbles away!', 'Şimdi köpükleri suyla yıkayalım!'),
-  dry: bobi('Now dry it with the towel!', 'Şimdi havluyla kurulayalım!'),
+  dry: bobi("Let's dry the car with a towel!", 'Şimdi havluyla kurulayalım!'),
 });
 
 export const doneLines = declareLines('car-wash-done', {

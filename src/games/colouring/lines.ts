@@ -19,7 +19,7 @@ export const colourLines = declareLines('colouring-colour', {
 /** These are also the menu's labels. */
 export const pictureLines = declareLines('colouring-picture', {
   house: bobi("Let's colour the little house!", 'Hadi, küçük evi boyayalım!'),
-  fish: bobi("Let's colour the big fish!", 'Hadi, kocaman balığı boyayalım!'),
+  fish: bobi("Let's colour the big fish!", 'Hadi, bir balık boyayalım!'),
   butterfly: bobi("Let's colour the butterfly!", 'Hadi, kelebeği boyayalım!'),
   boat: bobi("Let's colour the sailing boat!", 'Hadi, yelkenliyi boyayalım!'),
 });
