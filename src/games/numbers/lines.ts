@@ -4,7 +4,7 @@ import type { Amount } from './rules';
 
 export const lines = declareLines('numbers', {
   count: bobi('Touch each one and count!', 'Hepsine tek tek dokunup sayalım!'),
-  order: bobi("Let's put the numbers in order!", 'Hadi, sayıları sıraya dizelim!'),
+  order: bobi("Let's put the numbers in order!", 'Hadi, küçükten büyüğe dizelim!'),
   next: bobi('Which number comes next?', 'Sırada hangi sayı var?'),
 });
 
@@ -33,7 +33,7 @@ export const findLines = declareLines<`${Amount}`>('numbers-find', {
   7: bobi('Where is number seven?', 'Göster bakalım, yedi nerede?'),
   8: bobi('Where is number eight?', 'Göster bakalım, sekiz nerede?'),
   9: bobi('Where is number nine?', 'Göster bakalım, dokuz nerede?'),
-  10: bobi('Where is number ten?', 'Göster bakalım, on nerede?'),
+  10: bobi('Where is number ten?', 'Göster bakalım, hangisi on?'),
 });
 
 /** Place. */
@@ -45,7 +45,7 @@ export const placeLines = declareLines<`${Amount}`>('numbers-place', {
   5: bobi('Please put five in the box.', 'Kutuya beş tane koyalım.'),
   6: bobi('Please put six in the box.', 'Kutuya altı tane koyalım.'),
   7: bobi('Please put seven in the box.', 'Kutuya yedi tane koyalım.'),
-  8: bobi('Please put eight in the box.', 'Kutuya sekiz tane koyalım.'),
+  8: bobi('The box needs eight of them.', 'Kutuya sekiz tane koyalım.'),
   9: bobi('Please put nine in the box.', 'Kutuya dokuz tane koyalım.'),
   10: bobi('Please put ten in the box.', 'Kutuya on tane koyalım.'),
 });
