@@ -5,7 +5,7 @@ export const askLines = declareLines('fruit-find', {
   banana: bobi('Where is the banana?', 'Hadi, sarı muzu bulalım!'),
   pear: bobi('Can you find the green pear?', 'Hadi, armudu bulalım!'),
   strawberry: bobi('Where is the strawberry?', 'Hadi, çileği bulalım!'),
-  grapes: bobi('Can you find the grapes?', 'Hadi, bir salkım üzüm bulalım!'),
+  grapes: bobi('Can you find the grapes?', 'Üzümler nerede, göster bakalım!'),
   orange: bobi('Where is the orange?', 'Portakal nerede, bulalım mı?'),
   watermelon: bobi('Can you find the watermelon?', 'Hadi, şimdi karpuzu bulalım!'),
   cherries: bobi('Where are the cherries?', 'Hadi, kirazları bulalım!'),
