@@ -8,8 +8,10 @@ for (const gesture of ['pointerup', 'mousedown', 'keydown']) {
 }
 
 // Expo's players drop the promise from `play()`, which rejects whenever a clip is stopped before it starts.
-const INTERRUPTED_PLAY = ['AbortError', 'NotAllowedError', 'NotSupportedError'];
-window.addEventListener('unhandledrejection', (event) => {
-  if (event.reason instanceof DOMException && INTERRUPTED_PLAY.includes(event.reason.name))
-    event.preventDefault();
-});
+// It is caught here at its source, since in development Expo reports even a rejection that a listener has excused.
+const { play } = HTMLMediaElement.prototype;
+HTMLMediaElement.prototype.play = function playAndCatch(): Promise<void> {
+  const playing = play.call(this);
+  playing.catch(() => undefined);
+  return playing;
+};
