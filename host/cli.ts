@@ -53,7 +53,11 @@ async function add(command: Command, source: Source): Promise<void> {
   const languages = languagesOf(entry.item).map((language) => LANGUAGE_NAMES[language]);
   console.log(`Added the ${source.kind} ${quoted(entry.id)} in ${languages.join(' and ')}: ${entry.folder}`);
   for (const { file, text } of findingsOf(report)) console.log(`  ${file}: ${text}`);
-  console.log(barsApproval(report) ? 'Cut the flashing out, then add it with --replace.' : 'Next: review.');
+  console.log(
+    barsApproval(report)
+      ? 'Cut out the flashing or hard shaking, then add it with --replace.'
+      : 'Next: review.',
+  );
 }
 
 async function list(command: Command): Promise<void> {

@@ -22,8 +22,9 @@ a { color: inherit; }
 main, form, figure, ul, .card { display: grid; gap: 16px; align-content: start; }
 figure, ul { gap: 8px; list-style: none; }
 header, .row { display: flex; gap: 16px; align-items: center; }
-header div, .row div { flex: 1; }
-.thumb { width: 112px; height: 72px; object-fit: cover; border-radius: 16px; }
+header { flex-wrap: wrap; }
+header div, .row div { flex: 1 1 200px; }
+.thumb { width: 112px; height: 72px; object-fit: contain; }
 .quiet { color: ${COLORS.quietInk}; font-size: 14px; }
 .pair { display: grid; gap: 16px; grid-template-columns: repeat(auto-fit, minmax(min(100%, 320px), 1fr)); }
 .card { padding: 24px; border-radius: 24px; background: ${COLORS.card}; box-shadow: 0 4px 0 ${COLORS.lip}; }
