@@ -3,7 +3,7 @@ import { bobi, declareLines, ela } from '@/kit/pure';
 export const stepLines = declareLines('car-wash-step', {
   soap: bobi("Let's put soap on the car!", 'Çamurlu arabayı sabunla köpürtelim!'),
   scrub: bobi('Now scrub it with the sponge!', 'Şimdi süngerle güzelce silelim!'),
-  rinse: bobi('Now wash the bubbles away!', 'Şimdi köpükleri suyla yıkayalım!'),
+  rinse: bobi('Now wash the bubbles away!', 'Şimdi arabanın üstüne su tutalım!'),
   dry: bobi("Let's dry the car with a towel!", 'Şimdi havluyla kurulayalım!'),
 });
 
