@@ -6,7 +6,14 @@ import { DownloadError } from './failure';
 import { type FileStore, readText } from './fileStore';
 import { folderOf } from './item';
 import { isWhole, type Medium } from './media';
-import { captionPathOf, type FolderRecord, remotePathOf, type SavedFile, writeRecord } from './record';
+import {
+  captionPathOf,
+  type FolderRecord,
+  holdsAll,
+  remotePathOf,
+  type SavedFile,
+  writeRecord,
+} from './record';
 import { watched } from './request';
 
 /** Left free, so that settings and play time can still be saved. */
@@ -83,6 +90,11 @@ export async function fetchItem(item: CatalogItem, fetching: Fetching): Promise<
     await fetchMedia(captionPathOf(item, language), 'sound');
   }
   const record = { item, files: [...saved.values()], pages };
+  // Another tab of a browser clears unfinished folders as it starts.
+  if (!(await holdsAll(files, folder, record))) {
+    saved.clear();
+    throw new DownloadError('transfer');
+  }
   await onDisk(writeRecord(files, folder, record));
   return record;
 }

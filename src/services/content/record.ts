@@ -47,19 +47,16 @@ export function writeRecord(files: FileStore, folder: string, record: FolderReco
   return files.writeText(folder, RECORD_NAME, JSON.stringify(record));
 }
 
-/** `null` when there is none or it is damaged. Rejects when the disk could not be read, which says nothing of the folder. */
-export async function readRecord(files: FileStore, folder: string): Promise<FolderRecord | null> {
+/** `null` when the folder is not whole. Rejects when the disk could not be read, which says nothing of the folder. */
+export async function readWholeRecord(files: FileStore, folder: string): Promise<FolderRecord | null> {
   if ((await files.size(folder, RECORD_NAME)) === 0) return null;
   const text = await readText(files, folder, RECORD_NAME);
   const record = v.safeParse(v.pipe(v.string(), v.parseJson(), RecordSchema), text);
-  return record.success ? record.output : null;
+  return record.success && (await holdsAll(files, folder, record.output)) ? record.output : null;
 }
 
-/** As `readRecord`, and `null` too when a file is gone or has changed its size. */
-export async function readWholeRecord(files: FileStore, folder: string): Promise<FolderRecord | null> {
-  const record = await readRecord(files, folder);
-  for (const { name, bytes } of record?.files ?? []) {
-    if ((await files.size(folder, name)) !== bytes) return null;
-  }
-  return record;
+/** False when a file is gone or has changed its size. */
+export async function holdsAll(files: FileStore, folder: string, record: FolderRecord): Promise<boolean> {
+  for (const { name, bytes } of record.files) if ((await files.size(folder, name)) !== bytes) return false;
+  return true;
 }

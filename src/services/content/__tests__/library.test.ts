@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, rmSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -109,6 +109,16 @@ describe('the queue', () => {
     expect(steps.at(-1)).toBe(0.99);
     expect(jest.mocked(AsyncStorage.setItem).mock.calls.length).toBeLessThanOrEqual(2);
     expect(app.item('film')!.status).toBe('ready');
+  });
+
+  it('starts an item again when its earlier files vanish meanwhile', async () => {
+    world.host.publish([film()]);
+    world.host.fail('film/1/en.mp4', 'slow', 1);
+    const app = await launch();
+    await until(() => world.host.timesAsked('film/1/en.mp4') === 1);
+    rmSync(fileURLToPath(await files.uri('film.v1', '1.mp4')));
+    await app.reaches('film', 'ready');
+    expect(bytesAt((await openFolder(files, 'film.v1', 'tr')).main)).toEqual(world.media.video);
   });
 
   it('fetches nothing that would not fit', async () => {
