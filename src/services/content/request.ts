@@ -9,19 +9,41 @@ const ANONYMOUS: RequestInit = {
   redirect: 'error',
 };
 
+const PIECE_BYTES = 512 * 1024;
+
+type Piece = Uint8Array<ArrayBuffer>;
+
+/** Reads into one buffer again and again: a new one for each piece piles up faster than a browser frees them. */
+function readerOf(body: ReadableStream<Piece>): () => Promise<ReadableStreamReadResult<Piece>> {
+  let reader: ReadableStreamBYOBReader;
+  try {
+    reader = body.getReader({ mode: 'byob' });
+  } catch {
+    // Safari and the phones have only the plain reader.
+    const plain = body.getReader();
+    return () => plain.read();
+  }
+  let buffer = new ArrayBuffer(PIECE_BYTES);
+  return async () => {
+    const piece = await reader.read(new Uint8Array(buffer));
+    buffer = piece.value?.buffer ?? buffer;
+    return piece;
+  };
+}
+
 /** Hands over an answer piece by piece, and reads no further until each piece is taken. */
 export async function streamFrom(
   url: string,
   { signal, onProgress }: Transfer,
-  take: (chunk: Uint8Array<ArrayBuffer>) => unknown,
+  take: (chunk: Piece) => unknown,
 ): Promise<void> {
   const response = await fetch(url, { ...ANONYMOUS, signal });
   if (response.status !== 200 || !response.body) throw new DownloadError('transfer');
   const total = Number(response.headers.get('content-length'));
-  const reader = response.body.getReader();
+  const read = readerOf(response.body);
   let bytes = 0;
   onProgress(bytes, total);
-  for (let piece = await reader.read(); !piece.done; piece = await reader.read()) {
+  for (let piece = await read(); !piece.done; piece = await read()) {
     await take(piece.value);
     onProgress((bytes += piece.value.length), total);
   }
