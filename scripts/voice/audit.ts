@@ -3,6 +3,7 @@ import type { Cue } from './cues';
 import { digest } from './digest';
 import { readable } from './english';
 import type { Library, Rendered } from './library';
+import { leadInOf } from './reading';
 import { isUnderstood } from './recognition';
 import { turkishPhonemes } from './turkish';
 
@@ -21,7 +22,8 @@ type Fault = keyof typeof ADVICE;
 /** Changes whenever the first take of a cue would sound different. */
 export function recipeOf({ language, speaker, words }: Cue): string {
   const reading = language === 'tr' ? turkishPhonemes(words) : readable(words);
-  return digest(JSON.stringify([words, reading, CAST[language][speaker]]));
+  const leadIn = leadInOf(words, language) ?? '';
+  return digest(JSON.stringify([words, leadIn + reading, CAST[language][speaker]]));
 }
 
 function faultOf(name: string, cue: Cue | undefined, library: Library): Fault | undefined {

@@ -52,9 +52,9 @@ interface Variation {
 const VARIATIONS: Record<Language, readonly Variation[]> = {
   tr: [
     { pace: 1 },
-    { pace: 1.05, tint: ['ff_siwis', 'ff_siwis', 'ff_siwis'], accent: { ı: 'ɨ', r: 'r' } },
+    { pace: 1.05, tint: ['ff_siwis', 'ff_siwis', 'ff_siwis'], accent: { ı: 'ɨ', r: 'r', o: 'ɔ' } },
     { pace: 0.97, tint: ['ff_siwis', 'bf_emma', 'bf_emma'], accent: { ı: 'ɨ', ö: 'øː', c: 'dʒ' } },
-    { pace: 1.02, tint: ['ff_siwis', 'zf_xiaoxiao'], accent: { ü: 'yː', ğ: '', c: 'dʤ' } },
+    { pace: 1.02, tint: ['ff_siwis', 'zf_xiaoxiao'], accent: { ı: 'ə', ü: 'yː', ğ: '', c: 'dʤ' } },
     { pace: 1.1, tint: ['ff_siwis', 'af_heart', 'jf_alpha'], accent: { e: 'ɛ', o: 'ɔ', ğ: 'ɰ' } },
     { pace: 0.95, tint: ['ff_siwis', 'hm_psi'], accent: { ı: 'ɯː', ö: 'œ', ü: 'yː' } },
   ],

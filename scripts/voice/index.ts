@@ -52,16 +52,22 @@ async function render(
 }
 
 /** A second opinion: an even sample of the shipped clips, heard the slow, standard way. */
-async function recheck(cues: Cue[], library: Library, every: number): Promise<Hearing[]> {
+async function recheck(cues: Cue[], library: Library, every: number, threads: number): Promise<Hearing[]> {
   installModels();
-  const models = startModels();
-  const hearings: Hearing[] = [];
   const shipped = cues.filter(({ name }) => library.has(name)).sort((a, b) => a.name.localeCompare(b.name));
-  for (const cue of shipped.filter((_, index) => index % every === 0)) {
-    const [heard = ''] = await models.hear([library.fileOf(cue.name)], cue.language, FULL_WINDOW_SECONDS);
-    hearings.push({ cue, heard });
+  const waiting = shipped.filter((_, index) => index % every === 0);
+  const hearings: Hearing[] = [];
+
+  async function listen(): Promise<void> {
+    const models = startModels();
+    for (let cue = waiting.pop(); cue; cue = waiting.pop()) {
+      const [heard = ''] = await models.hear([library.fileOf(cue.name)], cue.language, FULL_WINDOW_SECONDS);
+      hearings.push({ cue, heard });
+    }
+    models.close();
   }
-  models.close();
+
+  await Promise.all(Array.from({ length: threads }, listen));
   return hearings;
 }
 
@@ -80,7 +86,7 @@ async function main(scratch: string): Promise<void> {
   const library = new Library(join(ROOT, 'assets', 'voice'));
 
   if (values.recheck !== undefined) {
-    const hearings = await recheck(cues, library, countFrom('recheck', values.recheck));
+    const hearings = await recheck(cues, library, countFrom('recheck', values.recheck), threads);
     console.log(recognitionReport(hearings).join('\n'));
     return;
   }

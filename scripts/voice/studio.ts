@@ -2,11 +2,10 @@ import { join } from 'node:path';
 
 import { deliveryOf } from './cast';
 import type { Cue } from './cues';
-import { englishPhonemes } from './english';
 import { master, SAMPLE_RATE } from './master';
 import { startModels } from './models/bridge';
+import { readingOf } from './reading';
 import type { Studio } from './render';
-import { turkishPhonemes } from './turkish';
 
 /** Whisper's usual 30 s window is nearly all padding here, and costs about nine times as much. */
 export const SHORT_WINDOW_SECONDS = 6;
@@ -17,11 +16,9 @@ export function openStudio(scratch: string): Studio {
 
   async function perform(cue: Cue, take: number): Promise<string> {
     const delivery = deliveryOf(cue.language, cue.speaker, take);
-    const phonemes =
-      cue.language === 'tr' ? turkishPhonemes(cue.words, delivery.accent) : englishPhonemes(cue.words);
     const clip = join(scratch, `${cue.name.replace('/', '-')}.m4a`);
     const samples = `${clip}.raw`;
-    await models.speak(phonemes, delivery, samples);
+    await models.speak(readingOf(cue.words, cue.language, delivery.accent), delivery, samples);
     const source = ['-f', 'f32le', '-ar', String(SAMPLE_RATE), '-i', samples];
     const effects = [`asetrate=${Math.round(SAMPLE_RATE * delivery.formants)}`];
     if (delivery.tempo) effects.push(`atempo=${delivery.tempo}`);

@@ -11,7 +11,9 @@ const SOUNDS: Accent = {
 };
 
 const VOWEL = /[aâeıiîoöuûü]/;
-const UNSTRESSED_WORD = /^(d[ae]|ki|ve|bir|m[ıiuü](s[ıiuü]n([ıiuü]z)?|y[ıiuü][mz]|yd[ıiuü])?)$/;
+const UNSTRESSED_WORD = /^(d[ae]|ki|ve|m[ıiuü](s[ıiuü]n([ıiuü]z)?|y[ıiuü][mz]|yd[ıiuü])?)$/;
+/** Before these, bir means "one" and is stressed. Elsewhere it means "a". */
+const AFTER_A_NUMBER = /^([,.!?]| tane| nerede)/;
 const STRESSED_FIRST =
   /^(merhaba|şimdi|hadi|haydi|nere|nasıl|bura|şura|ora[dsy]|işte|[şb]?öyle|yine|bugün|hangi|sonra|önce|belki|anne|aferin|harika|lütfen|ela$|bobi)/;
 /** Endings that put the stress on the syllable before them. */
@@ -19,8 +21,9 @@ const UNSTRESSED_ENDING =
   /m[ıiuü]yor|(?<=[ıiuü])yor|(?<=.{3})(yl[ae]|yd[ıiuü]|ken)$|(?<=[ae]c[ae]ğ|[ıiuü]r|[dt][ae]y)[ıiuü][mz]$/;
 
 /** The index of the stressed vowel: the last, unless the word or its ending says otherwise. */
-function stressOf(word: string): number | undefined {
+function stressOf(word: string, following: string): number | undefined {
   if (UNSTRESSED_WORD.test(word)) return undefined;
+  if (word === 'bir' && !AFTER_A_NUMBER.test(following)) return undefined;
   const vowels = [...word].flatMap((letter, index) => (VOWEL.test(letter) ? [index] : []));
   if (STRESSED_FIRST.test(word)) return vowels[0];
   const end = UNSTRESSED_ENDING.exec(word)?.index ?? word.length;
@@ -35,6 +38,9 @@ function soundOf(word: string, index: number, accent: Accent): string {
   // A tap is lost at the end of a syllable.
   if (letter === 'r' && !VOWEL.test(next)) return 'r';
   if (letter === 'e' && /[lmnr]/.test(next) && !VOWEL.test(word.charAt(index + 2))) return 'ɛ';
+  // Given ɯ, Kokoro ends a question with a hiss.
+  if (word === 'mı' && letter === 'ı') return 'ə';
+  if (word === 'evet' && next === 't') return 'ɛ';
   return accent[letter] ?? SOUNDS[letter] ?? letter;
 }
 
@@ -43,8 +49,8 @@ export function turkishPhonemes(text: string, accent: Accent = {}): string {
   return spellOut(text, 'tr')
     .replace(/['’"“”]/g, '')
     .replaceAll('-', ' ')
-    .replace(/\p{L}+/gu, (word) => {
-      const stress = stressOf(word);
+    .replace(/\p{L}+/gu, (word, start: number, sentence: string) => {
+      const stress = stressOf(word, sentence.slice(start + word.length));
       return [...word]
         .map((_, index) => (index === stress ? 'ˈ' : '') + soundOf(word, index, accent))
         .join('');

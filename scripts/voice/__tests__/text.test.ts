@@ -4,6 +4,7 @@ import { bobi, declareLines, ela } from '@/kit/voice/line';
 
 import { cuesOf } from '../cues';
 import { readable, toKokoroSymbols } from '../english';
+import { readingOf } from '../reading';
 import { errorRate, isUnderstood } from '../recognition';
 import { recognitionReport } from '../report';
 import { turkishPhonemes } from '../turkish';
@@ -51,8 +52,10 @@ describe('scoring a transcript', () => {
 describe('phonemes', () => {
   test.each([
     ['Çiçek açıyor!', 'ʧiʧˈek aʧˈɯjor!'],
-    ['Bakalım mı?', 'bakalˈɯm mɯ?'],
+    ['Bakalım mı?', 'bakalˈɯm mə?'],
     ['Şimdi 3 çileği', 'ʃˈimdi ˈyʧ ʧilejˈi'],
+    ['Sarı bir arı', 'saɾˈɯ bir aɾˈɯ'],
+    ['Bir tane', 'bˈir tanˈe'],
     ["Ela'nın B", 'elanˈɯn bˈe'],
   ])('%s', (text, phonemes) => {
     expect(turkishPhonemes(text)).toBe(phonemes);
@@ -63,6 +66,18 @@ describe('phonemes', () => {
       fc.property(turkishText, (text) => !/[gğışöüç\dA-Zİ]|ˈ[^ ,!]*ˈ/.test(turkishPhonemes(text))),
       { seed: 1 },
     );
+  });
+
+  test('only a lone word gets a lead-in, which ends where the word begins', () => {
+    const { phonemes, leadIn } = readingOf('Dört.', 'tr');
+    expect(leadIn).toBeGreaterThan(0);
+    expect(phonemes.slice(leadIn)).toBe(' dˈørt.');
+    expect(readingOf('Dört elma.', 'tr')).toMatchObject({ phonemes: 'dˈørt ɛlmˈa.', leadIn: 0 });
+  });
+
+  test('only the closing mı of a question is hurried', () => {
+    const { phonemes, haste } = readingOf('Sarı mı?', 'tr');
+    expect(haste.flatMap((factor, index) => (factor > 1 ? [phonemes.slice(index)] : []))).toEqual(['ə?']);
   });
 
   test('the letter A is told from the article', () => {

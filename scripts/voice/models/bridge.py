@@ -11,6 +11,7 @@ from faster_whisper.feature_extractor import FeatureExtractor
 from tokenizers import Tokenizer
 
 RATE = 16000
+FRAME = 600  # Samples in one unit of Kokoro's durations.
 folder = sys.argv[1]
 options = onnxruntime.SessionOptions()
 options.intra_op_num_threads = 1
@@ -22,11 +23,21 @@ tokenizer = Tokenizer.from_file(f"{folder}/whisper/tokenizer.json")
 spectrogram = FeatureExtractor()
 
 
-def speak(phonemes, style, speed, pitch, file):
-    ids = [0, *(phoneme_ids[p] for p in phonemes if p in phoneme_ids), 0]
-    floats = {"style": [style], "speed": [speed], "pitch": [pitch]}
+def pause_near(samples, frame):
+    """The quietest moment near a frame. The sound runs up to four frames ahead of the model's durations."""
+    moments = range((frame - 4) * FRAME, (frame + 2) * FRAME, FRAME // 2)
+    return min(moments, key=lambda start: np.square(samples[start : start + FRAME]).sum()) + FRAME // 2
+
+
+def speak(phonemes, haste, leadIn, style, speed, pitch, file):
+    known = [(phoneme_ids[p], factor) for p, factor in zip(phonemes, haste) if p in phoneme_ids]
+    ids, factors = zip((0, 1), *known, (0, 1))
+    floats = {"style": [style], "speed": np.multiply(factors, speed), "pitch": [pitch]}
     inputs = {name: np.array(value, np.float32) for name, value in floats.items()}
-    kokoro.run(None, {"input_ids": np.array([ids], np.int64), **inputs})[0].tofile(file)
+    waveform, frames = kokoro.run(None, {"input_ids": np.array([ids], np.int64), **inputs})
+    samples = waveform.ravel()
+    start = pause_near(samples, frames[:leadIn].sum()) if leadIn else 0
+    samples[start:].tofile(file)
 
 
 def decode(file):

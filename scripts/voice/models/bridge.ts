@@ -6,6 +6,7 @@ import { createInterface } from 'node:readline';
 import type { Language } from '@/constants/languages';
 
 import type { Delivery } from '../cast';
+import type { Reading } from '../reading';
 import { PYTHON, TOOLS_DIR, VOICES_DIR } from './install';
 
 const STYLE_LENGTH = 256;
@@ -14,7 +15,7 @@ const MOST_PHONEMES = 510;
 
 export interface Models {
   /** Writes raw 32-bit float samples at 24 kHz. */
-  speak(phonemes: string, delivery: Delivery, file: string): Promise<void>;
+  speak(reading: Reading, delivery: Delivery, file: string): Promise<void>;
   /** Transcribes each file alone, padded to at least `window` seconds. */
   hear(files: readonly string[], language: Language, window: number): Promise<string[]>;
   close(): void;
@@ -50,12 +51,13 @@ export function startModels(): Models {
   }
 
   return {
-    async speak(phonemes, delivery, file) {
+    async speak(reading, delivery, file) {
+      const { phonemes } = reading;
       if (phonemes.length > MOST_PHONEMES) throw new Error('The line is too long for one clip: split it.');
       const style = styleOf(delivery, phonemes.length);
       // Raising the formants by resampling also hurries the speech, so the model speaks that much slower.
       const speed = delivery.speed / delivery.formants;
-      await ask('speak', { phonemes, style, speed, pitch: delivery.pitch / delivery.formants, file });
+      await ask('speak', { ...reading, style, speed, pitch: delivery.pitch / delivery.formants, file });
     },
     hear: (files, language, window) => ask('hear', { files, language, window }),
     close: () => void child.stdin.end(),

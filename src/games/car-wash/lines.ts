@@ -8,7 +8,7 @@ export const stepLines = declareLines('car-wash-step', {
 });
 
 export const doneLines = declareLines('car-wash-done', {
-  soap: ela('Look at all those bubbles!', 'Arabanın her yeri sabunlandı!'),
+  soap: ela('Look at all those bubbles!', 'Arabanın her yeri köpük oldu!'),
   scrub: ela('The mud is all gone!', 'Hiç çamur kalmadı!'),
   rinse: ela('You washed it so well!', 'Arabayı çok güzel temizledin!'),
   dry: ela('The car is clean and shiny!', 'Araba tertemiz oldu!'),

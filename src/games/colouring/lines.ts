@@ -27,6 +27,6 @@ export const pictureLines = declareLines('colouring-picture', {
 export const lines = declareLines('colouring', {
   choose: bobi('Which picture shall we colour?', 'Hangi resmi boyayalım?'),
   lovely: ela('What lovely colours you chose!', 'Ne güzel renkler seçtin!'),
-  finished: ela('Your whole picture is full of colour!', 'Resmin hepsini boyadın!'),
+  finished: ela('Your whole picture is full of colour!', 'Bütün resmi boyadın!'),
   cleared: ela('The page is clean again.', 'Sayfamız yine tertemiz oldu.'),
 });

@@ -10,16 +10,16 @@ export const lines = declareLines('numbers', {
 
 /** The bare words, for counting aloud. */
 export const wordLines = declareLines<`${Amount}`>('numbers-word', {
-  1: ela('One.', 'Bir!'),
-  2: ela('Two!', 'İki!'),
-  3: ela('Three!', 'Üç!'),
-  4: ela('Four!', 'Dört!'),
-  5: ela('Five!', 'Beş!'),
-  6: ela('Six!', 'Altı!'),
-  7: ela('Seven!', 'Yedi.'),
-  8: ela('Eight!', 'Sekiz.'),
-  9: ela('Nine.', 'Dokuz!'),
-  10: ela('Ten.', 'On!'),
+  1: ela('One.', 'Bir.'),
+  2: ela('Two.', 'İki.'),
+  3: ela('Three.', 'Üç.'),
+  4: ela('Four.', 'Dört.'),
+  5: ela('Five.', 'Beş.'),
+  6: ela('Six.', 'Altı.'),
+  7: ela('Seven.', 'Yedi.'),
+  8: ela('Eight.', 'Sekiz.'),
+  9: ela('Nine.', 'Dokuz.'),
+  10: ela('Ten.', 'On.'),
 });
 
 /** Recognise. */
@@ -66,7 +66,7 @@ export const matchLines = declareLines<`${Amount}`>('numbers-match', {
 
 /** The last number counted is how many there are. */
 export const totalLines = declareLines<`${Amount}`>('numbers-total', {
-  1: ela('Yes, there is just one!', 'Evet, tam bir tane var!'),
+  1: ela('Yes, there is just one!', 'Evet, sadece bir tane var!'),
   2: ela('Yes, there are two of them!', 'Evet, tam iki tane var!'),
   3: ela('Yes, there are three of them!', 'Evet, tam üç tane var!'),
   4: ela('Yes, there are four of them!', 'Evet, tam dört tane var!'),

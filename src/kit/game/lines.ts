@@ -2,7 +2,7 @@ import { bobi, declareLines, ela } from '../voice/line';
 
 /** For a right answer in any game. */
 export const praiseLines = declareLines('praise', {
-  found: ela('Yes, you found it!', 'Evet, onu buldun!'),
+  found: ela('Yes, you found it!', 'Evet, işte buldun!'),
   thatsIt: ela("That's the one, well done!", 'İşte bu, aferin sana!'),
   looked: ela('You looked so carefully!', 'Ne kadar dikkatli baktın!'),
   right: ela("Well done, that's right!", 'Aferin, doğru bildin!'),
@@ -11,6 +11,6 @@ export const praiseLines = declareLines('praise', {
 /** For a finished round in any game. */
 export const cheerLines = declareLines('cheer', {
   together: ela('We did it together!', 'Hep birlikte başardık!'),
-  allDone: bobi("Hooray, we're all done!", 'Yaşasın, hepsini bitirdik!'),
+  allDone: bobi("Look, we're all done!", 'Yaşasın, hepsini bitirdik!'),
   clap: ela("Let's clap, we finished!", 'Bitirdik, hadi alkışlayalım!'),
 });

@@ -10,7 +10,7 @@ export const useAboutStrings = declareStrings('about', {
     absent: 'There are no accounts, ads, purchases, links or analytics.',
     voices: 'The voices',
     synthetic:
-      "Ela's and Bobi's voices are synthetic, made by speech models. The animal sounds are real recordings.",
+      "Ela's and Bobi's voices are synthetic, made by a speech model. The Turkish voices have a foreign accent. The animal sounds are real recordings.",
     pinning: 'Keeping your child in the app',
     guidedAccess:
       'iPhone and iPad: turn on Settings › Accessibility › Guided Access. Then open this app and triple-click the side, top or Home button. Triple-click again to leave.',
@@ -32,7 +32,7 @@ export const useAboutStrings = declareStrings('about', {
     absent: 'Hesap, reklam, satın alma, bağlantı ve kullanım takibi yoktur.',
     voices: 'Sesler',
     synthetic:
-      "Ela ile Bobi'nin sesleri yapaydır, konuşma modelleriyle üretilmiştir. Hayvan sesleri gerçek kayıtlardır.",
+      "Ela ile Bobi'nin sesleri yapaydır, bir konuşma modeliyle üretilmiştir. Türkçe seslerde yabancı aksanı vardır. Hayvan sesleri gerçek kayıtlardır.",
     pinning: 'Çocuğunuz uygulamadan çıkmasın',
     guidedAccess:
       "iPhone ve iPad: Ayarlar › Erişilebilirlik › Denetimli Erişim'i açın. Sonra bu uygulamada yan, üst ya da Ana Ekran düğmesine üç kez basın. Çıkmak için yine üç kez basın.",
