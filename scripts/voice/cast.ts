@@ -58,7 +58,7 @@ const VARIATIONS: Record<Language, readonly Variation[]> = {
     { pace: 1.1, tint: ['ff_siwis', 'af_heart', 'jf_alpha'], accent: { e: 'ɛ', o: 'ɔ', ğ: 'ɰ' } },
     { pace: 0.95, tint: ['ff_siwis', 'hm_psi'], accent: { ı: 'ɯː', ö: 'œ', ü: 'yː' } },
   ],
-  en: [{ pace: 1 }, { pace: 0.92 }, { pace: 1.08 }],
+  en: [{ pace: 1 }, { pace: 0.92 }, { pace: 1.08 }, { pace: 1.16 }],
 };
 
 export function mostTakes(language: Language): number {

@@ -13,8 +13,8 @@ export const lines = declareLines('garden', {
   tentGames: bobi('The tent is full of games!', 'Çadırda bir sürü oyun var!'),
   tree: ela('This is the story tree!', 'Burası masal ağacı!'),
   treeBooks: bobi('Books grow on the story tree!', 'Masal ağacında kitaplar var!'),
-  cinema: ela('This is the picture house!', 'Burası sinema evimiz!'),
-  cinemaLook: bobi("Let's peek inside the picture house.", 'Hadi, sinema evine bakalım.'),
+  cinema: ela('This is the picture house!', 'Burası bizim mini sinemamız!'),
+  cinemaLook: bobi("Let's peek inside the picture house.", 'Hadi, sinemanın içine bakalım.'),
   sleep: ela("It's sleep time now.", 'Şimdi uyku zamanı.'),
   sleepCorner: bobi('Here is our cosy sleep corner.', 'Burası bizim uyku köşemiz.'),
 
