@@ -1,5 +1,5 @@
 import type { App } from './support/app';
-import { MORNING, playedToday, test } from './support/parent';
+import { MORNING, type Parent, playedToday, test } from './support/parent';
 import { expect } from './support/test';
 
 const FADE_MS = 2000;
@@ -17,47 +17,89 @@ async function playUntil(app: App, seconds: number) {
   await app.page.clock.runFor(Math.round((seconds - (await usedSeconds(app))) * 1000));
 }
 
-test('acceptance checks 4 and 5: a game ends at the limit, and +15 resumes it with 30 min allowed', async ({
-  app,
-  fingers,
-  parent,
-}) => {
+/** Opens a game with one second of a 15 minute day left. */
+async function playLastSecond(app: App, parent: Parent, game: string) {
   await parent.launch(playedToday(880));
   await parent.go('hotspot-tent', 'screen-tent');
-  await parent.go('tile-wardrobe', 'screen-game-wardrobe');
+  await parent.go(`tile-${game}`, `screen-game-${game}`);
   await playUntil(app, 899);
+}
 
-  await test.step('check 4', async () => {
-    await parent.wait(999);
-    await expect(app.see('dusk')).toHaveCount(0);
-    await parent.wait(1);
-    await parent.sees('dusk');
-    await app.forgetHeard();
-    await fingers.tap('back');
-    await parent.wait(FADE_MS);
-    await parent.sees('screen-times-up');
-    expect(await usedSeconds(app)).toBe(900);
-    await fingers.tap({ x: 400, y: 250 });
-    await parent.wait(30_000);
-    await parent.sees('screen-times-up');
-    await expect(app.page.getByRole('button')).toHaveCount(1);
-  });
+async function reachTimesUp(parent: Parent) {
+  await parent.wait(1000);
+  await parent.sees('dusk');
+  await parent.wait(FADE_MS);
+  await parent.sees('screen-times-up');
+  await parent.wait(500);
+}
 
-  await test.step('check 5', async () => {
-    await parent.passGate('screen-grant');
-    expect(await app.heard()).toEqual(['voice/en/times-up-enough']);
-    await parent.go('grant-15', 'screen-game-wardrobe');
-    await parent.go('back', 'screen-tent');
-    await parent.go('back', 'screen-garden');
-    await parent.passGate('screen-settings');
-    await expect(app.see('used-today')).toHaveText('15 of 30 minutes');
-  });
+test('acceptance 4: Limit reached', async ({ app, fingers, parent }) => {
+  await playLastSecond(app, parent, 'wardrobe');
+  await parent.wait(999);
+  await expect(app.see('dusk')).toHaveCount(0);
+  await parent.wait(1);
+  await parent.sees('dusk');
+  await app.forgetHeard();
+  await fingers.tap('back');
+  await parent.wait(FADE_MS);
+  await parent.sees('screen-times-up');
+  expect(await usedSeconds(app)).toBe(900);
+  await fingers.tap({ x: 400, y: 250 });
+  await parent.wait(30_000);
+  await parent.sees('screen-times-up');
+  await expect(app.page.getByRole('button')).toHaveCount(1);
+  await parent.passGate('screen-grant');
+  expect(await app.heard()).toEqual(['voice/en/times-up-enough']);
 });
 
-test('acceptance check 12: midnight starts a new day in silence, and a touch brings the Garden', async ({
+test('acceptance 5: Grant extra time', async ({ app, parent }) => {
+  await playLastSecond(app, parent, 'wardrobe');
+  await reachTimesUp(parent);
+  await parent.passGate('screen-grant');
+  await parent.go('grant-15', 'screen-game-wardrobe');
+  await parent.go('back', 'screen-tent');
+  await parent.go('back', 'screen-garden');
+  await parent.passGate('screen-settings');
+  await expect(app.see('used-today')).toHaveText('15 of 30 minutes');
+});
+
+test('after a grant, a game asks its question again', async ({ app, parent }) => {
+  await playLastSecond(app, parent, 'fruit');
+  await app.expectToHear(/fruit-find-/);
+  const prompt = (await app.heard()).findLast((sound) => sound.includes('fruit-find-'));
+  const choices = await app.namesAfter('choice-');
+  await reachTimesUp(parent);
+  await parent.passGate('screen-grant');
+  await app.forgetHeard();
+  await parent.go('grant-5', 'screen-game-fruit');
+  await expect.poll(() => app.heard()).toEqual([prompt]);
+  expect(await app.namesAfter('choice-')).toEqual(choices);
+});
+
+test('a change of language in the middle of Letters asks for a letter of the new alphabet', async ({
   app,
   parent,
 }) => {
+  await playLastSecond(app, parent, 'letters');
+  await parent.go('mode-find', 'guide-dog');
+  await app.expectToHear(/voice\/en\/letters-find-/);
+  await parent.wait(500);
+  await parent.sees('dusk');
+  await parent.wait(FADE_MS + 500);
+  await parent.passGate('screen-grant');
+  await parent.go('open-settings', 'screen-settings');
+  await parent.press('language-tr');
+  await parent.press('grant-5');
+  await app.forgetHeard();
+  await parent.go('back', 'screen-game-letters');
+  await app.expectToHear(/voice\/tr\/letters-find-/);
+  const heard = await app.heard();
+  expect(heard.join()).not.toContain('voice/en/');
+  const wanted = heard.find((sound) => sound.includes('letters-find-'))!.split('letters-find-')[1];
+  expect(await app.namesAfter('choice-')).toContain(wanted);
+});
+
+test('acceptance 12: Midnight reset', async ({ app, parent }) => {
   await parent.launch(playedToday(900), new Date('2027-03-10T23:59:00'));
   await parent.go({ x: 400, y: 250 }, 'screen-times-up');
   await app.forgetHeard();

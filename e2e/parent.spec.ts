@@ -57,7 +57,7 @@ test('hasty and two-finger touches do nothing; a touch outside, or 20 s, closes 
   await parent.go({ x: 780, y: 250 }, 'screen-garden');
 });
 
-test('acceptance check 6: three wrong answers lock the gate for 30 s', async ({ app, page, parent }) => {
+test('acceptance 6: Gate lockout', async ({ app, page, parent }) => {
   await parent.launch();
   await parent.openGate();
   await parent.answerWrongly();

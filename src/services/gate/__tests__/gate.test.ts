@@ -49,7 +49,7 @@ describe('answering', () => {
     expect(at.gate).toMatchObject({ outcome: 'asking', awake: false, lock: { failures: 1 } });
   });
 
-  it('acceptance check 6: three wrong answers lock the gate for 30 s', () => {
+  it('acceptance 6: three wrong answers lock the gate for 30 s', () => {
     const at = visit();
     at.miss(3);
     expect(at.gate.lockSeconds).toBe(30);

@@ -72,7 +72,7 @@ function device(limit: Limit, usedSeconds = 0, wall = MORNING) {
   return phone;
 }
 
-test('acceptance check 4: with 899 of 900 s used, play ends after 1 s', () => {
+test('acceptance 4: with 899 of 900 s used, play ends after 1 s', () => {
   const phone = device(15, 899);
   phone.tickAfter(999);
   expect(phone.ended).toBe(0);
@@ -80,7 +80,7 @@ test('acceptance check 4: with 899 of 900 s used, play ends after 1 s', () => {
   expect(phone.ended).toBe(1);
 });
 
-test('acceptance check 5: +15 on a used-up 15 makes the allowance 30 min, even after a late last tick', () => {
+test('acceptance 5: +15 on a used-up 15 makes the allowance 30 min, even after a late last tick', () => {
   const phone = device(15, 899);
   phone.tickAfter(4000);
   phone.grant(15);
@@ -88,7 +88,7 @@ test('acceptance check 5: +15 on a used-up 15 makes the allowance 30 min, even a
   expect(phone.left()).toBe(15 * MINUTE);
 });
 
-test('acceptance check 12: midnight starts a new day with nothing used, and grants end', () => {
+test('acceptance 12: midnight starts a new day with nothing used, and grants end', () => {
   const phone = device(15, 1200, new Date(2027, 2, 10, 23, 59, 59).getTime());
   phone.days = [{ ...phone.today(), extraMinutes: 5 }];
   phone.tickAfter(999);
