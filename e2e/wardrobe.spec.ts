@@ -172,3 +172,13 @@ test('at every size all eight choices show and work, and a resize loses nothing'
     await expect(app.see(`worn-clothes-${before}`)).toBeVisible();
   }
 });
+
+test('everything sounds as the finger lands, before it lifts', async ({ app, fingers }) => {
+  await enter(app);
+  for (const thing of ['item-raincoat', 'tab-shoes', 'doll', 'guide-dog', 'wand']) {
+    await app.forgetHeard();
+    await fingers.down(thing);
+    await app.expectToHear(/^sounds\/(tap|pick-up)$/);
+    await fingers.up();
+  }
+});

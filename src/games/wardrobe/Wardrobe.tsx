@@ -49,7 +49,7 @@ export default function Wardrobe(game: GameProps): ReactElement {
     onSweep: () => leaveTrail(performance.now(), TRAIL_MS),
   });
 
-  useEffect(() => director.warm(['cloth', 'wand', 'tap']), [director]);
+  useEffect(() => director.warm(['cloth', 'wand', 'tap', 'pickUp']), [director]);
   useIdle(TIMING.idleReminder, () => director.speak(lines.invite));
 
   const greet = (): void => {
@@ -58,7 +58,6 @@ export default function Wardrobe(game: GameProps): ReactElement {
   };
   const openTab = (category: Category): void => {
     setOpen(category);
-    director.effect('tap');
     director.speak(lines[category]);
   };
 
@@ -66,7 +65,13 @@ export default function Wardrobe(game: GameProps): ReactElement {
     <>
       <Drawing art={room} />
       <Mirror box={layout.mirror} clothes={worn.clothes} />
-      <Tappable box={layout.doll} label={t('doll')} testID="doll" onTap={greet}>
+      <Tappable
+        box={layout.doll}
+        label={t('doll')}
+        testID="doll"
+        onDown={() => director.effect('tap')}
+        onTap={greet}
+      >
         {(pressed) => (
           <Doll
             box={atOrigin(layout.doll)}

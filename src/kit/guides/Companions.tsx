@@ -1,5 +1,4 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { TOUCH } from '@/constants/sizes';
 import { type Box, boxAround, centreOf } from '@/utils/geometry';
@@ -16,6 +15,7 @@ import { Ela } from './Ela';
 import { lines } from './lines';
 import { bubbleBoxIn, pairBoxes } from './pairLayout';
 import type { BobiPose, ElaPose } from './poses';
+import { Squash } from './Squash';
 import { useGuideStrings } from './strings';
 import { usePose } from './usePose';
 
@@ -56,6 +56,7 @@ type GuideButtonProps = {
 };
 
 function GuideButton({ box, children, ...button }: GuideButtonProps): ReactElement {
+  const { effect } = useDirector();
   const area = boxAround(
     centreOf(box),
     Math.max(box.width, TOUCH.control),
@@ -63,10 +64,8 @@ function GuideButton({ box, children, ...button }: GuideButtonProps): ReactEleme
   );
   const within = { ...box, x: box.x - area.x, y: box.y - area.y };
   return (
-    <Tappable box={area} {...button}>
-      {(pressed) => (
-        <View style={[StyleSheet.absoluteFill, pressed && styles.squashed]}>{children(within)}</View>
-      )}
+    <Tappable box={area} onDown={() => effect('tap')} {...button}>
+      {(pressed) => <Squash pressed={pressed}>{children(within)}</Squash>}
     </Tappable>
   );
 }
@@ -110,5 +109,3 @@ export function Companions(props: CompanionsProps): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ squashed: { transformOrigin: 'bottom', transform: [{ scaleY: 0.95 }] } });

@@ -14,6 +14,7 @@ import {
   placeAt,
   placeDroppedOn,
   type Point,
+  useDirector,
 } from '@/kit';
 
 import { nicheOf, nicheRadius } from '../art/room';
@@ -32,6 +33,7 @@ type CubbyProps = {
 };
 
 export function Cubby({ box, item, worn, target, onChoose }: CubbyProps): ReactElement {
+  const { effect } = useDirector();
   const side = Math.min(box.width, box.height);
   const picture = fitInside(SHELVED[item].picture.box, inset(atOrigin(box), side * 0.075));
   const drop = (at: Point): boolean => {
@@ -61,6 +63,7 @@ export function Cubby({ box, item, worn, target, onChoose }: CubbyProps): ReactE
       testID={`item-${item}`}
       selected={worn}
       base={base}
+      onDown={() => effect('pickUp')}
       onDrop={drop}
       onTap={() => onChoose({ ...picture, x: box.x + picture.x, y: box.y + picture.y })}
     >

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { atOrigin, type Box, Drawing, inset, placeAt, Tappable } from '@/kit';
+import { atOrigin, type Box, Drawing, inset, placeAt, Tappable, useDirector } from '@/kit';
 
 import { TAB_PICTURES } from '../art/shelves';
 import { WOOD } from '../art/room';
@@ -18,9 +18,17 @@ type TabProps = {
 /** The open tab stands tall and light, and the others sit lower, behind the wardrobe's top. */
 export function Tab({ box, category, open, onOpen }: TabProps): ReactElement {
   const t = useStrings();
+  const { effect } = useDirector();
   const rim = box.height * 0.07;
   return (
-    <Tappable box={box} label={t(category)} testID={`tab-${category}`} selected={open} onTap={onOpen}>
+    <Tappable
+      box={box}
+      label={t(category)}
+      testID={`tab-${category}`}
+      selected={open}
+      onDown={() => effect('tap')}
+      onTap={onOpen}
+    >
       {(pressed) => {
         const sunk = box.height * ((open ? 0 : 0.14) + (pressed ? 0.06 : 0));
         const face = inset({ ...atOrigin(box), y: sunk, height: box.height - sunk }, rim / 2, 0);

@@ -11,6 +11,7 @@ import {
   Moving,
   placeDroppedOn,
   type Point,
+  useDirector,
   useMove,
   useReduceMotion,
 } from '@/kit';
@@ -87,6 +88,7 @@ type WandProps = {
 /** A tap sends it down the doll by itself. Carried over her, it works once and stays in the child's hand. */
 export function Wand({ box, doll, sweeping, onSweep }: WandProps): ReactElement {
   const t = useStrings();
+  const { effect } = useDirector();
   const [move, play] = useMove();
   const waved = useRef(false);
   const wave = (): void => {
@@ -98,7 +100,10 @@ export function Wand({ box, doll, sweeping, onSweep }: WandProps): ReactElement 
       box={box}
       label={t('wand')}
       testID="wand"
-      onDown={() => (waved.current = false)}
+      onDown={() => {
+        waved.current = false;
+        effect('pickUp');
+      }}
       onCarry={(at) => distanceToBox(at, doll) === 0 && wave()}
       onDrop={(at) => {
         if (distanceToBox(at, box) > 0 && placeDroppedOn(at, [doll]) === 0) wave();
