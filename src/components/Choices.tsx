@@ -51,8 +51,8 @@ const styles = StyleSheet.create({
   choice: {
     flexGrow: 1,
     flexDirection: 'row',
-    gap: SPACE.xs,
-    paddingHorizontal: SPACE.s,
+    gap: SPACE.xs / 2,
+    paddingHorizontal: SPACE.xs / 2,
     borderRadius: SPACE.m,
     borderWidth: 2,
     borderColor: COLORS.lip,

@@ -49,7 +49,7 @@ export function Notice({ icon, testID, children }: NoticeProps): ReactElement {
 
 const styles = StyleSheet.create({
   panel: { gap: SPACE.s, padding: SPACE.m, borderRadius: RADIUS.card, backgroundColor: COLORS.card },
-  wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.s, columnGap: SPACE.xs },
   notice: {
     flexDirection: 'row',
     alignItems: 'center',

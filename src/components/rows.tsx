@@ -67,7 +67,7 @@ export function SwitchRow({ testID, on, onChange, ...row }: SwitchRowProps): Rea
 
 const styles = StyleSheet.create({
   row: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: SPACE.s + SPACE.xs },
-  words: { flex: 1 },
+  words: { flex: 1, paddingVertical: SPACE.xs },
   track: { width: 52, padding: 3, borderRadius: SPACE.m, backgroundColor: COLORS.quietInk },
   on: { alignItems: 'flex-end', backgroundColor: FAMILIES.green.deep },
   knob: { width: 26, height: 26, borderRadius: 13, backgroundColor: COLORS.card },

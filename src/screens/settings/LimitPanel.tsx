@@ -13,7 +13,8 @@ export function LimitPanel(): ReactElement {
   const day = useToday();
   const chosen = settings.use((state) => state.dailyLimitMin);
   const choices = [...DAILY_LIMITS, null].map((minutes): Choice<typeof chosen> => {
-    if (minutes === null) return { value: null, label: t('noLimit'), testID: 'limit-none' };
+    if (minutes === null)
+      return { value: null, label: t('none'), spoken: t('noLimit'), testID: 'limit-none' };
     const usedUp = leftMs(day, minutes) === 0;
     return {
       value: minutes,
