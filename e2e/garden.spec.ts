@@ -192,6 +192,24 @@ test('reduce motion is followed live: nothing travels', async ({ app, page, fing
   }
 });
 
+test('under reduce motion Bobi fades from place to place, and is whole again at the end', async ({
+  app,
+  page,
+  fingers,
+}) => {
+  const faintest = () =>
+    app.see('guide-dog').evaluate((dog) => {
+      const holders = [...dog.querySelectorAll(':scope > * > *')];
+      return Math.min(...holders.map((holder) => Number(getComputedStyle(holder).opacity)));
+    });
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await app.launch();
+  await fingers.tap('prop-ball');
+  await expect.poll(faintest, { intervals: [20] }).toBeLessThan(0.9);
+  await expect(app.see('prop-ball').locator('svg')).not.toHaveCount(0);
+  expect(await faintest()).toBe(1);
+});
+
 test('the Garden has no words, and survives a resize in mid-play', async ({ app, page, fingers }) => {
   await app.launch();
   await fingers.tap('prop-ball');

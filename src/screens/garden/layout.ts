@@ -34,7 +34,7 @@ const SIZES: Record<Thing, Size> = {
 
 const PHONE: Composition = {
   horizon: 0.53,
-  sun: [0.64, 0.115, 0.85],
+  sun: [0.745, 0.115, 0.85],
   tent: [0.12, 0.69, 1],
   tree: [0.335, 0.6, 1],
   bird: [0.525, 0.35, 1],
@@ -83,7 +83,7 @@ export type GardenLayout = Record<Thing | 'bobi' | 'sun', Box> & {
   readonly unit: number;
   /** The foot of the fence. */
   readonly horizon: number;
-  /** Where the ball may come to rest. */
+  /** Where the ball may come to rest: a strip of grass behind the guides and the playthings. */
   readonly lawn: Box;
 };
 
@@ -113,7 +113,6 @@ export function layOutGarden({ width, height, safe, portrait }: Stage): GardenLa
   const guideScale = ela.height / ELA_SHAPE.height;
   const bobiSize = { width: BOBI_SHAPE.width * guideScale, height: BOBI_SHAPE.height * guideScale };
   const sun = stand('sun', { width: 96, height: 96 });
-  const lawnTop = ela.y + ela.height - 36 * unit;
 
   return {
     ...things,
@@ -124,9 +123,9 @@ export function layOutGarden({ width, height, safe, portrait }: Stage): GardenLa
     horizon: safe.y + safe.height * blend((all) => all.horizon),
     lawn: {
       x: safe.x + ball.width / 2,
-      y: lawnTop,
+      y: ela.y + ela.height - 78 * unit,
       width: safe.width - ball.width,
-      height: Math.max(0, safe.y + safe.height - ball.height / 2 - lawnTop),
+      height: 8 * unit,
     },
   };
 }

@@ -9,7 +9,7 @@ export const FUR_SHADE = '#EBD5B2';
 export const TAN = '#D8975A';
 export const TAN_SHADE = '#C2824A';
 const PATCH = '#EDBE88';
-const CARRIED_SIZE = 50;
+const CARRIED_SIZE = 74;
 
 /** A rim of shade keeps his cream coat clear of a cream ground. */
 export function furry(path: string): string {
@@ -31,7 +31,7 @@ const JAW = art(
 
 /** What shows under his upper lip, which is at this point. */
 function mouth(x: number, y: number, face: Face, { carrying }: Extras): Piece[] {
-  if (carrying) return [carried(carrying, x, y + 19)];
+  if (carrying) return [carried(carrying, x, y + 29)];
   if (face.mouth === 'smile') return [];
   return [bone(face.mouth === 'speaking' ? 'speech' : 'mouth', x, y, JAW)];
 }

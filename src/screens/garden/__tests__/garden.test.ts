@@ -51,12 +51,13 @@ describe('fetch', () => {
     y: fc.integer({ min: -900, max: 900 }),
   });
 
-  it('lands the ball on the lawn, the way it was flicked, and Bobi runs toward it', () => {
+  it('lands the ball clear of the guides, the way it was flicked, and Bobi runs toward it', () => {
     fc.assert(
       fc.property(anyStage, anyFlick, (stage, flick) => {
         const layout = layOutGarden(stage);
         const spot = landingSpot(layout, flick);
         expect(distanceToBox(spot, layout.lawn)).toBe(0);
+        expect(spot.x < layout.ela.x || spot.x >= layout.bobi.x + layout.bobi.width).toBe(true);
         if (Math.abs(flick.x) > 20)
           expect((spot.x - centreOf(layout.ball).x) * flick.x).toBeGreaterThanOrEqual(0);
         expect(chaseTo(layout, spot).facing).toBe(spot.x < centreOf(layout.bobi).x ? 'left' : 'right');

@@ -3,6 +3,8 @@ import { type ReactElement, useRef } from 'react';
 import { Bobi } from '@/kit/guides/Bobi';
 import { Ela } from '@/kit/guides/Ela';
 import type { BobiPose } from '@/kit/guides/poses';
+import { Squash } from '@/kit/guides/Squash';
+import { FADE_IN, type Move } from '@/kit/motion/moves';
 import { Moving } from '@/kit/motion/Moving';
 import { useSounding } from '@/kit/sound/director';
 import { useDirector } from '@/kit/sound/useDirector';
@@ -15,7 +17,7 @@ import { chaseTo, landingSpot } from '../fetchRules';
 import type { GardenLayout } from '../layout';
 import { useGardenStrings } from '../strings';
 import { cueFor } from '../talk';
-import type { Fetch } from '../useFetch';
+import { type Fetch, PAUSE_MS } from '../useFetch';
 import type { GuideTalk } from '../useGuideTalk';
 
 /** A finger that has travelled this far on Bobi is stroking him. */
@@ -26,8 +28,14 @@ const FETCH_POSES: Record<Fetch['step'], BobiPose> = {
   sniff: 'sniff',
   carry: 'run',
 };
-/** Bobi sits behind Ela's patting hand, but runs past in front of her. */
-const IN_FRONT = { zIndex: 1 };
+/** Under reduce motion Bobi does not travel: he fades from one place and into the next. */
+const LEAVE: Move = {
+  frames: [{}, {}],
+  calmFrames: [{ opacity: 1 }, { opacity: 1, at: 0.3 }, { opacity: 0 }],
+  ms: PAUSE_MS,
+};
+const ARRIVE: Move = { frames: [{}, {}], calmFrames: FADE_IN.frames, ms: PAUSE_MS };
+const FETCH_FADES: Record<Fetch['step'], Move> = { watch: LEAVE, chase: ARRIVE, sniff: LEAVE, carry: ARRIVE };
 
 type GuideProps = { readonly layout: GardenLayout; readonly talk: GuideTalk; readonly fetch: Fetch | null };
 
@@ -35,7 +43,8 @@ export function GardenEla({ layout, talk, fetch }: GuideProps): ReactElement {
   const t = useGardenStrings();
   const speaking = useSounding((now) => now.speaker === 'ela');
   const { cue } = talk;
-  const subject = fetch ? landingSpot(layout, fetch.flick) : cue?.toward && centreOf(layout[cue.toward]);
+  const ballAway = fetch && fetch.step !== 'carry' ? landingSpot(layout, fetch.flick) : undefined;
+  const subject = cue?.toward ? centreOf(layout[cue.toward]) : ballAway;
   const facing = subject && subject.x < centreOf(layout.ela).x ? 'left' : 'right';
   // There is no one to pat while Bobi is away.
   const acted = fetch && cue?.ela === 'pat' ? undefined : cue?.ela;
@@ -47,7 +56,11 @@ export function GardenEla({ layout, talk, fetch }: GuideProps): ReactElement {
       testID="guide-girl"
       onDown={() => talk.perform(cueFor('ela'))}
     >
-      {() => <Ela box={atOrigin(layout.ela)} pose={pose} facing={facing} />}
+      {(pressed) => (
+        <Squash pressed={pressed}>
+          <Ela box={atOrigin(layout.ela)} pose={pose} facing={facing} />
+        </Squash>
+      )}
     </Tappable>
   );
 }
@@ -63,10 +76,15 @@ export function GardenBobi({ layout, talk, fetch }: GuideProps): ReactElement {
     effect('tap');
   }
 
+  // While he fetches he feels a touch, but is too busy to answer.
+  function answer(occasion: 'bobi' | 'stroke'): void {
+    if (!fetch) talk.perform(cueFor(occasion));
+  }
+
   function strokeOn({ start, at }: Finger): void {
     const before = stroke.current.length;
     stroke.current = { length: before + distance(stroke.current.last ?? start, at), last: at };
-    if (before < STROKE_LENGTH && stroke.current.length >= STROKE_LENGTH) talk.perform(cueFor('stroke'));
+    if (before < STROKE_LENGTH && stroke.current.length >= STROKE_LENGTH) answer('stroke');
   }
 
   const chase = fetch && chaseTo(layout, landingSpot(layout, fetch.flick));
@@ -76,28 +94,27 @@ export function GardenBobi({ layout, talk, fetch }: GuideProps): ReactElement {
   const pose = fetch ? FETCH_POSES[fetch.step] : (talk.cue?.bobi ?? (speaking ? 'wag' : 'sit'));
 
   return (
-    <Moving
-      box={layout.bobi}
-      to={away ? chase?.by : {}}
-      ms={chase?.ms ?? 0}
-      easing="linear"
-      style={fetch ? IN_FRONT : undefined}
-    >
+    <Moving box={layout.bobi} to={away ? chase?.by : {}} ms={chase?.ms ?? 0} easing="linear">
       <Tappable
         box={atOrigin(layout.bobi)}
         label={t('bobi')}
         testID="guide-dog"
-        enabled={!fetch}
         onDown={beginTouch}
         onMove={strokeOn}
-        onTap={() => stroke.current.length < STROKE_LENGTH && talk.perform(cueFor('bobi'))}
+        onTap={() => stroke.current.length < STROKE_LENGTH && answer('bobi')}
       >
-        <Bobi
-          box={atOrigin(layout.bobi)}
-          pose={pose}
-          facing={facesLeft ? 'left' : 'right'}
-          carrying={carrying ? BALL : undefined}
-        />
+        {(pressed) => (
+          <Squash pressed={pressed}>
+            <Moving move={fetch ? FETCH_FADES[fetch.step] : undefined}>
+              <Bobi
+                box={atOrigin(layout.bobi)}
+                pose={pose}
+                facing={facesLeft ? 'left' : 'right'}
+                carrying={carrying ? BALL : undefined}
+              />
+            </Moving>
+          </Squash>
+        )}
       </Tappable>
     </Moving>
   );

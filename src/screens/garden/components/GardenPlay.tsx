@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useMove } from '@/kit/motion/useMove';
 import { useSounding } from '@/kit/sound/director';
 import { useDirector } from '@/kit/sound/useDirector';
 
@@ -7,7 +8,7 @@ import { type GardenLayout, PLAYTHINGS } from '../layout';
 import { cueFor } from '../talk';
 import { useFetch } from '../useFetch';
 import { useGuideTalk } from '../useGuideTalk';
-import { Ball } from './Ball';
+import { Ball, droppedFrom } from './Ball';
 import { GardenBobi, GardenEla } from './GardenGuides';
 import { Prop } from './Prop';
 
@@ -15,12 +16,14 @@ import { Prop } from './Prop';
 export function GardenPlay({ layout }: { readonly layout: GardenLayout }): ReactElement {
   const talk = useGuideTalk();
   const { effect } = useDirector();
+  const [drop, playDrop] = useMove();
   const sayIfQuiet = (occasion: 'throw' | 'fetched'): void => {
     if (!useSounding.getState().talking) talk.perform(cueFor(occasion));
   };
   const [fetch, throwBall] = useFetch(layout, {
     onThrown: () => sayIfQuiet('throw'),
-    onFetched() {
+    onFetched(droppedAt) {
+      playDrop(droppedFrom(droppedAt, layout));
       effect('bounce');
       sayIfQuiet('fetched');
     },
@@ -33,7 +36,7 @@ export function GardenPlay({ layout }: { readonly layout: GardenLayout }): React
       ))}
       <GardenBobi layout={layout} talk={talk} fetch={fetch} />
       <GardenEla layout={layout} talk={talk} fetch={fetch} />
-      <Ball layout={layout} fetch={fetch} onThrow={throwBall} />
+      <Ball layout={layout} fetch={fetch} drop={drop} onThrow={throwBall} />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import type { ComponentType, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Effect } from '@/kit/sound/library';
 import { useDirector } from '@/kit/sound/useDirector';
@@ -9,11 +10,11 @@ import type { Place } from '../layout';
 import { useGardenStrings } from '../strings';
 import { PictureHouse, type PlaceProps, PlayTent, SleepBower, StoryTree } from './places';
 
-const KINDS: Record<Place, { View: ComponentType<PlaceProps>; sound: Effect }> = {
-  tent: { View: PlayTent, sound: 'cloth' },
-  tree: { View: StoryTree, sound: 'leaves' },
-  cinema: { View: PictureHouse, sound: 'curtain' },
-  sleep: { View: SleepBower, sound: 'lull' },
+const KINDS: Record<Place, { Look: ComponentType<PlaceProps>; sound: Effect }> = {
+  tent: { Look: PlayTent, sound: 'cloth' },
+  tree: { Look: StoryTree, sound: 'leaves' },
+  cinema: { Look: PictureHouse, sound: 'curtain' },
+  sleep: { Look: SleepBower, sound: 'lull' },
 };
 
 export const PLACE_SOUNDS: readonly Effect[] = Object.values(KINDS).map(({ sound }) => sound);
@@ -23,7 +24,7 @@ type HotspotProps = { readonly place: Place; readonly box: Box; readonly onOpen:
 export function Hotspot({ place, box, onOpen }: HotspotProps): ReactElement {
   const t = useGardenStrings();
   const { effect } = useDirector();
-  const { View, sound } = KINDS[place];
+  const { Look, sound } = KINDS[place];
   return (
     <Tappable
       box={box}
@@ -32,7 +33,14 @@ export function Hotspot({ place, box, onOpen }: HotspotProps): ReactElement {
       onDown={() => effect(sound)}
       onTap={onOpen}
     >
-      {(pressed) => <View box={atOrigin(box)} touched={pressed} />}
+      {(pressed) => (
+        <View style={[StyleSheet.absoluteFill, pressed && styles.swollen]}>
+          <Look box={atOrigin(box)} touched={pressed} />
+        </View>
+      )}
     </Tappable>
   );
 }
+
+// A finger hides a curtain or a moon, so the whole place answers too.
+const styles = StyleSheet.create({ swollen: { transformOrigin: 'bottom', transform: [{ scale: 1.06 }] } });

@@ -51,7 +51,7 @@ export function StoryTree({ box, touched }: PlaceProps): ReactElement {
 }
 
 export function PictureHouse({ box, touched }: PlaceProps): ReactElement {
-  const drawn = touched ? { scaleX: 0.35 } : {};
+  const drawn = touched ? { scaleX: 0.2 } : {};
   return (
     <Puppet box={box} bounds={HOUSE.bounds}>
       <Part art={HOUSE.walls} />
@@ -73,7 +73,7 @@ export function SleepBower({ box, touched }: PlaceProps): ReactElement {
       <Joint {...ANSWER} pivot={{ x: 0, y: -170 }} to={touched ? { scale: 1.1 } : { opacity: 0.88 }}>
         <Part art={BOWER.stars} />
       </Joint>
-      <Joint {...ANSWER} pivot={{ x: 0, y: -270 }} to={touched ? { rotate: -14 } : {}}>
+      <Joint {...ANSWER} pivot={{ x: 0, y: -270 }} to={touched ? { rotate: -20 } : {}}>
         <Part art={BOWER.moon} />
       </Joint>
     </Puppet>
