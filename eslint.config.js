@@ -65,7 +65,7 @@ function libraryRules(folder) {
 const folders = [...new Set(['src', 'src/games', 'src/books', ...Object.values(OWNERS)])].sort();
 
 module.exports = defineConfig([
-  { ignores: ['dist', '.cache', '.expo', 'android', 'ios', 'test-results'] },
+  { ignores: ['dist', 'build', '.cache', '.expo', 'android', 'ios', 'test-results'] },
   expo,
   {
     settings: { 'import/resolver': { typescript: true } },

@@ -1,17 +1,17 @@
 import { join, resolve } from 'node:path';
 
-import { Command, CommanderError, InvalidArgumentError } from 'commander';
+import { Command } from 'commander';
 
 import { CATALOG_PATH } from '../src/services/content/catalog';
 import { addItem } from './add/add';
 import { BOOK_FOLDER_HELP } from './add/bookFolder';
 import type { Source } from './add/prepare';
+import { portNumber, runCommand } from './command';
 import { LANGUAGE_NAMES, languagesOf } from './item';
 import { describeStatus, readLibrary } from './library';
 import { progressOn } from './progress';
 import { publish } from './publish/publish';
-import { serveSite } from './publish/serve';
-import { readSiteCatalog } from './publish/site';
+import { requirePublished, serveSite } from './publish/serve';
 import { quoted, Refusal } from './refusal';
 import { barsApproval, findingsOf, reportOn } from './review/report';
 import { type ReviewOptions, serveReview } from './review/server';
@@ -34,11 +34,6 @@ function libraryOf(command: Command): string {
 
 function siteOf(command: Command): string {
   return resolve(command.args[0] ?? join(libraryOf(command), 'site'));
-}
-
-function portNumber(text: string): number {
-  if (/^\d+$/.test(text) && Number(text) <= 65_535) return Number(text);
-  throw new InvalidArgumentError('A port is a number up to 65535.');
 }
 
 function failOn(faults: readonly string[]): void {
@@ -94,8 +89,7 @@ async function publishSite(command: Command): Promise<void> {
 
 async function serve(command: Command): Promise<void> {
   const site = siteOf(command);
-  if (!(await readSiteCatalog(site)))
-    throw new Refusal(`Nothing is published in ${quoted(site)}. Run “publish” first.`);
+  await requirePublished(site);
   const { url } = await serveSite(site, command.opts<{ port: number }>().port);
   console.log(`Serving ${site} until Ctrl-C. Start or build the app with:\nEXPO_PUBLIC_CONTENT_URL=${url}`);
 }
@@ -161,17 +155,6 @@ function declareProgram(name: string): Command {
 }
 
 /** Takes the arguments after the command's name, and sets the exit code. Paths are from the working directory. */
-export async function main(argv: readonly string[], name: string = 'content'): Promise<void> {
-  // Leaving by `exit` lets unfinished work clear up after itself.
-  process.once('SIGINT', () => process.exit(130));
-  process.once('SIGTERM', () => process.exit(143));
-  try {
-    await declareProgram(name).parseAsync(argv, { from: 'user' });
-  } catch (error) {
-    process.exitCode = error instanceof CommanderError ? error.exitCode : 1;
-    if (error instanceof CommanderError) return;
-    // A failed system call, such as on a full disk or a busy port, already names its cause.
-    const explained = error instanceof Refusal || (error instanceof Error && 'syscall' in error);
-    console.error(explained ? error.message : error);
-  }
+export function main(argv: readonly string[], name: string = 'content'): Promise<void> {
+  return runCommand(declareProgram(name), argv);
 }

@@ -3,11 +3,15 @@ const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
 /** Present in development only. `host` is how this device reached the dev server, such as `192.168.1.20:8081`. */
 export type Development = { readonly host: string | undefined };
 
-/** The base URL without its last slash, or `null` when it is unset or may not be used. */
-export function baseUrlOf(setting: string | undefined, development: Development | null): string | null {
+/** The base URL without its last slash, or `null` when it is unset or may not be used. A browser takes `/path` from its `page`. */
+export function baseUrlOf(
+  setting: string | undefined,
+  development: Development | null,
+  page?: string,
+): string | null {
   let url: URL;
   try {
-    url = new URL(setting ?? '');
+    url = setting?.startsWith('/') ? new URL(setting, page) : new URL(setting ?? '');
   } catch {
     return null;
   }

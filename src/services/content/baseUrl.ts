@@ -8,4 +8,4 @@ const development: Development | null = __DEV__
     { host: require('expo-constants').default.expoConfig?.hostUri }
   : null;
 
-export const BASE_URL = baseUrlOf(CONTENT_URL_AT_BUILD, development);
+export const BASE_URL = baseUrlOf(CONTENT_URL_AT_BUILD, development, globalThis.location?.href);

@@ -89,6 +89,15 @@ it.each([
 });
 
 it.each([
+  ['/content', 'https://host.example/?from=home', 'https://host.example/content'],
+  ['/content', 'http://192.168.1.20:8080/', null],
+  ['/content', undefined, null],
+  [undefined, 'https://host.example/', null],
+])('takes the base URL %s, on the page %s, as %s', (setting, page, base) => {
+  expect(baseUrlOf(setting, null, page)).toBe(base);
+});
+
+it.each([
   ['jpg', 'picture'],
   ['png', 'picture'],
   ['webp', 'picture'],

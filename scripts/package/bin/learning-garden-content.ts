@@ -1,0 +1,3 @@
+import { main } from '../../../host/cli';
+
+void main(process.argv.slice(2), 'learning-garden-content');
