@@ -1,0 +1,95 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { DAMAGE, type Records, SAMPLE, SAMPLE_TIME } from './stored/sample';
+import type { App } from './support/app';
+import { expectColour, openHouse, RED, WHITE } from './support/colouring';
+import { test } from './support/content';
+import { Parent } from './support/parent';
+import { expect } from './support/test';
+
+const DOWNLOAD = 'apple.v1';
+const DOWNLOAD_FOLDER = join(__dirname, 'stored/0.1.0/files/content', DOWNLOAD);
+
+test.use({ timezoneId: 'UTC' });
+
+/** Puts these records and the sample's download on the device, from a page that does not start the app. */
+async function restore({ page, url }: App, records: Records) {
+  const files = readdirSync(DOWNLOAD_FOLDER).map((name) => ({
+    name,
+    bytes: [...readFileSync(join(DOWNLOAD_FOLDER, name))],
+  }));
+  await page.goto(`${url}/metadata.json`);
+  await page.evaluate(
+    async (device) => {
+      Object.assign(localStorage, device.records);
+      let folder = await navigator.storage.getDirectory();
+      for (const name of device.path) folder = await folder.getDirectoryHandle(name, { create: true });
+      for (const { name, bytes } of device.files) {
+        const file = await (await folder.getFileHandle(name, { create: true })).createWritable();
+        await file.write(Uint8Array.from(bytes));
+        await file.close();
+      }
+    },
+    { records, files, path: ['content', DOWNLOAD] },
+  );
+}
+
+test('what release 0.1.0 stored opens whole: the lock, the settings, the day and the download', async ({
+  app,
+  family,
+  page,
+}) => {
+  const parent = new Parent(app);
+  await restore(app, SAMPLE);
+  await parent.launch({}, SAMPLE_TIME);
+  await expect(page.locator('html')).toHaveAttribute('lang', 'tr');
+  await parent.openGate();
+  await parent.sees('gate-locked');
+  await page.clock.fastForward(Date.parse('2027-03-10T09:03:31Z') - (await page.evaluate(() => Date.now())));
+  await parent.wait(1100);
+  await parent.sees('gate-question');
+  await parent.wait(1100);
+  await parent.go(await parent.rightAnswer(), 'screen-settings');
+  await expect(app.see('limit-45')).toBeChecked();
+  await expect(app.see('wifi-only')).not.toBeChecked();
+  await expect(app.see('used-today')).toHaveText('2 / 50 dakika');
+  await parent.press('open-downloads');
+  await parent.sees('download-apple-ready');
+  expect(family.host.requests).toEqual([]);
+});
+
+test('what release 0.1.0 stored opens whole: the outfit, the board and the colouring', async ({ app }) => {
+  await restore(app, SAMPLE);
+  await app.launch();
+  await app.openGame('wardrobe');
+  const worn = await app.namesAfter('worn-');
+  expect(worn.sort()).toEqual(['clothes-raincoat', 'glasses-goggles', 'shoes-rain-boots']);
+  await app.restart();
+  await app.openGame('memory');
+  await expect(app.see(/^card-/)).toHaveCount(6);
+  await app.restart();
+  await openHouse(app);
+  await expectColour(app, 'roof', RED);
+  await expectColour(app, 'wall', WHITE);
+});
+
+// src/app/__tests__/storedData.test.ts tries every record with every kind of damage.
+for (const [key, damage] of [
+  ['garden.settings', 'cut short'],
+  ['garden.usage', 'nulled'],
+  ['garden.progress', 'mistyped'],
+] as const) {
+  test(`with ${key} ${damage}, the app opens and keeps the rest`, async ({ app, family, page }) => {
+    await restore(app, { ...SAMPLE, [key]: DAMAGE[damage](SAMPLE[key]) });
+    await app.launch();
+    await app.openGame('wardrobe');
+    await expect(app.see('worn-clothes-raincoat')).toHaveCount(key === 'garden.progress' ? 0 : 1);
+    await expect(page.locator('html')).toHaveAttribute('lang', key === 'garden.settings' ? 'en' : 'tr');
+    expect(await family.statuses()).toEqual({ apple: 'ready' });
+    if (key !== 'garden.usage')
+      expect((await app.saved('usage')).days).toContainEqual(
+        expect.objectContaining({ date: '2027-03-10', extraMinutes: 5 }),
+      );
+  });
+}
