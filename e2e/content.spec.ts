@@ -1,5 +1,6 @@
 import { TEST_CONTENT_URL } from '../scripts/lib/contentSite';
-import { FILM_SECONDS, openDownloads, test } from './support/content';
+import { FILM_SECONDS, TEST_MEDIA } from '../scripts/lib/testMedia';
+import { openDownloads, test } from './support/content';
 import { expect } from './support/test';
 
 const FILM = { id: 'rain', kind: 'video' } as const;
@@ -106,11 +107,11 @@ test('a film fades and stops at the time limit', async ({ app, family, page }) =
   expect(Math.min(...(await volumes.jsonValue()))).toBeLessThan(0.5);
 });
 
-test('a film that will not play leaves the list without a word', async ({ app, family, media }) => {
+test('a film that will not play leaves the list without a word', async ({ app, family }) => {
   family.publish(FILM);
   // Whole as a file, with nonsense in place of its index.
-  const index = media.video.indexOf('moov') + 4;
-  family.host.files.set('rain/1/en.mp4', Buffer.from(media.video).fill(7, index, index + 200));
+  const index = TEST_MEDIA.video.indexOf('moov') + 4;
+  family.host.files.set('rain/1/en.mp4', Buffer.from(TEST_MEDIA.video).fill(7, index, index + 200));
   await app.launch();
   await family.open('cinema');
   await expect(app.see('video-rain')).toBeVisible();

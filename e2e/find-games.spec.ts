@@ -3,14 +3,6 @@ import { expect, test } from './support/test';
 
 const MUTED = { settings: { soundOn: false } };
 
-/** The ids after a handle's prefix, for all such handles that show. */
-async function idsOf(app: App, prefix: string) {
-  const handles = await app
-    .see(new RegExp(`^${prefix}-`))
-    .evaluateAll((all) => all.map((one) => one.getAttribute('data-testid')!));
-  return handles.map((handle) => handle.slice(prefix.length + 1));
-}
-
 /** Listens for the prompt, as a child does, and gives the id that it asks for. */
 async function askedFor(app: App, game: string) {
   const prompt = new RegExp(`/${game}-find-`);
@@ -22,7 +14,7 @@ async function askedFor(app: App, game: string) {
 
 async function shownInBubble(app: App) {
   await expect(app.see(/^wanted-/)).toBeVisible();
-  return (await idsOf(app, 'wanted'))[0]!;
+  return (await app.namesAfter('wanted-'))[0]!;
 }
 
 /** Answers from the bubble alone, and gives what was asked for. */
@@ -56,13 +48,13 @@ function keyframesIn(app: App, handle: string) {
 test('acceptance 2: Fruit Game, wrong answer', async ({ app, fingers }) => {
   await enter(app, 'fruit');
   const wanted = await askedFor(app, 'fruit');
-  const choices = await idsOf(app, 'choice');
+  const choices = await app.namesAfter('choice-');
   const other = `choice-${choices.find((id) => id !== wanted)}`;
 
   await fingers.tap(other);
   await expect.poll(() => keyframesIn(app, other), { intervals: [30] }).toContain('rotate(-7deg)');
   expect(await askedFor(app, 'fruit')).toBe(wanted);
-  expect(await idsOf(app, 'choice')).toEqual(choices);
+  expect(await app.namesAfter('choice-')).toEqual(choices);
   await expect(app.see('basket-0')).toBeVisible();
   await expect(app.see('screen-game-fruit')).not.toHaveText(/[\p{L}\d]/u);
   await expect(app.see(/^wanted-/)).toBeHidden();
@@ -143,7 +135,7 @@ test('the Turkish alphabet is paged through, and a letter says its name', async 
   await app.go('mode-listen', 'item-a');
   const letters: string[] = [];
   for (const firstOfNext of ['dotless-i', 'r', 'a']) {
-    letters.push(...(await idsOf(app, 'item')));
+    letters.push(...(await app.namesAfter('item-')));
     await app.go('more', `item-${firstOfNext}`);
   }
   expect(new Set(letters).size).toBe(29);

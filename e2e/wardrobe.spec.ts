@@ -8,11 +8,9 @@ const SWEEP_OVER_MS = 1700;
 
 /** The ids of what she has on. */
 async function worn(app: App) {
-  const handles = await app
-    .see(/^worn-/)
-    .evaluateAll((all) => all.map((one) => one.getAttribute('data-testid')!));
+  const handles = await app.namesAfter('worn-');
   expect(handles).toHaveLength(3);
-  return Object.fromEntries(handles.map((handle) => /^worn-(\w+)-(.+)$/.exec(handle)!.slice(1)));
+  return Object.fromEntries(handles.map((handle) => /^(\w+)-(.+)$/.exec(handle)!.slice(1)));
 }
 
 async function saved(app: App) {

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { measureStage, type Stage } from '@/kit/screen/stageLayout';
 import { type Box, distanceToBox, inset, overlaps } from '@/utils/geometry';
 
+export const ROUNDING = 0.01;
 const NOTCH = { top: 0, right: 47, bottom: 21, left: 47 };
 
 /** Any screen that the app promises to fit: a phone or a tablet, either way round, with a notch or without. */
@@ -23,7 +24,6 @@ export const anyStage = fc.oneof(
 
 /** Each box is at least this large, inside the safe area, and clear of the others and of the corner buttons. */
 export function expectRoomy(stage: Stage, boxes: readonly Box[], least: number) {
-  const ROUNDING = 0.01;
   boxes.forEach((whole, index) => {
     const box = inset(whole, ROUNDING);
     expect(Math.min(whole.width, whole.height)).toBeGreaterThanOrEqual(least - ROUNDING);

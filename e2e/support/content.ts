@@ -1,16 +1,14 @@
 import { existsSync } from 'node:fs';
 
 import { TEST_CONTENT_URL, TEST_SITE } from '../../scripts/lib/contentSite';
-import { type FakeHost, type Media, startFakeHost, stock } from '../../scripts/lib/fakeHost';
+import { type FakeHost, startFakeHost, stock } from '../../scripts/lib/fakeHost';
 import { serveFolder } from '../../scripts/lib/serveFolder';
-import { makeTestMedia } from '../../scripts/lib/testMedia';
+import { TEST_MEDIA } from '../../scripts/lib/testMedia';
 import type { App } from './app';
 import { Parent } from './parent';
 import { expect, test as base } from './test';
 
 type Item = Parameters<typeof stock>[2];
-
-export const FILM_SECONDS = 12;
 
 export async function openDownloads(app: App) {
   await app.fingers.down('grown-up');
@@ -24,15 +22,14 @@ export async function openDownloads(app: App) {
 }
 
 /** A family whose app has a content host. */
-export class Family {
+class Family {
   constructor(
     private readonly app: App,
     readonly host: FakeHost,
-    private readonly media: Media,
   ) {}
 
   publish(...items: Item[]) {
-    this.host.publish(items.map((item) => stock(this.host, this.media, item)));
+    this.host.publish(items.map((item) => stock(this.host, TEST_MEDIA, item)));
   }
 
   /** Launches with these items in the catalog, and waits until they are all on the device. */
@@ -83,7 +80,7 @@ export class Family {
 }
 
 /** Runs on the export that has a content URL, with a fake host of its own behind that URL. */
-export const test = base.extend<{ family: Family }, { media: Media }>({
+export const test = base.extend<{ family: Family }>({
   site: [
     async ({}, provide) => {
       if (!existsSync(TEST_SITE)) throw new Error('Run "npx tsx scripts/build-test-site.ts" first.');
@@ -93,14 +90,13 @@ export const test = base.extend<{ family: Family }, { media: Media }>({
     },
     { scope: 'worker' },
   ],
-  media: [async ({}, provide) => provide(await makeTestMedia(FILM_SECONDS)), { scope: 'worker' }],
   family: [
-    async ({ app, page, media }, provide) => {
+    async ({ app, page }, provide) => {
       const host = await startFakeHost();
       await page.route(`${TEST_CONTENT_URL}/**`, (route) =>
         route.continue({ url: route.request().url().replace(TEST_CONTENT_URL, host.url) }),
       );
-      await provide(new Family(app, host, media));
+      await provide(new Family(app, host));
       await page.close();
       host.close();
     },

@@ -10,7 +10,7 @@ import { createSavedStore } from '@/kit/stores/savedStore';
 
 import { phone } from '../../../../jest/fakeFileSystem';
 import { type FakeHost, type Media, startFakeHost, stock } from '../../../../scripts/lib/fakeHost';
-import { makeTestMedia } from '../../../../scripts/lib/testMedia';
+import { TEST_MEDIA } from '../../../../scripts/lib/testMedia';
 import { files } from '../files';
 import { createLibrary, type Library, type Surroundings } from '../library';
 import { createSavedList } from '../savedList';
@@ -22,7 +22,7 @@ const SettingsSchema = v.object({
   lastCatalogCheck: v.fallback(v.nullable(v.string()), null),
 });
 
-export const world = {} as { host: FakeHost; media: Media; now: number };
+export const world = { media: TEST_MEDIA } as { host: FakeHost; media: Media; now: number };
 const running: (() => Promise<void>)[] = [];
 const temporary: string[] = [];
 
@@ -87,7 +87,6 @@ export async function launch(connection: Connection = 'wifi', changes: Partial<S
 
 /** A new phone and a new host for each test. */
 export function onFreshPhone(system: typeof phone.system) {
-  beforeAll(async () => void (world.media ??= await makeTestMedia()));
   beforeEach(async () => {
     Object.assign(phone, {
       system,

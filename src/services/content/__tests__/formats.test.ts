@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { makeTestFile } from '../../../../scripts/lib/testMedia';
+import { testFile } from '../../../../scripts/lib/testMedia';
 import { baseUrlOf, urlOf } from '../address';
 import { LIMITS, parseBook, parseCatalog } from '../catalog';
 import { isWhole } from '../media';
@@ -105,7 +105,7 @@ it.each([
   ['m4a', 'sound'],
   ['wav', 'sound'],
 ] as const)('knows a whole %s from one cut off anywhere, and from another medium', async (ending, medium) => {
-  const bytes = await makeTestFile(ending);
+  const bytes = testFile(ending);
   const first = (size: number) => ({
     size,
     read: async (start: number, length: number) =>
