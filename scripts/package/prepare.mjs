@@ -2,7 +2,8 @@
 import { execSync } from 'node:child_process';
 import { realpathSync } from 'node:fs';
 
-const { npm_command: command, npm_config_local_prefix: project = '.' } = process.env;
+const command = process.env.npm_command;
+const project = process.env.npm_config_local_prefix ?? '.';
 const forAnotherProject = realpathSync(project) !== realpathSync('.');
 
 if (command === 'pack' || command === 'publish' || forAnotherProject)
