@@ -15,7 +15,6 @@ import { type Extras, flatten, type Posture } from './rig';
 import { useGaze } from './useGaze';
 
 const FADE_MS = 260;
-const TURN_MS = 160;
 // One of the two is always solid, so the ground never shows through.
 const FADE_IN: Move = { frames: [{ opacity: 0 }, { opacity: 1, at: 0.5 }, { opacity: 1 }], ms: FADE_MS };
 const FADE_OUT: Move = { frames: [{ opacity: 1 }, { opacity: 1, at: 0.5 }, { opacity: 0 }], ms: FADE_MS };
@@ -35,18 +34,18 @@ function useWaking(wanted: boolean): Wakefulness {
   return stage;
 }
 
-type Layer = { readonly key: number; readonly posture: Posture };
+type Layer = { readonly key: number; readonly posture: Posture; readonly flip: number };
 type Layers = { readonly shown: Layer; readonly leaving?: Layer };
 
 /** The posture on show, and the one fading from under it when joints cannot ease between them. */
-function useLayers(posture: Posture, eases: boolean, waits: boolean): Layers {
-  const [layers, setLayers] = useState<Layers>({ shown: { key: 0, posture } });
+function useLayers(posture: Posture, flip: number, eases: boolean, waits: boolean): Layers {
+  const [layers, setLayers] = useState<Layers>({ shown: { key: 0, posture, flip } });
   const { shown, leaving } = layers;
-  if (shown.posture !== posture && !waits) {
+  if ((shown.posture !== posture || shown.flip !== flip) && !waits) {
     setLayers(
-      eases && shown.posture.frame === posture.frame
+      eases && shown.posture.frame === posture.frame && shown.flip === flip
         ? { leaving, shown: { ...shown, posture } }
-        : { leaving: shown, shown: { key: shown.key + 1, posture } },
+        : { leaving: shown, shown: { key: shown.key + 1, posture, flip } },
     );
   }
   useEffect(() => {
@@ -77,13 +76,17 @@ export function Guide(
   const lively = showing && !calm;
   const stage = useWaking(lively);
   const jointed = !calm && stage !== 'flat';
-  const { shown, leaving } = useLayers(posture, jointed, lively && stage !== 'awake');
+  const { shown, leaving } = useLayers(
+    posture,
+    facing === 'right' ? 1 : -1,
+    jointed,
+    lively && stage !== 'awake',
+  );
   const speaking = useSounding(({ speaker }) => showing && !still && speaker === character.speaker);
   const gaze = useGaze(view, lively && shown.posture.face.eyes === 'open');
-  const flip = facing === 'right' ? 1 : -1;
 
   const drawLayer = (layer: Layer, fade?: Move): ReactElement => (
-    <Joint key={layer.key} to={{ scaleX: flip }} ms={TURN_MS} move={fade}>
+    <Joint key={layer.key} to={{ scaleX: layer.flip }} move={fade}>
       {jointed ? (
         <Jointed
           posture={layer.posture}
@@ -91,7 +94,7 @@ export function Guide(
           carrying={carrying}
           speaking={speaking}
           swinging={showing && stage === 'awake'}
-          gaze={{ x: gaze.x * flip, y: gaze.y }}
+          gaze={{ x: gaze.x * layer.flip, y: gaze.y }}
           pace={character.pace}
         />
       ) : (
