@@ -42,7 +42,7 @@ function partOf(folder: string, file: string): Part {
   throw new Refusal(`${quoted(path)} has no place in a book. Rename or remove it.\n\n${BOOK_FOLDER_HELP}`);
 }
 
-export function readPageText(path: string): string {
+function readPageText(path: string): string {
   const text = new TextDecoder().decode(readFileSync(path)).normalize().replace(/\s+/g, ' ').trim();
   if (/[\p{Cc}\ufffd]|^\{\\rtf/u.test(text))
     throw new Refusal(

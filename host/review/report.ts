@@ -11,7 +11,7 @@ import { probe } from '../media/programs';
 import { measureFlashes } from '../media/video';
 import { type Progress, QUIET } from '../progress';
 
-export const REPORT_FILE = 'report.json';
+const REPORT_FILE = 'report.json';
 
 /** How far from the guides' voices a recording may be before the reviewer is warned. */
 const LOUDNESS_LEEWAY = 3;

@@ -4,7 +4,7 @@ import type { Language } from '@/constants/languages';
 
 import { spellOut } from './words';
 
-export const MOST_ERRORS = 0.1;
+const MOST_ERRORS = 0.1;
 
 /** Leaves only what can be heard. Writers differ on the Turkish circumflex and on how to spell the guides' names. */
 function lettersOf(text: string, language: Language): string {

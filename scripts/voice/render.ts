@@ -21,7 +21,7 @@ interface Job {
 }
 
 /** Every line gets a clip before any gets a retake. A batch is of one language and of lines alike in length. */
-export function nextBatch(cues: readonly Cue[], library: Library): Job[] {
+function nextBatch(cues: readonly Cue[], library: Library): Job[] {
   const jobs = cues
     .flatMap((cue) => {
       const take = nextTake(cue, library);

@@ -8,7 +8,7 @@ import { readingOf } from './reading';
 import type { Studio } from './render';
 
 /** Whisper's usual 30 s window is nearly all padding here, and costs about nine times as much. */
-export const SHORT_WINDOW_SECONDS = 6;
+const SHORT_WINDOW_SECONDS = 6;
 
 /** Kokoro and Whisper on one thread, working in the folder `scratch`. */
 export function openStudio(scratch: string): Studio {

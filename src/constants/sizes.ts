@@ -4,5 +4,3 @@ export const RADIUS = { button: 20, card: 24, panel: 30 } as const;
 
 /** Least touch sizes, in points. */
 export const TOUCH = { adult: 48, control: 64, piece: 80, tile: 96 } as const;
-
-export const WARM_SHADOW = '0 6px 16px rgba(74, 52, 28, 0.12)';

@@ -4,7 +4,7 @@ import type { Point } from '@/kit/pure';
 const POINT = /(-?[\d.]+) (-?[\d.]+)/g;
 const STRAIGHTS_PER_CURVE = 8;
 
-export function moved(outline: string, move: (point: Point) => Point): string {
+function moved(outline: string, move: (point: Point) => Point): string {
   return outline.replace(POINT, (_, across: string, down: string) => {
     const { x, y } = move({ x: Number(across), y: Number(down) });
     return `${x.toFixed(1)} ${y.toFixed(1)}`;

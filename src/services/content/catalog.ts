@@ -31,7 +31,7 @@ function staysOnHost(path: string): boolean {
 }
 
 /** A file's place under the base URL, written as it is on the disk and not percent-encoded. */
-export const PathSchema = v.pipe(v.string(), v.maxLength(LIMITS.pathLength), v.check(staysOnHost));
+const PathSchema = v.pipe(v.string(), v.maxLength(LIMITS.pathLength), v.check(staysOnHost));
 
 const OptionalPath = v.nullish(PathSchema, null);
 const Title = v.pipe(v.string(), v.maxLength(LIMITS.titleLength));

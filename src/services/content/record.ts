@@ -29,7 +29,7 @@ export function captionPathOf(item: CatalogItem, language: Language): string | n
   return (language === 'tr' ? item.captionPathTr : item.captionPathEn) ?? null;
 }
 
-export function audioOf(page: BookPage, language: Language): string | null {
+function audioOf(page: BookPage, language: Language): string | null {
   return language === 'tr' ? page.audioTr : page.audioEn;
 }
 

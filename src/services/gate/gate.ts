@@ -6,8 +6,8 @@ import { afterFailure, type Lock, lockAt, lockLeftMs, NO_LOCK } from './lock';
 import { askQuestion, type Question } from './question';
 
 /** How long the screen must go untouched before the answers wake. */
-export const CALM_MS = 1000;
-export const GATE_IDLE_MS = 20_000;
+const CALM_MS = 1000;
+const GATE_IDLE_MS = 20_000;
 
 /** What lies under a finger: an answer's value, the rest of the card, or the screen around it. */
 export type Spot = number | 'card' | 'outside';

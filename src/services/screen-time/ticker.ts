@@ -1,6 +1,6 @@
 import type { Moment } from '@/utils/moment';
 
-export const TICK_MS = 1000;
+const TICK_MS = 1000;
 
 export type TickerParts = {
   readonly now: () => Moment;

@@ -3,7 +3,7 @@ import { art, type Art, dot, group, mirrored, oval, shape, slab, softShape, star
 import { type Bone, bone, type Face, type Piece, type Rig } from '../rig';
 import { CORAL, DARK, eyes, groundShadow, MOUTH, TONGUE } from './features';
 
-export const SKIN = '#F7CFAE';
+const SKIN = '#F7CFAE';
 export const SKIN_SHADE = '#E9B088';
 const HAIR = '#6B4231';
 const HAIR_SHINE = '#8A5A44';
