@@ -40,6 +40,7 @@ function soundOf(word: string, index: number, accent: Accent): string {
   if (letter === 'e' && /[lmnr]/.test(next) && !VOWEL.test(word.charAt(index + 2))) return 'ɛ';
   // Given ɯ, Kokoro ends a question with a hiss.
   if (word === 'mı' && letter === 'ı') return 'ə';
+  if (word === 'tane' && letter === 'a') return 'aː';
   if (word === 'evet' && next === 't') return 'ɛ';
   return accent[letter] ?? SOUNDS[letter] ?? letter;
 }

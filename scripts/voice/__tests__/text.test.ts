@@ -55,7 +55,7 @@ describe('phonemes', () => {
     ['Bakalım mı?', 'bakalˈɯm mə?'],
     ['Şimdi 3 çileği', 'ʃˈimdi ˈyʧ ʧilejˈi'],
     ['Sarı bir arı', 'saɾˈɯ bir aɾˈɯ'],
-    ['Bir tane', 'bˈir tanˈe'],
+    ['Bir tane', 'bˈir taːnˈe'],
     ["Ela'nın B", 'elanˈɯn bˈe'],
   ])('%s', (text, phonemes) => {
     expect(turkishPhonemes(text)).toBe(phonemes);

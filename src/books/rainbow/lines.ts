@@ -22,6 +22,6 @@ export const lines = declareLines('book-rainbow', {
   purple: ela('Here is a purple flower. Come out and play, purple!', 'İşte mor bir çiçek. Mor, sen de gel!'),
   together: ela(
     'All the colours are holding hands. Look, they made a rainbow!',
-    'Bütün renkler el ele verdi. Bak, gökkuşağı çıktı!',
+    'Renkler el ele verdi. Kocaman bir gökkuşağı oldular!',
   ),
 });

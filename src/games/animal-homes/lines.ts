@@ -25,7 +25,7 @@ export const arrivalLines = declareLines('homes-arrival', {
   pig: ela('The pig loves its muddy puddle.', 'Minik domuz çamuru seviyor.'),
   hen: ela('The hen lives in a henhouse.', 'Tavuk artık kümeste dinleniyor.'),
   duck: ela('The duck lives on a pond.', 'Ördek gölde yaşar.'),
-  frog: ela('The frog sits on a lily pad.', 'Kurbağa nilüfer yaprağında oturur.'),
+  frog: ela('The frog sits on a lily pad.', 'Kurbağa nilüferin üstünde oturur.'),
   bird: ela('The bird lives in a nest.', 'Kuş yuvasında yaşar.'),
-  owl: ela('The owl lives in a tree.', 'Baykuşun evi bu ağaçta.'),
+  owl: ela('The owl lives in a tree.', 'Baykuş ağacın içinde yaşar.'),
 });

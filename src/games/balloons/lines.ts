@@ -9,8 +9,8 @@ export const poppedLines = declareLines('balloons-popped', {
   red: ela('You popped a red balloon!', 'Kırmızı balonu patlattın!'),
   orange: ela('You popped an orange balloon!', 'Turuncu balonu patlattın!'),
   yellow: ela('You popped a yellow balloon!', 'Sarı balonu patlattın!'),
-  green: ela('You popped a green balloon!', 'Bak, yeşil balon patladı!'),
+  green: ela('You popped a green balloon!', 'Yeşil balonu patlattın!'),
   blue: ela('You popped a blue balloon!', 'Patlayan balonun rengi maviydi.'),
   purple: ela('You popped a purple balloon!', 'Rengi mor olan balonu patlattın!'),
-  pink: ela('You popped a pink balloon!', 'Bak, pembe balon patladı!'),
+  pink: ela('You popped a pink balloon!', 'Pembe balonu patlattın!'),
 });

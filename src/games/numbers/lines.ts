@@ -4,7 +4,7 @@ import type { Amount } from './rules';
 
 export const lines = declareLines('numbers', {
   count: bobi('Touch each one and count!', 'Hepsine tek tek dokunup sayalım!'),
-  order: bobi("Let's put the numbers in order!", 'Hadi, küçükten büyüğe dizelim!'),
+  order: bobi("Let's put the numbers in order!", 'Hadi, sayıları sırayla dizelim!'),
   next: bobi('Which number comes next?', 'Sırada hangi sayı var?'),
 });
 

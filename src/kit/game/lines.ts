@@ -5,7 +5,7 @@ export const praiseLines = declareLines('praise', {
   found: ela('Yes, you found it!', 'Evet, işte buldun!'),
   thatsIt: ela("That's the one, well done!", 'İşte bu, aferin sana!'),
   looked: ela('You looked so carefully!', 'Ne kadar dikkatli baktın!'),
-  right: ela("Well done, that's right!", 'Aferin, doğru bildin!'),
+  right: ela("Well done, that's right!", 'Aferin sana, çok doğru!'),
 });
 
 /** For a finished round in any game. */
