@@ -63,6 +63,7 @@ test('two doors at once open one, and a double tap on back goes back once', asyn
   page,
   fingers,
 }) => {
+  await page.clock.install();
   await app.launch();
   await fingers.down('hotspot-cinema', 0);
   await fingers.down('hotspot-tree', 1);
@@ -72,8 +73,12 @@ test('two doors at once open one, and a double tap on back goes back once', asyn
   await page.waitForTimeout(500);
   await app.go('open-cinema', 'screen-cinema');
   const back = await fingers.locate('back');
+  // On a stopped clock the two taps stay a double tap, however busy the machine is.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
   await fingers.tap(back);
+  await expect(app.see('screen-picture-house')).toBeVisible();
   await fingers.tap(back);
+  await page.clock.resume();
   await page.waitForTimeout(500);
   await expect(app.see(/^screen-/)).toHaveAttribute('data-testid', 'screen-picture-house');
 });
