@@ -22,6 +22,8 @@ const OPTIONS: NativeStackNavigationOptions = {
   animation: 'fade',
   animationDuration: 180,
   autoHideHomeIndicator: true,
+  // In landscape, Android's Home and Back buttons lie under a child's thumb. A swipe from the edge shows them.
+  navigationBarHidden: true,
 };
 
 /** No cream shows while Time's Up loads or takes a screen's place. */

@@ -92,8 +92,13 @@ function effectPlayer(source: number): AudioPlayer {
 }
 
 export function openLoudspeaker(): Output {
-  // Parents keep phones on silent, and the app has a switch of its own.
-  setAudioModeAsync({ playsInSilentMode: true, shouldPlayInBackground: false }).catch(() => undefined);
+  setAudioModeAsync({
+    // Parents keep phones on silent, and the app has a switch of its own.
+    playsInSilentMode: true,
+    shouldPlayInBackground: false,
+    // Otherwise each sound takes Android's audio focus, which pauses our own video.
+    interruptionMode: 'mixWithOthers',
+  }).catch(() => undefined);
   return {
     voice,
     music: (music) =>

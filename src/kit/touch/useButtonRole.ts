@@ -13,6 +13,8 @@ export function useButtonRole(label: Label, press: () => void, selected?: boolea
       'aria-selected': selected,
       accessibilityActions: [{ name: 'activate' }],
       onAccessibilityAction: press,
+      // VoiceOver's double tap comes here, and never as the action above.
+      onAccessibilityTap: press,
     };
   }
   const inBrowser = {
