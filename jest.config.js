@@ -3,8 +3,14 @@ const moduleNameMapper = {
   '^@assets/(.*)$': '<rootDir>/assets/$1',
 };
 
+// Not babel.config.js: the worklets plugin adds to its options with each file, so Jest's cache would never be hit.
+function babel(platform, plugins = []) {
+  const caller = { name: 'metro', bundler: 'metro', platform };
+  return ['babel-jest', { caller, configFile: false, presets: ['babel-preset-expo'], plugins }];
+}
+
 function babelFor(platform) {
-  return { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] };
+  return { '\\.[jt]sx?$': babel(platform) };
 }
 
 /** Tests that draw components, named `*.test.tsx`, run once as each kind of phone. */
@@ -16,7 +22,12 @@ function phone(platform) {
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/jest/phoneFakes.ts'],
     moduleNameMapper,
-    transform: { ...babelFor(platform), '\\.(m4a|webp|ttf|png|wasm)$': '<rootDir>/jest/assetPath.js' },
+    transform: {
+      // Metro loads the lazy screens on a phone; here Jest must.
+      '/src/(app|games|kit/skia)/.*\\.tsx?$': babel(platform, ['@babel/plugin-transform-dynamic-import']),
+      ...babelFor(platform),
+      '\\.(m4a|webp|ttf|png|wasm)$': '<rootDir>/jest/assetPath.js',
+    },
   };
 }
 
