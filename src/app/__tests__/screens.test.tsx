@@ -121,7 +121,10 @@ describe('with a phone’s own components', () => {
 
   // Last, since it uses up the day.
   it('play fades to Time’s Up', async () => {
-    act(() => recordPlay(momentAfter(momentNow(), -30 * 60_000), momentNow()));
+    act(() => {
+      for (let second = 0; second < 30 * 60; second++)
+        recordPlay(momentAfter(momentNow(), -1000), momentNow());
+    });
     await wait(3200);
     expectDrawn('TimesUp', 'screen-times-up');
   });
