@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useLayoutEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue, useLayoutEffect, useState } from 'react';
 
-import { IsShowingNow, Showing, useShowing } from '@/kit/screen/showing';
+import { IsShowingNow, Showing } from '@/kit/screen/showing';
 import { director } from '@/kit/sound/sound';
 import { touches } from '@/kit/touch/touches';
 
@@ -9,15 +9,14 @@ import { CrashGuard } from './CrashGuard';
 import { isDuskFalling } from './dailyLimit';
 
 /** Comes before the screen, so that the last screen's sounds and fingers end before this one's begin. */
-function FreshStart(): null {
-  const showing = useShowing();
+function FreshStart({ focused }: { readonly focused: boolean }): null {
   useLayoutEffect(() => {
-    if (!showing) return;
+    if (!focused) return;
     director.hush();
     touches.settle();
     // A screen that a timer brings up during the fade to Time's Up stays silent.
     if (isDuskFalling()) director.fadeOut(0);
-  }, [showing]);
+  }, [focused]);
   return null;
 }
 
@@ -25,10 +24,13 @@ export function ScreenScope({ children }: { readonly children: ReactNode }): Rea
   const navigation = useNavigation();
   // Once the day's play is fading, a screen takes no touches and starts no sounds.
   const [isShowingNow] = useState(() => () => navigation.isFocused() && !isDuskFalling());
+  const focused = useIsFocused();
+  // A covered screen winds down only after the new one has been painted.
+  const showing = useDeferredValue(focused) || focused;
   return (
     <IsShowingNow value={isShowingNow}>
-      <Showing value={useIsFocused()}>
-        <FreshStart />
+      <Showing value={showing}>
+        <FreshStart focused={focused} />
         <CrashGuard>{children}</CrashGuard>
       </Showing>
     </IsShowingNow>

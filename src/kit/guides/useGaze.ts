@@ -1,4 +1,4 @@
-import { type RefObject, useEffect, useState } from 'react';
+import { type RefObject, startTransition, useEffect, useState } from 'react';
 import type { View } from 'react-native';
 
 import { distance, type Point } from '@/utils/geometry';
@@ -18,7 +18,8 @@ export function useGaze(view: RefObject<View | null>, watching: boolean): Point 
     let last = AHEAD;
     let box: DOMRect | undefined;
     const look = (next: Point): void => {
-      if (distance(last, next) > 0) setGaze(next);
+      // Whatever was touched answers first.
+      if (distance(last, next) > 0) startTransition(() => setGaze(next));
       last = next;
     };
     const stop = touches.watch(({ phase, finger }) => {
