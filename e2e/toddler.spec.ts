@@ -146,13 +146,15 @@ for (const games of SOAK ? GAMES.map((game) => [game]) : [GAMES]) {
       while ((await showing(app)) !== 'tent') await app.go('back', /^screen-/);
     };
     const atRest = async () => {
-      await page.waitForTimeout(4000);
+      await walkHome(app);
+      await page.waitForTimeout(6000);
       const { timers, players } = await watched(app);
       return { timers, players, nodes: await page.locator('#root *').count() };
     };
     await walkTo(app, 'tent');
     await visit(games[0]);
     const before = await atRest();
+    await walkTo(app, 'tent');
     for (const game of games) for (let count = 0; count < VISITS; count++) await visit(game);
     expect(await atRest()).toEqual(before);
   });

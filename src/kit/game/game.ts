@@ -20,8 +20,6 @@ export type Game = {
   /** Said as the game opens, and its tile's label. */
   readonly name: Line;
   readonly code: Loadable<{ default: ComponentType<GameProps> }>;
-  /** Its code is too large to load ahead, so it waits until the game is opened. */
-  readonly heavy?: boolean;
 };
 
 export const SetInnerBack = createContext<(action: (() => void) | null) => void>(() => undefined);

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { memo, type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { atOrigin, type Box, placeAt } from '@/utils/geometry';
@@ -33,6 +33,9 @@ function useWaking(wanted: boolean): Wakefulness {
   }, [wanted, stage]);
   return stage;
 }
+
+/** A screen renders on every touch, and twenty joints need not render with it. */
+const SteadyJointed = memo(Jointed);
 
 type Layer = { readonly key: number; readonly posture: Posture; readonly flip: number };
 type Layers = { readonly shown: Layer; readonly leaving?: Layer };
@@ -88,13 +91,14 @@ export function Guide(
   const drawLayer = (layer: Layer, fade?: Move): ReactElement => (
     <Joint key={layer.key} to={{ scaleX: layer.flip }} move={fade}>
       {jointed ? (
-        <Jointed
+        <SteadyJointed
           posture={layer.posture}
           scarf={scarf}
           carrying={carrying}
           speaking={speaking}
           swinging={showing && stage === 'awake'}
-          gaze={{ x: gaze.x * layer.flip, y: gaze.y }}
+          gaze={gaze}
+          flip={layer.flip}
           pace={character.pace}
         />
       ) : (

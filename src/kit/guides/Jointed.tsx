@@ -84,8 +84,9 @@ type JointedProps = Extras & {
   readonly posture: Posture;
   readonly speaking: boolean;
   readonly swinging: boolean;
-  /** In the drawing's own directions. */
   readonly gaze: Point;
+  /** -1 where the drawing is mirrored. */
+  readonly flip: number;
   /** Stretches breaths and blinks, so that the two guides are never in step. */
   readonly pace: number;
 };
@@ -97,6 +98,7 @@ export function Jointed({
   speaking,
   swinging,
   gaze,
+  flip,
   pace,
 }: JointedProps): ReactNode {
   const pieces = useMemo(
@@ -107,7 +109,7 @@ export function Jointed({
   const { swing } = posture;
   const stances = swings % 2 === 1 ? { ...posture.stances, ...swing?.stances } : posture.stances;
   return draw(pieces, {
-    stances: looking(stances, gaze),
+    stances: looking(stances, { x: gaze.x * flip, y: gaze.y }),
     ms: swing && swings > 0 ? swing.ms : POSE_MS,
     pace,
   });

@@ -5,6 +5,7 @@ export const ECHO_GAP_MS = 400;
 export const ECHO_RADIUS = 48;
 /** A child who keeps drumming on one spot is heard again after this long. */
 const LONGEST_ECHO_MS = 3000;
+const SLOWEST_SCREEN_MS = 1200;
 
 export type EchoGuard = {
   readonly arm: () => void;
@@ -27,6 +28,8 @@ export function createEchoGuard(now: () => number): EchoGuard {
   return {
     arm() {
       armedAt = now();
+      // A slow phone hands over the second tap only once the new screen is drawn, so that wait is not counted.
+      if (now() - last.time < SLOWEST_SCREEN_MS) last = { ...last, time: now() };
     },
     lifted: remember,
     lastTouched: () => (now() - last.time < ECHO_GAP_MS ? last.at : null),

@@ -1,44 +1,37 @@
-import { type ReactElement, useCallback, useRef } from 'react';
+import { memo, type ReactElement, useEffect, useState } from 'react';
 
-import { FAMILIES } from '@/constants/colors';
 import { GAMES } from '@/games';
-import { type Game, SetInnerBack } from '@/kit/game/game';
-import { ChildScreen } from '@/kit/screen/ChildScreen';
-import { type GameProgress, saveGameProgress, useGameProgress } from '@/kit/stores/progress';
-import { touches } from '@/kit/touch/touches';
-import { useLoaded } from '@/utils/loadable';
+import { Showing, useShowing } from '@/kit/screen/showing';
 
-import { type RouteProps, useGo } from '../routes';
+import type { RouteProps } from '../routes';
+import { GameFrame } from './GameFrame';
+import { Wings } from './Wings';
 
-function Play({ game }: { readonly game: Game }): ReactElement | undefined {
-  const code = useLoaded(game.code);
-  const progress = useGameProgress(game.id);
-  const save = useCallback((change: Partial<GameProgress>) => saveGameProgress(game.id, change), [game.id]);
-  return code && <code.default progress={progress} saveProgress={save} />;
-}
+/** The games that were not chosen are let go once the chosen one has settled. */
+const DISMISS_AFTER_MS = 700;
 
-/** The one frame that hosts every game. */
+const SteadyFrame = memo(GameFrame);
+
+/** Prepared with no id, it draws every game unseen, so that opening one has only to show it. */
 export function GameScreen({ route }: RouteProps<'Game'>): ReactElement {
-  const game = GAMES.find(({ id }) => id === route.params.id);
-  const go = useGo();
-  const innerBack = useRef<(() => void) | null>(null);
-  const setInnerBack = useCallback((action: (() => void) | null) => void (innerBack.current = action), []);
-  if (!game) throw new Error(`There is no game called ${route.params.id}`);
+  const { id } = route.params;
+  const [othersWaiting, setOthersWaiting] = useState(id === null);
+  const showing = useShowing();
 
-  const back = (): void => {
-    touches.settle();
-    (innerBack.current ?? go.back)();
-  };
+  useEffect(() => {
+    if (id === null) return;
+    const timer = setTimeout(() => setOthersWaiting(false), DISMISS_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [id]);
+
   return (
-    <ChildScreen
-      name={`game-${game.id}`}
-      announce={game.name}
-      ground={FAMILIES[game.family].tint}
-      onBack={back}
-    >
-      <SetInnerBack value={setInnerBack}>
-        <Play game={game} />
-      </SetInnerBack>
-    </ChildScreen>
+    // A waiting game is drawn as it will be seen, so that it need not render again when it is called.
+    <Showing value={showing || id === null}>
+      {GAMES.filter((game) => othersWaiting || game.id === id).map((game) => (
+        <Wings key={game.id} called={game.id === id}>
+          <SteadyFrame game={game} />
+        </Wings>
+      ))}
+    </Showing>
   );
 }

@@ -101,6 +101,15 @@ it('ignores the rest of a burst of taps after the screen changes, but not a tap 
   expect(taps()).toEqual(['left tap', 'left tap', 'right tap']);
 });
 
+it('ignores the second half of a double tap that a slow screen held up', () => {
+  const { router, wait, tap, taps } = setUp();
+  tap(ON_LEFT);
+  wait(700);
+  router.settle();
+  tap(ON_LEFT);
+  expect(taps()).toEqual(['left tap']);
+});
+
 it('ends every touch that it began exactly once, whatever the fingers do', () => {
   const step = fc.record({
     kind: fc.constantFrom('down', 'move', 'up', 'settle', 'cancelAll'),
