@@ -64,7 +64,6 @@ const EFFECTS = {
   rinse: { ...foley('WaterRunning.mp3', 0.5, { fromSeconds: 0.3, speed: 0.7 }), mellowAboveHz: 2500 },
   peep: { ...call('scratch', 'Animal/Bird.wav', 0.16), underVoiceDb: 7.5 },
 
-  whoosh: brushed(0.45, { bandHz: [350, 1300], strokes: 1, grain: 0 }),
   flip: brushed(0.16, { bandHz: [700, 3000], strokes: 1, grain: 0.4 }),
   page: brushed(0.4, { bandHz: [800, 3800], strokes: 1, grain: 0.6 }),
   cloth: brushed(0.36, { bandHz: [450, 2200], strokes: 2, grain: 0.35 }),
@@ -86,15 +85,12 @@ const PIANO = {
 };
 
 const ANIMALS = {
-  // A voice saying "bzzz", by its formants; sped up to a honeybee's wingbeat of about 230 Hz.
-  bee: { ...call('megaGlest', 'bee3.wav', 1.4, { fromSeconds: 0.2, speed: 1.47 }), underVoiceDb: 6 },
   bird: call('scratch', 'Animal/Bird.wav', 0.95, { againAfterSeconds: 0.52 }),
   cat: call('bigSoundBank', 'cat.mp3', 1.25, { fromSeconds: 1.49 }),
   cow: call('bigSoundBank', 'cow.mp3', 1.9, { fromSeconds: 3.45 }),
   dog: call('scratch', 'Animal/Dog1.wav', 0.62, { againAfterSeconds: 0.36 }),
   duck: call('bigSoundBank', 'duck.mp3', 1.32, { fromSeconds: 1.38 }),
   frog: call('bigSoundBank', 'frog.mp3', 1.42, { fromSeconds: 0.25 }),
-  goose: call('scratch', 'Animal/Goose.wav', 0.95, { againAfterSeconds: 0.5 }),
   hen: call('zeroAd', 'chicken_11.ogg', 1.3, { fromSeconds: 0.5 }),
   horse: call('bigSoundBank', 'horse.mp3', 1.6, { fromSeconds: 0.12 }),
   owl: call('bigSoundBank', 'owl.mp3', 1.3, { fromSeconds: 5.2 }),

@@ -1,5 +1,4 @@
 import again from '@assets/sounds/again.m4a';
-import bee from '@assets/sounds/bee.m4a';
 import bird from '@assets/sounds/bird.m4a';
 import bloom from '@assets/sounds/bloom.m4a';
 import bounce from '@assets/sounds/bounce.m4a';
@@ -14,7 +13,6 @@ import dry from '@assets/sounds/dry.m4a';
 import duck from '@assets/sounds/duck.m4a';
 import flip from '@assets/sounds/flip.m4a';
 import frog from '@assets/sounds/frog.m4a';
-import goose from '@assets/sounds/goose.m4a';
 import hen from '@assets/sounds/hen.m4a';
 import horse from '@assets/sounds/horse.m4a';
 import leaves from '@assets/sounds/leaves.m4a';
@@ -47,7 +45,6 @@ import sheep from '@assets/sounds/sheep.m4a';
 import soap from '@assets/sounds/soap.m4a';
 import tap from '@assets/sounds/tap.m4a';
 import wand from '@assets/sounds/wand.m4a';
-import whoosh from '@assets/sounds/whoosh.m4a';
 
 /** Sounds by what they mean, each with the variants that may be played for it. */
 export const EFFECTS = {
@@ -58,7 +55,6 @@ export const EFFECTS = {
   again: [again],
   celebrate: [celebrate],
   pop: [pop1, pop2, pop3],
-  whoosh: [whoosh],
   pickUp: [pickUp],
   drop: [drop],
   flip: [flip],
@@ -96,16 +92,12 @@ export const EFFECTS = {
   dog: [dog],
   duck: [duck],
   frog: [frog],
-  goose: [goose],
   hen: [hen],
   horse: [horse],
   owl: [owl],
   pig: [pig],
   rooster: [rooster],
   sheep: [sheep],
-
-  /** An imitation, so not for a game that promises real animal sounds. */
-  bee: [bee],
 } as const satisfies Record<string, readonly [number, ...number[]]>;
 
 export type Effect = keyof typeof EFFECTS;

@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useRef } from 'react';
+import { memo, type ReactElement, useCallback, useRef } from 'react';
 
 import { FAMILIES } from '@/constants/colors';
 import { type Game, SetInnerBack } from '@/kit/game/game';
@@ -18,6 +18,9 @@ function Play({ game }: FrameProps): ReactElement | undefined {
   return code && <code.default progress={progress} saveProgress={save} />;
 }
 
+/** The frame renders again as a waiting game opens, and the game need not. */
+const SteadyPlay = memo(Play);
+
 /** The one frame that hosts every game. */
 export function GameFrame({ game }: FrameProps): ReactElement {
   const go = useGo();
@@ -35,7 +38,7 @@ export function GameFrame({ game }: FrameProps): ReactElement {
       onBack={back}
     >
       <SetInnerBack value={setInnerBack}>
-        <Play game={game} />
+        <SteadyPlay game={game} />
       </SetInnerBack>
     </ChildScreen>
   );
