@@ -22,6 +22,7 @@ for (const [locale, language, hour, greeting] of [
       await app.expectToHear(new RegExp(`^voice/${language}/garden-${greeting}`));
       await app.go('hotspot-tent', 'screen-tent');
       await app.go('back', 'screen-garden');
+      await app.expectToHear(/garden-back/);
       expect(voices(await app.heard())).toEqual([
         `voice/${language}/garden-elaIntroduces`,
         expect.stringContaining(`garden-${greeting}`),
