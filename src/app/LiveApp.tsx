@@ -22,6 +22,7 @@ followLanguage();
 function start(): void {
   replayEarlyTouch();
   preloadScreens();
+  import('@/games').then(({ loadGames }) => loadGames()).catch(() => undefined);
   startContent();
   keepOffline();
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useEffect, useState } from 'react';
+import { memo, type ReactElement, useCallback, useEffect, useState } from 'react';
 
 import { GAMES } from '@/games';
 import { Showing, useShowing } from '@/kit/screen/showing';
@@ -15,20 +15,22 @@ const SteadyFrame = memo(GameFrame);
 /** Prepared with no id, it draws every game unseen, so that opening one has only to show it. */
 export function GameScreen({ route }: RouteProps<'Game'>): ReactElement {
   const { id } = route.params;
-  const [othersWaiting, setOthersWaiting] = useState(id === null);
+  // One at a time: React starts its idle work afresh whenever a guide moves, so a long piece would never end.
+  const [waiting, setWaiting] = useState(id === null ? 1 : 0);
+  const drawNext = useCallback(() => setWaiting((count) => count && count + 1), []);
   const showing = useShowing();
 
   useEffect(() => {
     if (id === null) return;
-    const timer = setTimeout(() => setOthersWaiting(false), DISMISS_AFTER_MS);
+    const timer = setTimeout(() => setWaiting(0), DISMISS_AFTER_MS);
     return () => clearTimeout(timer);
   }, [id]);
 
   return (
     // A waiting game is drawn as it will be seen, so that it need not render again when it is called.
     <Showing value={showing || id === null}>
-      {GAMES.filter((game) => othersWaiting || game.id === id).map((game) => (
-        <Wings key={game.id} called={game.id === id}>
+      {GAMES.filter((game, index) => index < waiting || game.id === id).map((game) => (
+        <Wings key={game.id} called={game.id === id} onDrawn={drawNext}>
           <SteadyFrame game={game} />
         </Wings>
       ))}
