@@ -11,6 +11,7 @@ import {
   TIMING,
   useDirector,
   useIdle,
+  usePaced,
   usePose,
   useStage,
 } from '@/kit';
@@ -40,16 +41,26 @@ export default function Wardrobe(game: GameProps): ReactElement {
   const director = useDirector();
   const layout = useMemo(() => layOut(stage), [stage]);
   const room = useMemo(() => roomArt(stage, layout), [stage, layout]);
-  const [open, setOpen] = useState<Category>('clothes');
+  const [askedFor, setOpen] = useState<Category>('clothes');
+  const open = usePaced(askedFor);
   const [dealDollLine] = useState(() => createDeck(DOLL_LINES, Math.random));
   const [reaction, react] = usePose<keyof typeof REACTIONS>();
   const [trail, leaveTrail] = usePose<number>();
-  const { chosen, worn, flying, sweeping, choose, sweep } = useDressing(game, {
+  const {
+    chosen,
+    worn: dressed,
+    flying,
+    sweeping,
+    choose,
+    sweep,
+  } = useDressing(game, {
     onDressed: (category) => react(category, REACTION_MS),
     onSweep: () => leaveTrail(performance.now(), TRAIL_MS),
   });
 
   useEffect(() => director.warm(['cloth', 'wand', 'tap', 'pickUp']), [director]);
+  // Clothes change the whole mirror, which must not flicker under quick taps.
+  const worn = { ...dressed, clothes: usePaced(dressed.clothes) };
   useIdle(TIMING.idleReminder, () => director.speak(lines.invite));
 
   const greet = (): void => {

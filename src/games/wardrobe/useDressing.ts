@@ -45,7 +45,7 @@ export function useDressing({ progress, saveProgress }: GameProps, { onDressed, 
   const [flying, setFlying] = useState<Dressing['flying']>(null);
   const [sweeping, setSweeping] = useState(false);
   // Two fingers can act between one render and the next.
-  const latest = useRef({ outfit: chosen, sweeping: false });
+  const latest = useRef({ outfit: chosen, sweeping: false, choseAt: -Infinity });
   const [chance] = useState(() => ({
     wand: createWand(Math.random),
     remark: createRemarker(Math.random),
@@ -75,7 +75,10 @@ export function useDressing({ progress, saveProgress }: GameProps, { onDressed, 
     save({ ...latest.current.outfit, [category]: item });
     director.effect('cloth');
     director.speak(itemLines[item], ...chance.remark(item, performance.now()));
-    const flies = !calm && item !== 'no-glasses';
+    // One flight after another across the same place would flash.
+    const hurried = performance.now() - latest.current.choseAt < LANDED_MS;
+    latest.current.choseAt = performance.now();
+    const flies = !calm && !hurried && item !== 'no-glasses';
     setFlying(flies ? { item, from } : null);
     const wait = flies ? NEARLY_LANDED_MS : 0;
     putOn(category, wait);

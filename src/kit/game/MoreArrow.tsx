@@ -6,6 +6,7 @@ import { type Art, art, dot, group, stroke } from '@/utils/art';
 import type { Box } from '@/utils/geometry';
 
 import { declareStrings } from '../i18n/strings';
+import { usePace } from '../screen/pace';
 import { useStage } from '../screen/stage';
 import { Tappable } from '../touch/Tappable';
 import { moreArrowBox } from './gameLayout';
@@ -37,8 +38,15 @@ type MoreArrowProps = {
 export function MoreArrow({ onTap, box }: MoreArrowProps): ReactElement {
   const stage = useStage();
   const t = useStrings();
+  const paced = usePace();
   return (
-    <Tappable box={box ?? moreArrowBox(stage)} label={t('more')} testID="more" onTap={onTap} onTop>
+    <Tappable
+      box={box ?? moreArrowBox(stage)}
+      label={t('more')}
+      testID="more"
+      onTap={() => paced(onTap)}
+      onTop
+    >
       {(pressed) => <Drawing art={pressed ? SUNK : RAISED} />}
     </Tappable>
   );

@@ -8,6 +8,7 @@ import { gridCells } from '@/utils/grid';
 
 import type { Label } from '../i18n/strings';
 import { useStage } from '../screen/stage';
+import { usePace } from '../screen/pace';
 import { Tappable } from '../touch/Tappable';
 import { touches } from '../touch/touches';
 
@@ -33,6 +34,7 @@ const LARGEST_TILE = 200;
 export function PictureMenu<Name extends string>(props: PictureMenuProps<Name>): ReactElement[] {
   const { choices, area, chosen, onChoose } = props;
   const cells = gridCells(choices.length, area, { largest: LARGEST_TILE * useStage().unit, gap: 4 });
+  const paced = usePace();
   return choices.map(({ name, picture, family, label }, index) => {
     const box = cells[index] ?? area;
     const choose = (): void => {
@@ -46,7 +48,7 @@ export function PictureMenu<Name extends string>(props: PictureMenuProps<Name>):
         label={label}
         testID={`mode-${name}`}
         selected={name === chosen}
-        onTap={choose}
+        onTap={() => paced(choose)}
       >
         {(pressed) => (
           <Tile size={box} family={family} picture={picture} pressed={pressed} outlined={name === chosen} />

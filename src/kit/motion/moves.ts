@@ -27,7 +27,7 @@ export type Move = {
 };
 
 export const WOBBLE: Move = {
-  frames: [{}, { rotate: -7 }, { rotate: 6 }, { rotate: -4 }, {}],
+  frames: [{}, { rotate: -7 }, { rotate: 6 }, {}],
   calmFrames: [{ opacity: 1 }, { opacity: 0.55 }, { opacity: 1 }],
   ms: 700,
 };

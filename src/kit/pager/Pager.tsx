@@ -4,6 +4,7 @@ import { Easing, ReduceMotion, useSharedValue, withTiming } from 'react-native-r
 import { Carousel } from 'react-native-reanimated-carousel';
 
 import { useReduceMotion } from '../motion/reduceMotion';
+import { usePace } from '../screen/pace';
 import { useStage } from '../screen/stage';
 import type { Ending, Finger } from '../touch/router';
 import { touches } from '../touch/touches';
@@ -41,6 +42,8 @@ function SizedPager<Page>(props: PagerProps<Page>): ReactElement {
   const [firstIndex] = useState(index);
   const offset = useSharedValue(-index * width);
   const pull = useRef<{ id: number; travel: number } | null>(null);
+  const pulled = useSharedValue(false);
+  const paced = usePace();
   const withNeighbours = useDeferredValue(true, false);
 
   function rest(): void {
@@ -64,6 +67,7 @@ function SizedPager<Page>(props: PagerProps<Page>): ReactElement {
     if (calm || (pull.current?.id !== id && Math.abs(travel) <= Math.abs(pull.current?.travel ?? TREMOR)))
       return;
     pull.current = { id, travel };
+    pulled.set(true);
     const hasNeighbour = pages[index - Math.sign(travel)] !== undefined;
     offset.set(-index * width + (hasNeighbour ? travel : travel / 4));
   }
@@ -74,6 +78,19 @@ function SizedPager<Page>(props: PagerProps<Page>): ReactElement {
       rest();
     }
     if (swiped) turn(stepOf(finger));
+  }
+
+  /** A tap fades the page over: sliding pictures past the eye again and again would flash. */
+  function turnByTap(step: Step): void {
+    pulled.set(false);
+    turn(step);
+  }
+
+  function slideOrFade(distance: number): ViewStyle {
+    'worklet';
+    return pulled.get()
+      ? { opacity: 1, transform: [{ translateX: distance * width }] }
+      : { ...fade(distance), transform: [{ translateX: 0 }] };
   }
 
   const surface = useTouchTarget({
@@ -96,17 +113,17 @@ function SizedPager<Page>(props: PagerProps<Page>): ReactElement {
         loop={false}
         renderWindowSize={withNeighbours ? 2 : 1}
         itemSize={width}
-        itemAnimation={calm ? fade : undefined}
+        itemAnimation={calm ? fade : slideOrFade}
         style={{ width, height }}
         renderItem={({ item, index: place }) => <View style={styles.page}>{renderPage(item, place)}</View>}
       />
-      {index > 0 && <PageCorner step={-1} onTap={() => turn(-1)} {...fromCorner} />}
-      <PageCorner step={1} onTap={() => turn(1)} {...fromCorner} />
+      {index > 0 && <PageCorner step={-1} onTap={() => paced(() => turnByTap(-1))} {...fromCorner} />}
+      <PageCorner step={1} onTap={() => paced(() => turnByTap(1))} {...fromCorner} />
     </View>
   );
 }
 
-/** Full-screen pages that turn by a swipe or by a tap on a corner. Under reduce motion they fade. */
+/** Full-screen pages that slide with a swipe and fade at a tap on a corner. Under reduce motion they always fade. */
 export function Pager<Page>(props: PagerProps<Page>): ReactElement {
   const { width, height } = useStage();
   // The carousel keeps its measurements and its transforms, so it starts afresh on the same page.
