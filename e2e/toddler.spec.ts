@@ -115,7 +115,7 @@ for (const screen of SOAK ? Object.keys(ROUTES) : ['garden', 'game-wardrobe', 'g
         .locator('[role="button"]:not([data-testid="back"]):not([data-testid^="hotspot"])')
         .filter({ visible: true });
     const { frames, perSecond } = await measureFlashing(app, async () => {
-      // Drums on two things in turn, about eight taps a second, then moves on to others, menus and all.
+      // Drums on two things in turn, as fast as the browser takes them, then moves on to others, menus and all.
       for (let pair = 0; pair < 6; pair++) {
         const spots = await pieces().evaluateAll((all) =>
           all
