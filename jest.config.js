@@ -21,7 +21,11 @@ function phone(platform) {
     testMatch: ['<rootDir>/src/**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/jest/phoneFakes.ts'],
-    moduleNameMapper,
+    // A release bundle leaves these out of Reanimated (metro.config.js), so every screen is drawn without them here too.
+    moduleNameMapper: {
+      ...moduleNameMapper,
+      '^\\./default(Animations|Transitions)$': '<rootDir>/jest/nothing.js',
+    },
     transform: {
       // Metro loads the lazy screens on a phone; here Jest must.
       '/src/(app|games|kit/skia)/.*\\.tsx?$': babel(platform, ['@babel/plugin-transform-dynamic-import']),

@@ -1,10 +1,15 @@
-// Metro turns each of these files into a handle that the Expo libraries accept as a source.
+// The bundler turns each of these files into a handle that the Expo libraries accept as a source.
 declare module '*.m4a' {
   const asset: number;
   export default asset;
 }
 
 declare module '*.webp' {
+  const asset: number;
+  export default asset;
+}
+
+declare module '*.ttf' {
   const asset: number;
   export default asset;
 }

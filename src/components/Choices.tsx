@@ -5,9 +5,9 @@ import { COLORS, FAMILIES } from '@/constants/colors';
 import { SPACE } from '@/constants/sizes';
 
 import { AdultPressable } from './AdultPressable';
+import type { IconName } from './Glyph';
 import { Icon } from './Icon';
 import { Wrap } from './Panel';
-import type { IconName } from './RoundButton';
 import { Writing } from './Writing';
 
 export type Choice<Value> = {

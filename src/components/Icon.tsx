@@ -1,11 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 
 import { COLORS } from '@/constants/colors';
 
-import type { IconName } from './RoundButton';
+import { Glyph, type IconName } from './Glyph';
 
 /** Goes beside words that say the same, so a screen reader skips it. */
 export function Icon({ name, size = 22 }: { readonly name: IconName; readonly size?: number }): ReactElement {
-  return <Ionicons aria-hidden name={name} size={size} color={COLORS.ink} />;
+  return <Glyph aria-hidden name={name} size={size} color={COLORS.ink} />;
 }

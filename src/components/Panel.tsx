@@ -4,8 +4,8 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { COLORS, FAMILIES } from '@/constants/colors';
 import { RADIUS, SPACE } from '@/constants/sizes';
 
+import type { IconName } from './Glyph';
 import { Icon } from './Icon';
-import type { IconName } from './RoundButton';
 import { Writing } from './Writing';
 
 /** A white card that holds one topic of a parent's page. */

@@ -1,11 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS } from '@/constants/colors';
 import { atOrigin, boxAround, centreOf, placeAt, type Size } from '@/utils/geometry';
 
-export type IconName = ComponentProps<typeof Ionicons>['name'];
+import { Glyph, type IconName } from './Glyph';
 
 type RoundButtonProps = {
   /** The touch area, in whose middle the button is drawn. */
@@ -30,7 +29,7 @@ export function RoundButton({ size, icon, pressed = false, quiet = false }: Roun
         quiet && !pressed && styles.pale,
       ]}
     >
-      <Ionicons name={icon} size={diameter * 0.56} color={quiet ? COLORS.quietInk : COLORS.ink} />
+      <Glyph name={icon} size={diameter * 0.56} color={quiet ? COLORS.quietInk : COLORS.ink} />
     </View>
   );
 }

@@ -5,8 +5,8 @@ import { COLORS, FAMILIES } from '@/constants/colors';
 import { SPACE } from '@/constants/sizes';
 
 import { AdultPressable } from './AdultPressable';
+import type { IconName } from './Glyph';
 import { Icon } from './Icon';
-import type { IconName } from './RoundButton';
 import { Writing } from './Writing';
 
 type RowProps = { readonly icon: IconName; readonly label: string; readonly detail?: string };

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { type IconName, RoundButton } from '@/components/RoundButton';
+import type { IconName } from '@/components/Glyph';
+import { RoundButton } from '@/components/RoundButton';
 import type { Box } from '@/utils/geometry';
 
 import type { Label } from '../i18n/strings';

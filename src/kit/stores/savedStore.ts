@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import * as v from 'valibot';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
+
+import * as v from '@/utils/schema';
 
 type Change<State> = Partial<State> | ((state: State) => Partial<State>);
 

@@ -1,6 +1,5 @@
-import * as v from 'valibot';
-
 import { type Language, LANGUAGES } from '@/constants/languages';
+import * as v from '@/utils/schema';
 
 import { deviceLanguageTag } from './deviceLanguage';
 import { createSavedStore } from './savedStore';

@@ -1,5 +1,5 @@
-// The formats that the host publishes (docs/catalog.md). The host's tools load this file too, so it imports only valibot.
-import * as v from 'valibot';
+// The formats that the host publishes (docs/catalog.md). The host's tools load this file too, so it imports nothing native.
+import * as v from '@/utils/schema';
 
 export const CATALOG_PATH = 'catalog.json';
 

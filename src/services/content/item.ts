@@ -1,6 +1,5 @@
-import * as v from 'valibot';
-
 import { type Language, LANGUAGES } from '@/constants/languages';
+import * as v from '@/utils/schema';
 
 import { type CatalogItem, CatalogItemSchema, KINDS } from './catalog';
 import { FAILURES } from './failure';

@@ -1,6 +1,5 @@
-import * as v from 'valibot';
-
 import { type Language, LANGUAGES } from '@/constants/languages';
+import * as v from '@/utils/schema';
 
 import { type BookPage, BookPageSchema, type CatalogItem, CatalogItemSchema } from './catalog';
 import { type FileStore, readText } from './fileStore';

@@ -1,6 +1,5 @@
-import * as v from 'valibot';
-
 import { createSavedStore } from '@/kit/stores/savedStore';
+import * as v from '@/utils/schema';
 
 import { type ContentItem, ContentItemSchema } from './item';
 

@@ -1,6 +1,5 @@
-import * as v from 'valibot';
-
 import { createSavedStore, type SavedStore } from '@/kit/stores/savedStore';
+import * as v from '@/utils/schema';
 
 import type { Days } from './usage';
 
