@@ -18,6 +18,8 @@ export function Drawing({ art, box, fit = 'contain' }: DrawingProps): ReactEleme
       aria-hidden
       viewBox={viewBoxOf(art)}
       preserveAspectRatio={FITS[fit]}
+      strokeLinecap="round"
+      strokeLinejoin="round"
       style={placeOrFill(box)}
       dangerouslySetInnerHTML={markup}
     />

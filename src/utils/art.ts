@@ -1,4 +1,4 @@
-import type { Box } from './geometry';
+import type { Box, Point } from './geometry';
 
 /** A drawing as SVG markup, so that screens and the scripts that render pictures can share it. */
 export type Art = { readonly box: Box; readonly markup: string };
@@ -18,13 +18,18 @@ export const FITS = { contain: 'xMidYMid meet', cover: 'xMidYMid slice', stretch
 
 export type Fit = keyof typeof FITS;
 
+/** Every line has round ends and corners, which it takes from the document. */
 export function svgDocument(drawing: Art, fit: Fit = 'contain'): string {
   const frame = `viewBox="${viewBoxOf(drawing)}" preserveAspectRatio="${FITS[fit]}"`;
-  return `<svg xmlns="http://www.w3.org/2000/svg" ${frame}>${drawing.markup}</svg>`;
+  return `<svg xmlns="http://www.w3.org/2000/svg" ${frame} stroke-linecap="round" stroke-linejoin="round">${drawing.markup}</svg>`;
 }
 
+/** A lone shape takes the transform itself, which saves an element. */
 export function group(transform: string, ...shapes: string[]): string {
-  return `<g transform="${transform}">${shapes.join('')}</g>`;
+  const inside = shapes.join('');
+  const lone = inside.lastIndexOf('<') === 0 && !inside.includes('transform');
+  if (lone) return `${inside.slice(0, -2)} transform="${transform}"/>`;
+  return inside && `<g transform="${transform}">${inside}</g>`;
 }
 
 /** The shapes, and their reflection across x = 0. */
@@ -44,15 +49,14 @@ export function shape(path: string, fill: string, opacity: number = 1): string {
   return `<path d="${path}" fill="${fill}"${seeThrough(opacity)}/>`;
 }
 
-/** A line with round ends. */
 export function stroke(path: string, colour: string, width: number, opacity: number = 1): string {
-  const pen = `stroke="${colour}" stroke-width="${width}" stroke-linecap="round" stroke-linejoin="round"`;
+  const pen = `stroke="${colour}" stroke-width="${width}"`;
   return `<path d="${path}" fill="none" ${pen}${seeThrough(opacity)}/>`;
 }
 
 /** A filled shape whose corners are rounded by an outline of its own colour. */
 export function softShape(path: string, fill: string, softness: number): string {
-  return `<path d="${path}" fill="${fill}" stroke="${fill}" stroke-width="${softness}" stroke-linejoin="round"/>`;
+  return `<path d="${path}" fill="${fill}" stroke="${fill}" stroke-width="${softness}"/>`;
 }
 
 export function oval(
@@ -70,10 +74,38 @@ export function dot(x: number, y: number, radius: number, fill: string, opacity:
   return oval(x, y, radius, radius, fill, opacity);
 }
 
+function short(measure: number): number {
+  return Math.round(measure * 100) / 100;
+}
+
 /** A circle as path data, so that many can be one shape. */
 export function circlePath(x: number, y: number, radius: number): string {
-  const half = `a${radius} ${radius} 0 1 0`;
-  return `M${x - radius} ${y}${half} ${2 * radius} 0${half} ${-2 * radius} 0z`;
+  const r = short(radius);
+  const half = `a${r} ${r} 0 1 0`;
+  return `M${short(x - r)} ${short(y)}${half} ${2 * r} 0${half} ${-2 * r} 0z`;
+}
+
+/** One shape for all the dots. Every shape is a view on a phone, and takes time to style in a browser. */
+export function dots(centres: readonly Point[], radius: number, fill: string): string {
+  return shape(centres.map(({ x, y }) => circlePath(x, y, radius)).join(''), fill);
+}
+
+export function places(count: number, placeOf: (index: number) => Point): Point[] {
+  return Array.from({ length: count }, (_, index) => placeOf(index));
+}
+
+/** Evenly spaced, clockwise from the top. */
+export function ringAround({ x, y }: Point, count: number, radius: number): Point[] {
+  return places(count, (index) => {
+    const turn = (index / count) * 2 * Math.PI;
+    return { x: x + Math.sin(turn) * radius, y: y - Math.cos(turn) * radius };
+  });
+}
+
+/** Flowers of five round petals, as two shapes in all. */
+export function blossoms(centres: readonly Point[], radius: number, petal: string, middle: string): string {
+  const petals = centres.flatMap((centre) => ringAround(centre, 5, radius * 0.6));
+  return dots(petals, radius * 0.44, petal) + dots(centres, radius * 0.36, middle);
 }
 
 export function slab(

@@ -2,6 +2,7 @@ import {
   type Art,
   art,
   type Box,
+  blossoms,
   bobiArt,
   boxAround,
   dot,
@@ -53,8 +54,7 @@ function at(x: number, y: number, ...shapes: string[]): string {
 }
 
 function daisy(x: number, y: number): string {
-  const petal = (index: number): string => group(`rotate(${index * 72})`, dot(0, -2.6, 2, CREAM));
-  return at(x, y, repeat(5, petal), dot(0, 0, 1.6, '#F6C747'));
+  return blossoms([{ x, y }], 4.4, CREAM, '#F6C747');
 }
 
 function reed(x: number, top: number): string {

@@ -53,10 +53,13 @@ export function placed({ at }: Bone, stance: Frame = {}): Frame {
 function markupOf(piece: Piece, stances: Stances): string {
   if (!isBone(piece)) return piece.markup;
   const { x, y, rotate = 0, scale = 1, scaleX = 1, scaleY = 1 } = placed(piece, stances[piece.name]);
-  return group(
-    `translate(${x} ${y}) rotate(${rotate}) scale(${scale * scaleX} ${scale * scaleY})`,
-    ...piece.pieces.map((inner) => markupOf(inner, stances)),
-  );
+  const inside = piece.pieces.map((inner) => markupOf(inner, stances)).join('');
+  const steps = [
+    x || y ? `translate(${x} ${y})` : '',
+    rotate ? `rotate(${rotate})` : '',
+    scale * scaleX !== 1 || scale * scaleY !== 1 ? `scale(${scale * scaleX} ${scale * scaleY})` : '',
+  ].filter(Boolean);
+  return steps.length > 0 ? group(steps.join(' '), inside) : inside;
 }
 
 export function piecesOf(posture: Posture, extras: Extras, speaking: boolean): readonly Piece[] {

@@ -1,12 +1,15 @@
 import {
   type Art,
   art,
+  blossoms,
   type Box,
   CLOUD,
   dot,
+  dots,
   group,
   oval,
-  repeat,
+  places,
+  type Point,
   shape,
   slab,
   type Stage,
@@ -26,9 +29,18 @@ const BLOSSOMS = [
   [-22, -84],
 ] as const;
 
-function flower(x: number, y: number, petal: string): string {
-  const petals = repeat(5, (index) => group(`rotate(${index * 72})`, dot(0, -3.6, 2.9, petal)));
-  return group(`translate(${x} ${y})`, petals, dot(0, 0, 2, '#F6C747'));
+/** White and pink by turns. */
+function flowers(centres: readonly Point[], size: number): string {
+  return ['#FFFFFF', '#FBD3E1']
+    .map((petal, turn) =>
+      blossoms(
+        centres.filter((_, index) => index % 2 === turn),
+        6.2 * size,
+        petal,
+        '#F6C747',
+      ),
+    )
+    .join('');
 }
 
 // The trees are in blossom, so that the only fruit to be seen is on the cart.
@@ -37,10 +49,25 @@ const TREE =
   shape('M-13 0q7-30 4-76h18q-3 46 4 76z', '#B98A5E') +
   shape('M-44-62a32 32 0 0 1-16-58a62 62 0 0 1 120 0a32 32 0 0 1-16 58q-44 10-88 0z', '#6DB77A') +
   shape('M-48-74a26 26 0 0 1-12-46a62 62 0 0 1 114-16q14 50-36 62q-34 8-66 0z', '#88CA8D') +
-  BLOSSOMS.map(([x, y], index) => flower(x, y, index % 2 === 0 ? '#FFFFFF' : '#FBD3E1')).join('');
+  flowers(
+    BLOSSOMS.map(([x, y]) => ({ x, y })),
+    1,
+  );
 
-const FAR_TREE =
-  slab(-2.5, -16, 5, 18, 2, '#C9B08E') + dot(0, -28, 18, '#AEDBA8') + dot(-3, -31, 13, '#BDE3B4');
+/** An upright line of that length from each place. */
+function posts(feet: readonly Point[], length: number, colour: string, width: number): string {
+  return stroke(feet.map(({ x, y }) => `M${x} ${y}v${length}`).join(''), colour, width);
+}
+
+function farTrees(feet: readonly Point[], unit: number): string {
+  const above = (aside: number, up: number): Point[] =>
+    feet.map(({ x, y }) => ({ x: x + aside * unit, y: y - up * unit }));
+  return (
+    posts(feet, -14 * unit, '#C9B08E', 5 * unit) +
+    dots(above(0, 28), 18 * unit, '#AEDBA8') +
+    dots(above(-3, 31), 13 * unit, '#BDE3B4')
+  );
+}
 
 /** Hills, a fence and trees, with the ground placed under the cart's wheels. */
 export function drawOrchard({ width, height, unit }: Stage, cart: Box): Art {
@@ -49,11 +76,15 @@ export function drawOrchard({ width, height, unit }: Stage, cart: Box): Art {
     group(`translate(${x} ${y}) scale(${unit * scale})`, drawing);
   const land = (top: number, swell: number, colour: string): string =>
     shape(`M0 ${top}Q${width / 2} ${top - swell * unit} ${width} ${top}V${height}H0z`, colour);
-  const every = (step: number, drawing: (x: number, index: number) => string): string =>
-    repeat(Math.ceil(width / (step * unit)) + 1, (index) => drawing(index * step * unit, index));
+  const every = (step: number, heightOf: (index: number) => number, start: number = 0): Point[] =>
+    places(Math.ceil(width / (step * unit)) + 1, (index) => ({
+      x: (start + index * step) * unit,
+      y: heightOf(index),
+    }));
   const cloud = shape(CLOUD, '#FFFFFF', 0.9);
   const hills = Math.min(ground - 74 * unit, height * 0.42);
   const lawn = height - ground;
+  const sown = every(67, (index) => ground + lawn * (0.5 + (index % 3) * 0.2), 14);
   return art(
     [0, 0, width, height],
     slab(0, 0, width, height, 0, '#E3F3FA'),
@@ -61,21 +92,23 @@ export function drawOrchard({ width, height, unit }: Stage, cart: Box): Art {
     at(width * 0.235, height * 0.13 + 18 * unit, 0.8, cloud),
     at(width * 0.8, hills * 0.55, 1, cloud),
     land(hills, 40, '#D9EEC9'),
-    every(52, (x, index) => at(x, hills + (index % 2) * 12 * unit, 1, FAR_TREE)),
+    farTrees(
+      every(52, (index) => hills + (index % 2) * 12 * unit),
+      unit,
+    ),
     land(ground - 14 * unit, 10, '#C5E5B0'),
     stroke(`M0 ${ground - 12 * unit}H${width}`, '#F3E9D4', 5 * unit),
-    every(22, (x) => at(x, ground + 2 * unit, 1, slab(-4.5, -32, 9, 34, 4.5, '#FFFBF2'))),
+    posts(
+      every(22, () => ground),
+      -26 * unit,
+      '#FFFBF2',
+      9 * unit,
+    ),
     land(ground, 0, '#B2DC9F'),
     at(44 * unit, ground + 10 * unit, 0.9, TREE),
     at(width - 30 * unit, ground + 20 * unit, 1, TREE),
     land(ground + lawn * 0.62, 22, '#A6D694'),
-    every(67, (x, index) =>
-      at(
-        x + 14 * unit,
-        ground + lawn * (0.5 + (index % 3) * 0.2),
-        1,
-        stroke('M0 0v9', '#6DB77A', 2) + flower(0, 0, index % 2 === 0 ? '#FFFFFF' : '#FBD3E1'),
-      ),
-    ),
+    posts(sown, 9 * unit, '#6DB77A', 2 * unit),
+    flowers(sown, unit),
   );
 }

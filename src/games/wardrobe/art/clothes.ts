@@ -1,4 +1,4 @@
-import { dot, group, mirrored, oval, repeat, shape, slab, softShape, star, stroke } from '@/kit/pure';
+import { dot, dots, group, mirrored, oval, repeat, shape, slab, softShape, star, stroke } from '@/kit/pure';
 
 import type { Item } from '../rules';
 import { beeCostume, doctorCoat, partyDress } from './costumes';
@@ -22,13 +22,11 @@ import {
   WHITE,
   YELLOW,
 } from './sewing';
-import { cuff, type Garment, roundCollar, sleeve, top, trouserLeg } from './tailoring';
+import { cuff, curve, type Garment, roundCollar, sleeve, stripes, top, trouserLeg } from './tailoring';
 
 const raincoat: Garment = {
   colour: YELLOW.base,
-  leg:
-    slab(-13, -134, 26, 102, 4, '#3F7FBF') +
-    repeat(5, (index) => slab(-13, -88 + index * 12, 26, 5, 0, BLUE.base)),
+  leg: slab(-13, -134, 26, 102, 4, '#3F7FBF') + stripes(5, -88, 12, 26, BLUE.base),
   body: [
     patterned('raincoat', top(298, 62), YELLOW.base, stroke('M-66 296Q0 315 66 296', YELLOW.deep, 9)),
     stroke('M-5 180V305', YELLOW.deep, 2.4),
@@ -84,12 +82,7 @@ const dungarees: Garment = {
     ) +
     cuff('#BFE5BD', -52, 12),
   body: [
-    patterned(
-      'dungarees',
-      top(240, 38),
-      CREAM,
-      repeat(6, (index) => slab(-45, 178 + index * 12, 90, 5, 0, PINK.base)),
-    ),
+    patterned('dungarees', top(240, 38), CREAM, stripes(6, 178, 12, 90, PINK.base)),
     shape('M-24 198H24V220Q26 234 39 236L41 274H-41L-39 236Q-26 234-24 220Z', GREEN.base),
     mirrored(
       stroke('M21 171L18 200', GREEN.deep, 8),
@@ -104,12 +97,7 @@ const dungarees: Garment = {
   hat:
     group('rotate(-30 -44 62)', oval(-60, 62, 11, 5, GREEN.base), oval(-28, 60, 10, 5, GREEN.deep)) +
     flower(-44, 62, 15, WHITE),
-  sleeve: patterned(
-    'tee',
-    'M-13 0A13 13 0 0 1 13 0L15 30H-15Z',
-    CREAM,
-    repeat(4, (index) => slab(-16, -9 + index * 11.4, 32, 5, 0, PINK.base)),
-  ),
+  sleeve: patterned('tee', 'M-13 0A13 13 0 0 1 13 0L15 30H-15Z', CREAM, stripes(4, -9, 11.4, 32, PINK.base)),
 };
 
 const winterCoat: Garment = {
@@ -118,7 +106,7 @@ const winterCoat: Garment = {
   body: [
     softShape(top(282, 50), RED.base, 6),
     stroke('M-42 214Q0 224 42 214M-45 238Q0 249 45 238M-48 262Q0 274 48 262M0 186V286', RED.deep, 2.2),
-    repeat(9, (index) => dot(-48 + index * 12, 292 - (index - 4) ** 2 * 0.45, 8.5, CREAM)),
+    dots(curve(9, 12, 292, 0.45), 8.5, CREAM),
     repeat(3, (index) => slab(-8, 206 + index * 23, 16, 5.5, 2.7, CREAM)),
     group(
       'rotate(-8 16 180)',
@@ -134,7 +122,11 @@ const winterCoat: Garment = {
     at(
       0,
       101,
-      ring(24, 68, (x, y) => dot(x, y * 0.94, 11, CREAM)),
+      dots(
+        ring(24, 68).map(({ x, y }) => ({ x, y: y * 0.94 })),
+        11,
+        CREAM,
+      ),
     ),
   sleeve: [
     softShape('M-13 0A13 13 0 0 1 13 0L15 60H-15Z', RED.base, 4),
@@ -142,7 +134,7 @@ const winterCoat: Garment = {
     oval(0, 77, 13.5, 14.5, GREEN.base),
     group('rotate(35 -10 72)', oval(-11, 73, 6.5, 9.5, GREEN.base)),
     heart(1, 79, 5, CREAM),
-    repeat(4, (index) => dot(-12 + index * 8, 60, 7, CREAM)),
+    dots(curve(4, 8, 60, 0), 7, CREAM),
   ].join(''),
 };
 
@@ -160,12 +152,7 @@ const beachClothes: Garment = {
       '#F7953B',
       repeat(2, (index) => stroke(`M-45 ${232 + index * 13}${'q5.6-6 11.2 0t11.2 0'.repeat(5)}`, WHITE, 4.5)),
     ),
-    at(
-      0,
-      203,
-      ring(8, 14, (x, y) => dot(x, y, 2.6, YELLOW.tint)),
-      dot(0, 0, 9, YELLOW.tint),
-    ),
+    at(0, 203, dots(ring(8, 14), 2.6, YELLOW.tint), dot(0, 0, 9, YELLOW.tint)),
     stroke('M-15 166Q0 180 15 166', WHITE, 4),
     bow(0, 260, 8, WHITE, ORANGE.deep),
   ].join(''),

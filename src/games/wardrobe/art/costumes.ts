@@ -1,4 +1,4 @@
-import { dot, group, mirrored, oval, repeat, shape, slab, softShape, stroke } from '@/kit/pure';
+import { dot, dots, group, mirrored, oval, repeat, shape, slab, softShape, stroke } from '@/kit/pure';
 
 import {
   BLUE,
@@ -16,12 +16,10 @@ import {
   WHITE,
   YELLOW,
 } from './sewing';
-import { cuff, type Garment, sleeve, top, trouserLeg } from './tailoring';
+import { cuff, curve, type Garment, sleeve, top, trouserLeg } from './tailoring';
 
 function frill(hem: number, flare: number, fill: string): string {
-  const scallops = repeat(7, (index) =>
-    dot(((index - 3) * (flare - 10)) / 3, hem - (index - 3) ** 2 * 1.3, flare / 6.2, fill),
-  );
+  const scallops = dots(curve(7, (flare - 10) / 3, hem, 1.3), flare / 6.2, fill);
   return (
     shape(
       `M-32 222H32Q${flare - 12} ${hem - 44} ${flare} ${hem - 14}Q0 ${hem + 16} ${-flare} ${hem - 14}Q${12 - flare} ${hem - 44}-32 222Z`,
@@ -43,7 +41,7 @@ export const partyDress: Garment = {
     ),
     stroke('M-33 224Q0 232 33 224', PINK.base, 9),
     bow(0, 228, 18, PINK.deep, YELLOW.base),
-    repeat(7, (index) => dot((index - 3) * 6, 185 - (index - 3) ** 2 * 1.5, 3.2, WHITE)),
+    dots(curve(7, 6, 185, 1.5), 3.2, WHITE),
   ].join(''),
   hat: [
     softShape('M-24 46L-29 21L-13 32L0 15L13 32L29 21L24 46Q0 40-24 46Z', YELLOW.base, 4),
@@ -113,7 +111,7 @@ export const beeCostume: Garment = {
         stroke(`M-62 ${200 + index * 33}Q0 ${222 + index * 33} 62 ${200 + index * 33}`, SOOT, 15),
       ),
     ),
-    repeat(5, (index) => dot((index - 2) * 10, 177 - (index - 2) ** 2 * 2, 7.5, CREAM)),
+    dots(curve(5, 10, 177, 2), 7.5, CREAM),
   ].join(''),
   hat:
     stroke('M-58 70Q0 22 58 70', SOOT, 6) +

@@ -1,4 +1,4 @@
-import { dot, mirrored, shape, stroke } from '@/kit/pure';
+import { dots, mirrored, shape, stroke } from '@/kit/pure';
 
 import type { Item } from '../rules';
 import { EYE_LEVEL } from './body';
@@ -47,8 +47,7 @@ export const GLASSES: Readonly<Record<Item<'glasses'>, string>> = {
   ),
   'flower-glasses': pair(
     PINK.base,
-    ring(9, 20, (x, y) => dot(x, y, 6, PINK.base)) +
-      lens('M-16 0a16 16 0 1 0 32 0a16 16 0 1 0-32 0Z', PINK.deep, 4),
+    dots(ring(9, 20), 6, PINK.base) + lens('M-16 0a16 16 0 1 0 32 0a16 16 0 1 0-32 0Z', PINK.deep, 4),
   ),
   goggles: at(
     0,

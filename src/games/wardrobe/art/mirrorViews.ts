@@ -73,7 +73,10 @@ export const MIRROR_VIEWS: Readonly<Record<Item<'clothes'>, MirrorView>> = {
       cloud(-150, 110, 0.9, '#9FBBD0'),
       cloud(152, 124, 0.9, '#F2F7FA'),
     ],
-    shower(84, 400 + FALL, (x, y) => at(x, y, shape('M0-8C6 0 5 6 0 6S-6 0 0-8Z', '#5FA9DA'))),
+    shape(
+      shower(84, 400 + FALL, (x, y) => `M${x} ${y - 8}c6 8 5 14 0 14s-6-6 0-14z`),
+      '#5FA9DA',
+    ),
     { y: -FALL },
   ),
   pyjamas: view(

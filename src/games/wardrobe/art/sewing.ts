@@ -1,4 +1,4 @@
-import { dot, FAMILIES, group, repeat, shape } from '@/kit/pure';
+import { blossoms, dot, FAMILIES, group, type Point, repeat, ringAround, shape, stroke } from '@/kit/pure';
 
 export const { green: GREEN, orange: ORANGE, purple: PURPLE, blue: BLUE, pink: PINK } = FAMILIES;
 // Truer than the app's coral and gold, because these colours are named aloud.
@@ -15,7 +15,7 @@ export function at(x: number, y: number, ...shapes: string[]): string {
 }
 
 export function stitches(path: string, colour: string, width: number = 1.5): string {
-  return `<path d="${path}" fill="none" stroke="${colour}" stroke-width="${width}" stroke-linecap="round" stroke-dasharray="3 4"/>`;
+  return `<path d="${path}" fill="none" stroke="${colour}" stroke-width="${width}" stroke-dasharray="3 4"/>`;
 }
 
 /** A shape in one colour with a pattern that stops at its edge. The id must be unique within a drawing. */
@@ -34,14 +34,8 @@ export function scatter(
   );
 }
 
-export function ring(count: number, radius: number, draw: (x: number, y: number) => string): string {
-  return repeat(count, (index) => {
-    const turn = (index / count) * 2 * Math.PI;
-    return draw(
-      Math.round(Math.sin(turn) * radius * 10) / 10,
-      Math.round(-Math.cos(turn) * radius * 10) / 10,
-    );
-  });
+export function ring(count: number, radius: number): Point[] {
+  return ringAround({ x: 0, y: 0 }, count, radius);
 }
 
 export function flower(
@@ -51,27 +45,22 @@ export function flower(
   petal: string,
   middle: string = YELLOW.base,
 ): string {
-  return at(
-    x,
-    y,
-    ring(5, radius * 0.6, (px, py) => dot(px, py, radius * 0.44, petal)),
-    dot(0, 0, radius * 0.36, middle),
-  );
+  return blossoms([{ x, y }], radius, petal, middle);
 }
 
 export function button(x: number, y: number, radius: number, fill: string, thread: string): string {
   return (
     dot(x, y, radius, fill) +
-    dot(x - radius * 0.32, y, radius * 0.18, thread) +
-    dot(x + radius * 0.32, y, radius * 0.18, thread)
+    stroke(`M${x - radius * 0.32} ${y}h.01M${x + radius * 0.32} ${y}h.01`, thread, radius * 0.36)
   );
 }
 
+function stamp(path: string, x: number, y: number, scale: number, fill: string): string {
+  return group(`translate(${x} ${y}) scale(${scale})`, shape(path, fill));
+}
+
 export function heart(x: number, y: number, radius: number, fill: string): string {
-  return group(
-    `translate(${x} ${y}) scale(${radius / 10})`,
-    shape('M0 9C-16-1-8-14 0-5C8-14 16-1 0 9Z', fill),
-  );
+  return stamp('M0 9C-16-1-8-14 0-5C8-14 16-1 0 9Z', x, y, radius / 10, fill);
 }
 
 export function bow(x: number, y: number, radius: number, fill: string, knot: string): string {
@@ -80,8 +69,5 @@ export function bow(x: number, y: number, radius: number, fill: string, knot: st
 }
 
 export function twinkle(x: number, y: number, radius: number, fill: string): string {
-  return group(
-    `translate(${x} ${y}) scale(${radius / 10})`,
-    shape('M0-10Q2-2 10 0Q2 2 0 10Q-2 2-10 0Q-2-2 0-10Z', fill),
-  );
+  return stamp('M0-10Q2-2 10 0Q2 2 0 10Q-2 2-10 0Q-2-2 0-10Z', x, y, radius / 10, fill);
 }

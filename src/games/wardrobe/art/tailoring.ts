@@ -1,4 +1,4 @@
-import { mirrored, shape, slab, stroke } from '@/kit/pure';
+import { mirrored, places, type Point, repeat, shape, slab, stroke } from '@/kit/pure';
 
 /** Cut into the pieces that move apart, listed from back to front. One sleeve and one leg serve both sides. */
 export type Garment = {
@@ -25,6 +25,21 @@ export function sleeve(fill: string, seam: string, length: number): string {
 
 export function cuff(fill: string, y: number, depth: number = 9): string {
   return slab(-16, y, 32, depth, depth / 2, fill);
+}
+
+/** Places along a hem or a neckline, which is lowest at `y` in the middle and rises to each side. */
+export function curve(count: number, step: number, y: number, rise: number): Point[] {
+  return places(count, (index) => {
+    const aside = index - (count - 1) / 2;
+    return { x: aside * step, y: y - aside ** 2 * rise };
+  });
+}
+
+export function stripes(count: number, top: number, step: number, width: number, fill: string): string {
+  return shape(
+    repeat(count, (index) => `M${-width / 2} ${top + index * step}h${width}v5h${-width}z`),
+    fill,
+  );
 }
 
 /** Narrow enough at the ankle to go inside any boot. */

@@ -36,6 +36,7 @@ export function Cubby({ box, item, worn, target, onChoose }: CubbyProps): ReactE
   const { effect } = useDirector();
   const side = Math.min(box.width, box.height);
   const picture = fitInside(SHELVED[item].picture.box, inset(atOrigin(box), side * 0.075));
+  const ring = worn ? side * 0.05 : 0;
   const drop = (at: Point): boolean => {
     const near = placeDroppedOn(at, [target]) === 0;
     if (near) onChoose(boxAround(at, picture.width, picture.height));
@@ -46,10 +47,12 @@ export function Cubby({ box, item, worn, target, onChoose }: CubbyProps): ReactE
       {(worn || held) && (
         <View
           style={{
-            ...placeAt(nicheOf(atOrigin(box))),
-            borderRadius: nicheRadius(box),
+            ...placeAt(inset(nicheOf(atOrigin(box)), -ring)),
+            borderRadius: nicheRadius(box) + ring,
+            // A border, since Android before 9 draws no box shadow.
+            borderWidth: ring,
+            borderColor: FAMILIES.purple.deep,
             backgroundColor: COLORS.card,
-            boxShadow: worn ? `0 0 0 ${side * 0.05}px ${FAMILIES.purple.deep}` : undefined,
           }}
         />
       )}
