@@ -18,8 +18,10 @@ type AdultPressableProps = Omit<PressableProps, 'style' | 'children' | 'onPress'
 
 /** The base of every control on a parent's page: large enough for a thumb, silent, and paler while pressed. */
 export function AdultPressable({ style, role = 'button', ...rest }: AdultPressableProps): ReactElement {
-  // A browser gives the space bar to buttons only, and switches and radios are expected to take it too.
-  const spaceBar = Platform.OS === 'web' && {
+  const inBrowser = Platform.OS === 'web' && {
+    // As on a phone, the press shows at once.
+    delayPressIn: 0,
+    // A browser gives the space bar to buttons only, and switches and radios are expected to take it too.
     onKeyDown(event: { nativeEvent: { key: string }; preventDefault: () => void }): void {
       if (event.nativeEvent.key !== ' ' || role === 'button' || rest.disabled) return;
       event.preventDefault();
@@ -29,7 +31,7 @@ export function AdultPressable({ style, role = 'button', ...rest }: AdultPressab
   return (
     <Pressable
       role={role}
-      {...spaceBar}
+      {...inBrowser}
       android_disableSound
       {...rest}
       style={({ pressed }) => [styles.reachable, style, (pressed || rest.disabled) && styles.pale]}

@@ -4,8 +4,6 @@ import { TOUCH } from '@/constants/sizes';
 import { type Box, boxAround, centreOf } from '@/utils/geometry';
 import { createDeck } from '@/utils/random';
 
-import { useShowing } from '../screen/showing';
-import { useSounding } from '../sound/director';
 import { useDirector } from '../sound/useDirector';
 import { Tappable } from '../touch/Tappable';
 import type { Line } from '../voice/line';
@@ -18,6 +16,7 @@ import type { BobiPose, ElaPose } from './poses';
 import { Squash } from './Squash';
 import { useGuideStrings } from './strings';
 import { usePose } from './usePose';
+import { useSpeaker } from './useSpeaker';
 
 const ANSWER_MS = 2000;
 
@@ -89,8 +88,7 @@ export type CompanionsProps = {
 export function Companions(props: CompanionsProps): ReactElement {
   const { box, ela, bobi, scarf, still, wanted, bubbleBox, onTap } = props;
   const t = useGuideStrings();
-  const showing = useShowing();
-  const speaker = useSounding((sounding) => (showing ? sounding.speaker : null));
+  const speaker = useSpeaker();
   const [elaAnswer, answerAsEla] = useAnswers(ELA_ANSWERS);
   const [bobiAnswer, answerAsBobi] = useAnswers(BOBI_ANSWERS);
   const boxes = props.apart ?? pairBoxes(box);

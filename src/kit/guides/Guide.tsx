@@ -7,12 +7,12 @@ import type { Move } from '../motion/moves';
 import { Joint, Part, Puppet } from '../motion/puppet';
 import { useReduceMotion } from '../motion/reduceMotion';
 import { useShowing } from '../screen/showing';
-import { useSounding } from '../sound/director';
 import type { Speaker } from '../voice/line';
 import { Jointed } from './Jointed';
 import type { Facing } from './poses';
 import { type Extras, flatten, type Posture } from './rig';
 import { useGaze } from './useGaze';
+import { useSpeaker } from './useSpeaker';
 
 const FADE_MS = 260;
 // One of the two is always solid, so the ground never shows through.
@@ -24,11 +24,15 @@ const WAKING = { flat: { next: 'jointed', ms: 150 }, jointed: { next: 'awake', m
 
 type Wakefulness = keyof typeof WAKING | 'awake';
 
+/** On a covered screen it goes flat again, once out of sight, and frees some sixty views. */
+const DOZING = { next: 'flat', ms: 500 } as const;
+
 function useWaking(wanted: boolean): Wakefulness {
   const [stage, setStage] = useState<Wakefulness>('flat');
   useEffect(() => {
-    if (!wanted || stage === 'awake') return;
-    const timer = setTimeout(() => setStage(WAKING[stage].next), WAKING[stage].ms);
+    const step = wanted ? stage !== 'awake' && WAKING[stage] : stage !== 'flat' && DOZING;
+    if (!step) return;
+    const timer = setTimeout(() => setStage(step.next), step.ms);
     return () => clearTimeout(timer);
   }, [wanted, stage]);
   return stage;
@@ -85,7 +89,7 @@ export function Guide(
     jointed,
     lively && stage !== 'awake',
   );
-  const speaking = useSounding(({ speaker }) => showing && !still && speaker === character.speaker);
+  const speaking = useSpeaker() === character.speaker && !still;
   const gaze = useGaze(view, lively && shown.posture.face.eyes === 'open');
 
   const drawLayer = (layer: Layer, fade?: Move): ReactElement => (

@@ -1,18 +1,16 @@
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { TIMING } from '@/constants/timing';
 import { type Box, distance, placeAt, type Point } from '@/utils/geometry';
 
 import type { Label } from '../i18n/strings';
-import { useReduceMotion } from '../motion/reduceMotion';
+import { Moving, type MovingProps } from '../motion/Moving';
 import { useButtonRole } from './useButtonRole';
 import { useTouchTarget } from './useTouchTarget';
 
 /** A finger that has moved this far is carrying the piece. */
 const CARRY_AFTER = 10;
-const HOME: Point = { x: 0, y: 0 };
 
 type DraggableProps = {
   /** Where the piece rests, which is also its touch area. */
@@ -49,11 +47,7 @@ export function Draggable(props: DraggableProps): ReactElement {
   } = props;
   const [fingersOn, setFingersOn] = useState(0);
   const carrier = useRef<number | null>(null);
-  const offset = useSharedValue(HOME);
-  const calm = useReduceMotion();
-  const carried = useAnimatedStyle(() => ({
-    transform: [{ translateX: offset.get().x }, { translateY: offset.get().y }],
-  }));
+  const [place, setPlace] = useState<Pick<MovingProps, 'to' | 'ms'>>();
 
   const view = useTouchTarget({
     enabled,
@@ -64,7 +58,7 @@ export function Draggable(props: DraggableProps): ReactElement {
     onMove({ id, start, at }) {
       if (distance(start, at) > CARRY_AFTER) carrier.current ??= id;
       if (carrier.current !== id) return;
-      offset.set({ x: at.x - start.x, y: at.y - start.y });
+      setPlace({ to: { x: at.x - start.x, y: at.y - start.y }, ms: 0 });
       onCarry?.(at);
     },
     onEnd({ id, at }, ending) {
@@ -73,7 +67,7 @@ export function Draggable(props: DraggableProps): ReactElement {
       const kept = wasCarrying && ending !== 'cancel' && onDrop(at);
       if (wasCarrying) {
         carrier.current = null;
-        offset.set(kept || calm ? HOME : withTiming(HOME, { duration: TIMING.ease }));
+        setPlace({ to: {}, ms: kept ? 0 : TIMING.ease });
       }
       if (ending === 'tap' && !kept) onTap();
     },
@@ -90,9 +84,9 @@ export function Draggable(props: DraggableProps): ReactElement {
       {...button}
     >
       {base?.(held)}
-      <Animated.View style={[styles.piece, carried]}>
+      <Moving {...place}>
         <View style={[styles.piece, held && styles.held]}>{children}</View>
-      </Animated.View>
+      </Moving>
     </View>
   );
 }

@@ -4,9 +4,9 @@ import { Bobi } from '@/kit/guides/Bobi';
 import { Ela } from '@/kit/guides/Ela';
 import type { BobiPose } from '@/kit/guides/poses';
 import { Squash } from '@/kit/guides/Squash';
+import { useSpeaker } from '@/kit/guides/useSpeaker';
 import { FADE_IN, type Move } from '@/kit/motion/moves';
 import { Moving } from '@/kit/motion/Moving';
-import { useSounding } from '@/kit/sound/director';
 import { useDirector } from '@/kit/sound/useDirector';
 import type { Finger } from '@/kit/touch/router';
 import { Tappable } from '@/kit/touch/Tappable';
@@ -41,7 +41,8 @@ type GuideProps = { readonly layout: GardenLayout; readonly talk: GuideTalk; rea
 
 export function GardenEla({ layout, talk, fetch }: GuideProps): ReactElement {
   const t = useGardenStrings();
-  const speaking = useSounding((now) => now.speaker === 'ela');
+  const { effect } = useDirector();
+  const speaking = useSpeaker() === 'ela';
   const { cue } = talk;
   const ballAway = fetch && fetch.step !== 'carry' ? landingSpot(layout, fetch.flick) : undefined;
   const subject = cue?.toward ? centreOf(layout[cue.toward]) : ballAway;
@@ -54,7 +55,11 @@ export function GardenEla({ layout, talk, fetch }: GuideProps): ReactElement {
       box={layout.ela}
       label={t('ela')}
       testID="guide-girl"
-      onDown={() => talk.perform(cueFor('ela'))}
+      onDown={() => {
+        // Her line takes a moment to load, and this does not.
+        effect('tap');
+        talk.perform(cueFor('ela'));
+      }}
     >
       {(pressed) => (
         <Squash pressed={pressed}>
@@ -68,7 +73,7 @@ export function GardenEla({ layout, talk, fetch }: GuideProps): ReactElement {
 export function GardenBobi({ layout, talk, fetch }: GuideProps): ReactElement {
   const t = useGardenStrings();
   const { effect } = useDirector();
-  const speaking = useSounding((now) => now.speaker === 'bobi');
+  const speaking = useSpeaker() === 'bobi';
   const stroke = useRef<{ length: number; last?: Point }>({ length: 0 });
 
   function beginTouch(): void {
