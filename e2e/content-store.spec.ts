@@ -19,7 +19,7 @@ test("the browser's store keeps the contract", async ({ page, site }) => {
   try {
     const stdin = { contents: ENTRY, resolveDir: 'src/services/content' };
     // Any page of the site that does not start the app.
-    await page.goto(`${site}/metadata.json`);
+    await page.goto(`${site}/icon-192.png`);
     await page.evaluate(buildSync({ stdin, bundle: true, write: false }).outputFiles[0]!.text);
     for (const [name, { gives }] of Object.entries(CONTRACT))
       expect(await page.evaluate(`runClause(...${JSON.stringify([name, host.url])})`), name).toEqual(gives);

@@ -19,7 +19,7 @@ async function restore({ page, url }: App, records: Records) {
     name,
     bytes: [...readFileSync(join(DOWNLOAD_FOLDER, name))],
   }));
-  await page.goto(`${url}/metadata.json`);
+  await page.goto(`${url}/icon-192.png`);
   await page.evaluate(
     async (device) => {
       Object.assign(localStorage, device.records);

@@ -1,12 +1,14 @@
 <!doctype html>
-<html lang="%LANG_ISO_CODE%">
+<html lang="en">
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="referrer" content="no-referrer" />
+    <meta name="theme-color" content="#fbf3e6" />
+    <link rel="icon" href="icon-192.png" />
     <link rel="manifest" href="manifest.webmanifest" />
     <link rel="apple-touch-icon" href="icon-192.png" />
-    <title>%WEB_TITLE%</title>
+    <title>Learning Garden</title>
     <style>
       html,
       body,

@@ -1,3 +1,3 @@
 import { buildWithContent, TEST_CONTENT_URL, TEST_SITE } from './lib/contentSite';
 
-buildWithContent(TEST_SITE, TEST_CONTENT_URL, process.argv.slice(2));
+buildWithContent(TEST_SITE, TEST_CONTENT_URL);

@@ -21,9 +21,9 @@ export function listenToSound() {
   };
 }
 
-/** `…/assets/voice/tr/garden-tent.<hash>.m4a` is `voice/tr/garden-tent`. */
+/** `…/assets/sounds/pop-1.<hash>.m4a` is `sounds/pop-1`. */
 function soundName(path: string) {
-  return path.replace(/^.*\/assets\//, '').replace(/(\.[0-9a-f]{32})?\.\w+$/, '');
+  return path.replace(/^.*\/assets\//, '').replace(/(\.[0-9a-f]{16})?\.\w+$/, '');
 }
 
 /** The app as a family meets it: by touch, sight and sound. */

@@ -6,13 +6,9 @@ export const TEST_SITE = '.cache/content-site';
 /** Nothing is sent here: each test turns these requests to its own fake host. */
 export const TEST_CONTENT_URL = 'http://127.0.0.1:48080/content';
 
-export function buildWithContent(out: string, url: string, flags: readonly string[] = []): void {
-  execFileSync(
-    process.execPath,
-    [require.resolve('tsx/cli'), 'scripts/build-web.ts', '--out', out, ...flags],
-    {
-      stdio: ['ignore', 'ignore', 'inherit'],
-      env: { ...process.env, EXPO_PUBLIC_CONTENT_URL: url },
-    },
-  );
+export function buildWithContent(out: string, url: string): void {
+  execFileSync(process.execPath, [require.resolve('tsx/cli'), 'scripts/build-web.ts', '--out', out], {
+    stdio: ['ignore', 'ignore', 'inherit'],
+    env: { ...process.env, EXPO_PUBLIC_CONTENT_URL: url },
+  });
 }

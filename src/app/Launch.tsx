@@ -1,14 +1,12 @@
 import { type ComponentType, type ReactElement, useEffect, useState } from 'react';
 
 import { FirstPicture } from './FirstPicture';
-import { loadSharedCode } from './loadSharedCode';
 import { prepare } from './prepare';
 
 const RETRY_MS = 3000;
 
 async function loadLiveApp(): Promise<ComponentType> {
   try {
-    await loadSharedCode();
     return (await import('./LiveApp')).LiveApp;
   } catch {
     // A browser that loses its connection at this moment keeps the picture until it is back.
