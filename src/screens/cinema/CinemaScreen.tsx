@@ -8,25 +8,17 @@ import { layOutGame } from '@/kit/game/gameLayout';
 import { MoreArrow } from '@/kit/game/MoreArrow';
 import { usePages } from '@/kit/game/usePages';
 import { Companions } from '@/kit/guides/Companions';
-import { ChildScreen } from '@/kit/screen/ChildScreen';
 import { useStage } from '@/kit/screen/stage';
 import { useCurrentLanguage } from '@/kit/stores/settings';
 import { Tappable } from '@/kit/touch/Tappable';
-import {
-  type ReadyItem,
-  titleOf,
-  useContentLoaded,
-  usePlayable,
-  useReadyItems,
-} from '@/services/content/ready';
+import { type ReadyItem, titleOf, usePlayable } from '@/services/content/ready';
 import { type Box, boxAround, placeAt } from '@/utils/geometry';
 
-import { doorLines } from '../picture-house/lines';
 import { useGo } from '../routes';
 import { CLOSED_CINEMA, PLAY_BADGE } from './art';
 import { FILMS_PER_PAGE, layOutFilms } from './layout';
 import { cinemaLines } from './lines';
-import { Room, Waiting } from './Room';
+import { RoomScreen } from './RoomScreen';
 
 function Film({ film, box }: { readonly film: ReadyItem; readonly box: Box }): ReactElement {
   const go = useGo();
@@ -72,17 +64,9 @@ function Films({ films }: { readonly films: readonly ReadyItem[] }): ReactElemen
 }
 
 export function CinemaScreen(): ReactElement {
-  const go = useGo();
-  const films = useReadyItems('video');
-  const loaded = useContentLoaded();
   return (
-    <ChildScreen name="cinema" announce={doorLines.cinema} onBack={go.back}>
-      <Room />
-      {films.length > 0 ? (
-        <Films films={films} />
-      ) : (
-        loaded && <Waiting at={CLOSED_CINEMA} line={cinemaLines.empty} />
-      )}
-    </ChildScreen>
+    <RoomScreen name="cinema" kind="video" whileEmpty={{ at: CLOSED_CINEMA, line: cinemaLines.empty }}>
+      {(films) => <Films films={films} />}
+    </RoomScreen>
   );
 }

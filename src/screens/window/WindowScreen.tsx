@@ -5,26 +5,17 @@ import { Photo } from '@/components/Photo';
 import { COLORS, FAMILIES } from '@/constants/colors';
 import { RADIUS, SPACE } from '@/constants/sizes';
 import { Pager } from '@/kit/pager/Pager';
-import { ChildScreen } from '@/kit/screen/ChildScreen';
 import { IconControl } from '@/kit/screen/IconControl';
 import { useShowing } from '@/kit/screen/showing';
 import { useStage } from '@/kit/screen/stage';
 import { useAudible } from '@/kit/sound/sound';
 import { useDirector } from '@/kit/sound/useDirector';
 import { useCurrentLanguage } from '@/kit/stores/settings';
-import {
-  type ReadyItem,
-  titleOf,
-  useContentLoaded,
-  usePlayable,
-  useReadyItems,
-} from '@/services/content/ready';
+import { type ReadyItem, titleOf, usePlayable } from '@/services/content/ready';
 import { placeAt } from '@/utils/geometry';
 
-import { Room, Waiting } from '../cinema/Room';
+import { RoomScreen } from '../cinema/RoomScreen';
 import { WINDOW_DOOR } from '../picture-house/art';
-import { doorLines } from '../picture-house/lines';
-import { useGo } from '../routes';
 import { layOutWindow } from './layout';
 import { windowLines } from './lines';
 import { useWindowStrings } from './strings';
@@ -89,18 +80,10 @@ function Gallery({ pictures }: { readonly pictures: readonly ReadyItem[] }): Rea
 }
 
 export function WindowScreen(): ReactElement {
-  const go = useGo();
-  const pictures = useReadyItems('picture');
-  const loaded = useContentLoaded();
   return (
-    <ChildScreen name="window" announce={doorLines.window} onBack={go.back}>
-      <Room />
-      {pictures.length > 0 ? (
-        <Gallery pictures={pictures} />
-      ) : (
-        loaded && <Waiting at={WINDOW_DOOR} line={windowLines.empty} />
-      )}
-    </ChildScreen>
+    <RoomScreen name="window" kind="picture" whileEmpty={{ at: WINDOW_DOOR, line: windowLines.empty }}>
+      {(pictures) => <Gallery pictures={pictures} />}
+    </RoomScreen>
   );
 }
 
