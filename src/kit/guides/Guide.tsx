@@ -15,6 +15,8 @@ import { useGaze } from './useGaze';
 import { useSpeaker } from './useSpeaker';
 
 const FADE_MS = 260;
+/** A guide who is moving changes posture almost at a cut, or two heads would show as he runs off. */
+const CUT_MS = 70;
 // One of the two is always solid, so the ground never shows through.
 const FADE_IN: Move = { frames: [{ opacity: 0 }, { opacity: 1, at: 0.5 }, { opacity: 1 }], ms: FADE_MS };
 const FADE_OUT: Move = { frames: [{ opacity: 1 }, { opacity: 1, at: 0.5 }, { opacity: 0 }], ms: FADE_MS };
@@ -93,7 +95,11 @@ export function Guide(
   const gaze = useGaze(view, lively && shown.posture.face.eyes === 'open');
 
   const drawLayer = (layer: Layer, fade?: Move): ReactElement => (
-    <Joint key={layer.key} to={{ scaleX: layer.flip }} move={fade}>
+    <Joint
+      key={layer.key}
+      to={{ scaleX: layer.flip }}
+      move={fade && jointed ? { ...fade, ms: CUT_MS } : fade}
+    >
       {jointed ? (
         <SteadyJointed
           posture={layer.posture}
