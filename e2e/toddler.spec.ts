@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import sharp from 'sharp';
 
 import { createFlashMeter, FRAME_SIZE, MAX_FLASHES_PER_SECOND } from '../host/flashes';
@@ -107,7 +109,7 @@ async function measureFlashing({ page }: App, during: () => Promise<void>) {
   return { frames: frames.length, perSecond: Math.max(general.perSecond, red.perSecond) };
 }
 
-for (const screen of SOAK ? Object.keys(ROUTES) : ['garden', 'game-wardrobe', 'game-piano']) {
+for (const screen of SOAK ? Object.keys(ROUTES) : ['garden', 'game-wardrobe', 'game-animals']) {
   test(`rapid tapping on ${screen} never flashes`, async ({ app, page, fingers }) => {
     await walkTo(app, screen);
     const pieces = () =>
@@ -115,17 +117,23 @@ for (const screen of SOAK ? Object.keys(ROUTES) : ['garden', 'game-wardrobe', 'g
         .locator('[role="button"]:not([data-testid="back"]):not([data-testid^="hotspot"])')
         .filter({ visible: true });
     const { frames, perSecond } = await measureFlashing(app, async () => {
-      // Drums on two things in turn, as fast as the browser takes them, then moves on to others, menus and all.
+      // Drums on two things in turn, ten times a second, then moves on to others, menus and all.
       for (let pair = 0; pair < 6; pair++) {
         const spots = await pieces().evaluateAll((all) =>
           all
             .map((piece) => piece.getBoundingClientRect())
             .map(({ x, y, width, height }) => ({ x: x + width / 2, y: y + height / 2 })),
         );
-        for (let tap = 0; tap < 12; tap++) {
-          await fingers.tap(spots[(pair * 3 + (tap % 2)) % spots.length] ?? { x: 400, y: 200 }, { ms: 50 });
-          await page.waitForTimeout(30);
+        const sent = [];
+        for (let tap = 0; tap < 16; tap++) {
+          const spot = spots[(pair * 3 + (tap % 2)) % spots.length] ?? { x: 400, y: 200 };
+          // A child's finger does not wait for the browser.
+          sent.push(fingers.down(spot));
+          await sleep(50);
+          sent.push(fingers.up());
+          await sleep(50);
         }
+        await Promise.all(sent);
       }
     });
     console.log(`${screen}: at most ${perSecond} flashes a second in ${frames} frames`);

@@ -33,7 +33,7 @@ export { useMove } from './motion/useMove';
 export * from './pure';
 export { IconControl } from './screen/IconControl';
 export { useShowing } from './screen/showing';
-export { usePaced } from './screen/pace';
+export { usePace, usePaced } from './screen/pace';
 export { useStage } from './screen/stage';
 export { useIdle } from './screen/useIdle';
 export { useLater } from './screen/useLater';

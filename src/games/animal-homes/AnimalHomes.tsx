@@ -18,6 +18,7 @@ import {
   useCelebration,
   useDirector,
   useLiveState,
+  usePaced,
   usePrompt,
   useStage,
   type Wanted,
@@ -57,8 +58,9 @@ export default function AnimalHomes(): ReactElement {
   const [{ animals, homes, arrived, picked, turn }, setPlay, now] = useLiveState(() =>
     nextPlay(undefined, Math.random),
   );
+  const shownPick = usePaced(picked);
   const prompting = usePrompt(
-    picked ? { key: picked, say: [askLines[picked]], wanted: atHome(picked) } : null,
+    picked ? { key: picked, say: [askLines[picked]], wanted: atHome(shownPick ?? picked) } : null,
   );
   const boxOfHome = (animal: Animal): Box => boxes.homes[homes.indexOf(animal)] ?? area;
 
@@ -128,7 +130,7 @@ export default function AnimalHomes(): ReactElement {
                 testID={`animal-${animal}`}
                 selected={animal === picked}
                 base={(held) => (
-                  <Tile size={box} family="orange" pressed={held} outlined={animal === picked} />
+                  <Tile size={box} family="orange" pressed={held} outlined={animal === shownPick} />
                 )}
                 places={boxes.homes}
                 seat={isHome ? seatIn(boxOfHome(animal), animal) : undefined}

@@ -12,6 +12,7 @@ import {
   Piece,
   placeAt,
   RADIUS,
+  usePaced,
   usePose,
   useStage,
   WOBBLE,
@@ -35,7 +36,8 @@ const RING_WOBBLE: Move = { ...WOBBLE, frames: [{}, { x: -8 }, { x: 7 }, { x: -4
 /** A picture of Ela, on which a ring shows the part that was touched. */
 export function ChartBoard({ chart, area, handle, onTap }: ChartBoardProps): ReactElement {
   const { unit } = useStage();
-  const [ringed, ring] = usePose<string>();
+  const [touched, ring] = usePose<string>();
+  const ringed = usePaced(touched);
   const tap = (part: PartItem): Move | undefined => {
     const reply = onTap(part);
     if (reply) ring(part.id, RING_MS);

@@ -14,6 +14,7 @@ import { usePages } from '../game/usePages';
 import { Companions } from '../guides/Companions';
 import { declareStrings } from '../i18n/strings';
 import { HOP, type Move } from '../motion/moves';
+import { usePaced } from '../screen/pace';
 import { useStage } from '../screen/stage';
 import type { Utterance } from '../sound/director';
 import { useDirector } from '../sound/useDirector';
@@ -67,7 +68,8 @@ type Invitation = {
 export function useInvitation(invitation: Line): Invitation {
   const { speak } = useDirector();
   const { guides } = usePrompt({ key: invitation.id, say: [invitation] });
-  const [told, setTold] = useState<Hearable>();
+  const [touched, setTouched] = useState<Hearable>();
+  const told = usePaced(touched);
   return {
     told,
     guides: {
@@ -75,7 +77,7 @@ export function useInvitation(invitation: Line): Invitation {
       wanted: told?.example === undefined ? undefined : { id: told.id, picture: told.example },
     },
     tell(item) {
-      setTold(item);
+      setTouched(item);
       speak(...item.tell);
       return HOP;
     },

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 /** A large change no oftener than this stays well under three flashes a second, however fast the taps come. */
-const PACE_MS = 400;
+export const PACE_MS = 400;
 
 /** Wraps the actions of controls that change much of the screen: one that comes too soon after the last is dropped. */
 export function usePace(): (action: () => void) => void {

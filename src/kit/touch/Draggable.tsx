@@ -7,6 +7,7 @@ import { type Box, distance, placeAt, type Point } from '@/utils/geometry';
 import type { Label } from '../i18n/strings';
 import { Moving, type MovingProps } from '../motion/Moving';
 import { useButtonRole } from './useButtonRole';
+import { usePressed } from './usePressed';
 import { useTouchTarget } from './useTouchTarget';
 
 /** A finger that has moved this far is carrying the piece. */
@@ -45,14 +46,14 @@ export function Draggable(props: DraggableProps): ReactElement {
     base,
     children,
   } = props;
-  const [fingersOn, setFingersOn] = useState(0);
+  const { pressed: held, land, lift } = usePressed();
   const carrier = useRef<number | null>(null);
   const [place, setPlace] = useState<Pick<MovingProps, 'to' | 'ms'>>();
 
   const view = useTouchTarget({
     enabled,
     onDown() {
-      setFingersOn((count) => count + 1);
+      land();
       onDown?.();
     },
     onMove({ id, start, at }) {
@@ -62,7 +63,7 @@ export function Draggable(props: DraggableProps): ReactElement {
       onCarry?.(at);
     },
     onEnd({ id, at }, ending) {
-      setFingersOn((count) => count - 1);
+      lift();
       const wasCarrying = carrier.current === id;
       const kept = wasCarrying && ending !== 'cancel' && onDrop(at);
       if (wasCarrying) {
@@ -73,7 +74,6 @@ export function Draggable(props: DraggableProps): ReactElement {
     },
   });
   const button = useButtonRole(label, () => enabled && onTap(), selected);
-  const held = fingersOn > 0;
 
   return (
     <View

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Box, placeAt } from '@/utils/geometry';
@@ -6,6 +6,7 @@ import { type Box, placeAt } from '@/utils/geometry';
 import type { Label } from '../i18n/strings';
 import type { Ending, Finger } from './router';
 import { useButtonRole } from './useButtonRole';
+import { usePressed } from './usePressed';
 import { useTouchTarget } from './useTouchTarget';
 
 export type TappableProps = {
@@ -41,17 +42,17 @@ export function Tappable(props: TappableProps): ReactElement {
     onEnd,
     children,
   } = props;
-  const [fingersOn, setFingersOn] = useState(0);
+  const { pressed, land, lift } = usePressed();
   const view = useTouchTarget({
     enabled,
     onTop,
     onMove,
     onDown() {
-      setFingersOn((count) => count + 1);
+      land();
       onDown?.();
     },
     onEnd(finger, ending) {
-      setFingersOn((count) => count - 1);
+      lift();
       onEnd?.(finger, ending);
       if (ending === 'tap') onTap?.();
     },
@@ -62,7 +63,6 @@ export function Tappable(props: TappableProps): ReactElement {
     onTap?.();
   };
   const button = useButtonRole(label, press, selected);
-  const pressed = fingersOn > 0;
 
   return (
     <View ref={view} testID={testID} collapsable={false} style={placeAt(box)} {...button}>

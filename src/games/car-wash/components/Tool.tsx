@@ -16,6 +16,7 @@ import {
   type Ending,
   useButtonRole,
   useLater,
+  usePace,
   useTouchTarget,
 } from '@/kit';
 
@@ -44,6 +45,7 @@ export function Tool({
   const [hold, setHold] = useState<Hold>();
   const rubbedTo = useRef(new Map<number, Point>());
   const later = useLater();
+  const paced = usePace();
   const scale = car.width / CAR_BOX.width;
   const onCar = ({ x, y }: Point): Point => ({ x: (x - car.x) / scale, y: (y - car.y) / scale });
   const home = centreOf(tool);
@@ -55,12 +57,13 @@ export function Tool({
   const dabNear = (at: Point): void => {
     if (isStepDone(wash)) return;
     const patch = nearestLeft(wash, onCar(at));
-    setHold({ at: { x: car.x + patch.x * scale, y: car.y + patch.y * scale } });
+    paced(() => setHold({ at: { x: car.x + patch.x * scale, y: car.y + patch.y * scale } }));
     later.after(DAB_MS, () => setHold(undefined));
     work((now) => dab(now, patch));
   };
   const handlers = {
-    onDown: take,
+    // A tool that is at work stays there: jumping to each of many quick taps, it would flicker.
+    onDown: (finger: Finger) => hold === undefined && take(finger),
     onMove(finger: Finger): void {
       const from = rubbedTo.current.get(finger.id);
       if (!from && distance(finger.start, finger.at) < RUB_AFTER) return;
