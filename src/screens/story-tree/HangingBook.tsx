@@ -5,14 +5,10 @@ import type { Illustration } from '@/books/book';
 import { COVER_FRAME } from '@/books/compose';
 import { Picture } from '@/components/Picture';
 import { COLORS, FAMILIES, type Family } from '@/constants/colors';
-import { useLater } from '@/kit/screen/useLater';
 import { Tappable } from '@/kit/touch/Tappable';
 import { type Box, placeAt } from '@/utils/geometry';
 
 import { Illustrated } from '../book/Illustrated';
-
-/** The cover is seen to sink before the reader, which is slow to draw, takes the screen. */
-const PRESS_MS = 40;
 
 export type HangingBookProps = {
   readonly id: string;
@@ -24,7 +20,6 @@ export type HangingBookProps = {
 };
 
 export function HangingBook({ id, title, family, cover, box, onOpen }: HangingBookProps): ReactElement {
-  const later = useLater();
   const { base, deep, tint } = FAMILIES[family];
   const rim = box.width * 0.055;
   const window = { x: rim * 2.6, y: rim, width: box.width - rim * 3.6, height: box.height - rim * 2 };
@@ -36,7 +31,7 @@ export function HangingBook({ id, title, family, cover, box, onOpen }: HangingBo
     boxShadow: `${rim * 0.6}px ${rim * 0.7}px 0 ${COLORS.ground}`,
   };
   return (
-    <Tappable box={box} label={title} testID={`book-${id}`} onDown={() => later.after(PRESS_MS, onOpen)}>
+    <Tappable box={box} label={title} testID={`book-${id}`} onDown={onOpen}>
       <View style={[StyleSheet.absoluteFill, boards]} />
       <View style={[placeAt(window), styles.window, { borderRadius: rim, backgroundColor: tint }]}>
         {typeof cover === 'function' ? (
