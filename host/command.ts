@@ -12,6 +12,10 @@ export async function runCommand(program: Command, argv: readonly string[]): Pro
   // Leaving by `exit` lets unfinished work clear up after itself.
   process.once('SIGINT', () => process.exit(130));
   process.once('SIGTERM', () => process.exit(143));
+  // A reader such as `head` may stop listening, and the work still goes on.
+  process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+    if (error.code !== 'EPIPE') throw error;
+  });
   try {
     await program.parseAsync(argv, { from: 'user' });
   } catch (error) {
