@@ -51,7 +51,12 @@ module.exports = {
       transform: { ...babelFor('ios'), '\\.(m4a|webp)$': '<rootDir>/jest/assetPath.js' },
     },
     // These need ffmpeg, nginx and openssl, so `npm test` leaves them to `npm run test:host`.
-    { displayName: 'host', testMatch: ['<rootDir>/host/**/*.host.test.ts'], transform: babelFor('ios') },
+    {
+      displayName: 'host',
+      moduleNameMapper,
+      testMatch: ['<rootDir>/host/**/*.host.test.ts'],
+      transform: babelFor('ios'),
+    },
     phone('ios'),
     phone('android'),
   ],
