@@ -5,9 +5,9 @@ export const EXPO_CLI = require.resolve('expo/bin/cli');
 /** No account, telemetry or version look-up. */
 export const EXPO_QUIET_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
-export function runExpo(args: readonly string[], env: Record<string, string> = {}): void {
+export function runExpo(args: readonly string[]): void {
   execFileSync(process.execPath, [EXPO_CLI, ...args], {
     stdio: 'inherit',
-    env: { ...process.env, ...EXPO_QUIET_ENV, ...env },
+    env: { ...process.env, ...EXPO_QUIET_ENV },
   });
 }

@@ -54,7 +54,7 @@ function animationStyle(move: Move, calm: boolean, unit: number): object | null 
   );
 }
 
-/** It runs off the JavaScript thread, with no render for each frame. */
+/** A view that eases to a stance or plays a move. It runs off the JavaScript thread, with no render for each frame. */
 export function Moving(props: MovingProps): ReactElement {
   const { box, to, move, pivot, unit = 1, style, testID, children } = props;
   const engine = use(Reanimated);
