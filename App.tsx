@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { Launch } from '@/app/Launch';
+import { Root } from '@/app/Root';
 
 // Without first measurements the provider draws nothing until it has taken its own.
 const UNMEASURED = {
@@ -12,7 +12,7 @@ const UNMEASURED = {
 export function App(): ReactElement {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics ?? UNMEASURED}>
-      <Launch />
+      <Root />
     </SafeAreaProvider>
   );
 }

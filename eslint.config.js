@@ -12,7 +12,7 @@ const LAYERS = [
   ['constants'],
 ];
 
-/** Each native library has one owning folder, and so has valibot. */
+/** Each native library has one owning folder. */
 const OWNERS = {
   'expo-audio': 'src/kit/sound',
   'expo-file-system': 'src/services/content',
@@ -25,7 +25,6 @@ const OWNERS = {
   'react-native-reanimated': 'src/kit',
   'react-native-reanimated-carousel': 'src/kit/pager',
   'react-native-svg': 'src/components',
-  valibot: 'src/utils',
   '@expo/vector-icons': 'src/components',
   '@react-native-async-storage/async-storage': 'src/kit/stores',
   '@react-native-community/netinfo': 'src/services/content',

@@ -21,14 +21,10 @@ function phone(platform) {
     testMatch: ['<rootDir>/src/**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/jest/phoneFakes.ts'],
-    // A release bundle leaves these out of Reanimated (metro.config.js), so every screen is drawn without them here too.
-    moduleNameMapper: {
-      ...moduleNameMapper,
-      '^\\./default(Animations|Transitions)$': '<rootDir>/jest/nothing.js',
-    },
+    moduleNameMapper,
     transform: {
-      // Metro loads the lazy screens on a phone; here Jest must.
-      '/src/(app|games|kit/skia)/.*\\.tsx?$': babel(platform, ['@babel/plugin-transform-dynamic-import']),
+      // Metro loads Skia on demand on a phone; here Jest must.
+      '/src/kit/skia/.*\\.tsx?$': babel(platform, ['@babel/plugin-transform-dynamic-import']),
       ...babelFor(platform),
       '\\.(m4a|webp|ttf|png|wasm)$': '<rootDir>/jest/assetPath.js',
     },

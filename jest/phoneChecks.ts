@@ -1,6 +1,6 @@
 // What a browser forgives and a phone's native code does not, checked on a rendered tree.
+import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
-import { SvgXml } from 'react-native-svg';
 import type { ReactTestInstance } from 'react-test-renderer';
 
 // Under Jest, Reanimated skips the code that prepares styles for a phone. It is run here, up to its calls into C++.
@@ -30,11 +30,11 @@ export function isWellFormedPath(path: string): boolean {
 
 /** Gives the number of drawings. */
 export function expectDrawingsFit(root: ReactTestInstance): number {
-  const drawings = root.findAllByType(SvgXml);
-  for (const drawing of drawings) {
-    const xml: string = drawing.props.xml;
-    // Markup that does not parse draws nothing.
-    expect(drawing.children).toHaveLength(1);
+  const drawings = root
+    .findAllByType(Image)
+    .map(({ props }) => /^data:image\/svg\+xml;base64,(.*)/.exec(props.source.uri ?? '')?.[1])
+    .filter((encoded) => encoded !== undefined);
+  for (const xml of drawings.map(atob)) {
     // A phone drops the alpha of a gradient's colour.
     expect(xml.match(/NaN|undefined|Infinity|stop-color="(rgba|#\w{8})/)).toBeNull();
     const paths = [...xml.matchAll(/ d="([^"]*)"/g)].map(([, path]) => path);

@@ -23,7 +23,7 @@ export function listenToSound() {
 
 /** `…/assets/sounds/pop-1.<hash>.m4a` is `sounds/pop-1`. */
 function soundName(path: string) {
-  return path.replace(/^.*\/assets\//, '').replace(/(\.[0-9a-f]{16})?\.\w+$/, '');
+  return path.replace(/^.*\/assets\//, '').replace(/(\.[0-9a-f]{32})?\.\w+$/, '');
 }
 
 /** The app as a family meets it: by touch, sight and sound. */
@@ -64,7 +64,7 @@ export class App {
     await this.live();
   }
 
-  /** Waits until the launch picture has given way to the live app. */
+  /** Waits until the first screen takes touches. */
   async live() {
     await this.page.getByTestId('touch-surface').waitFor({ timeout: 30_000 });
   }

@@ -17,8 +17,7 @@ export class Fingers {
   async locate(spot: Spot): Promise<Point> {
     if (typeof spot !== 'string') return spot;
     const target = this.page.getByTestId(spot).filter({ visible: true });
-    // The launch picture's elements are replaced by live ones, and one caught in between has no box.
-    const box = (await target.boundingBox({ timeout: 15_000 })) ?? (await target.boundingBox());
+    const box = await target.boundingBox({ timeout: 15_000 });
     if (!box) throw new Error(`${spot} is not on the screen`);
     return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
   }

@@ -13,7 +13,7 @@ export function addOfflineWorker(site: string): void {
     .map((path) => ({
       url: relative(site, path).replaceAll(sep, '/'),
       // A name that holds its own hash needs no revision, and may come from the browser's cache.
-      revision: /\.[0-9a-f]{16}\./.test(relative(site, path))
+      revision: /[.-][0-9a-f]{32}\./.test(relative(site, path))
         ? null
         : createHash('sha256').update(readFileSync(path)).digest('hex'),
     }));

@@ -50,7 +50,7 @@ export function Navigator({ onReady }: { readonly onReady: () => void }): ReactE
           <Stack.Screen
             key={name}
             name={name as keyof Routes}
-            component={screen as ComponentType}
+            getComponent={screen as () => ComponentType}
             options={name === 'TimesUp' ? AT_NIGHT : undefined}
           />
         ))}

@@ -1,13 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import {
-  type ReactElement,
-  type ReactNode,
-  useDeferredValue,
-  useInsertionEffect,
-  useLayoutEffect,
-  useRef,
-  useState,
-} from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue, useLayoutEffect, useState } from 'react';
 
 import { IsShowingNow, Showing } from '@/kit/screen/showing';
 import { director } from '@/kit/sound/sound';
@@ -30,11 +22,8 @@ function FreshStart({ focused }: { readonly focused: boolean }): null {
 
 export function ScreenScope({ children }: { readonly children: ReactNode }): ReactElement {
   const navigation = useNavigation();
-  // A prepared screen is given a new one as it opens, before its own layout effects ask.
-  const latest = useRef(navigation);
-  useInsertionEffect(() => void (latest.current = navigation), [navigation]);
   // Once the day's play is fading, a screen takes no touches and starts no sounds.
-  const [isShowingNow] = useState(() => () => latest.current.isFocused() && !isDuskFalling());
+  const [isShowingNow] = useState(() => () => navigation.isFocused() && !isDuskFalling());
   const focused = useIsFocused();
   // A covered screen winds down only after the new one has been painted.
   const showing = useDeferredValue(focused) || focused;

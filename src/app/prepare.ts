@@ -4,7 +4,7 @@ import { settings } from '@/kit/stores/settings';
 import { loadGate } from '@/services/gate/memory';
 import { loadUsage } from '@/services/screen-time/screenTime';
 
-/** Reads everything that the first picture depends on. Never rejects. */
+/** Reads everything that the first screen depends on. Never rejects. */
 export async function prepare(): Promise<void> {
   await Promise.all([settings.load(), progress.load(), loadUsage(), loadGate(), followReduceMotion()]);
 }

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { SvgXml } from 'react-native-svg';
+import { Image } from 'expo-image';
+import { btoa } from 'js-base64';
+import { type ReactElement, useMemo } from 'react';
 
 import { type Art, type Fit, svgDocument } from '@/utils/art';
 import type { Box } from '@/utils/geometry';
@@ -12,12 +12,21 @@ export type DrawingProps = {
   /** Left out, the drawing fills its parent. */
   readonly box?: Box;
   readonly fit?: Fit;
+  readonly testID?: string;
 };
 
-export function Drawing({ art, box, fit }: DrawingProps): ReactElement {
+/** One native view, however many shapes: expo-image reads the SVG off the script thread and keeps it as vectors. */
+export function Drawing({ art, box, fit = 'contain', testID }: DrawingProps): ReactElement {
+  const svg = svgDocument(art);
+  const source = useMemo(() => ({ uri: `data:image/svg+xml;base64,${btoa(svg)}` }), [svg]);
   return (
-    <View style={placeOrFill(box)}>
-      <SvgXml xml={svgDocument(art, fit)} width="100%" height="100%" />
-    </View>
+    <Image
+      testID={testID}
+      source={source}
+      contentFit={fit === 'stretch' ? 'fill' : fit}
+      cachePolicy="memory"
+      accessible={false}
+      style={placeOrFill(box)}
+    />
   );
 }

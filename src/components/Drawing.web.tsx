@@ -6,7 +6,7 @@ import type { DrawingProps } from './Drawing';
 import { placeOrFill } from './placeOrFill';
 
 /** A browser parses SVG itself, far quicker than React builds it one element at a time. */
-export function Drawing({ art, box, fit = 'contain' }: DrawingProps): ReactElement {
+export function Drawing({ art, box, fit = 'contain', testID }: DrawingProps): ReactElement {
   const id = useId();
   // Gradient and clip ids are shared by the whole page, hidden screens included.
   const markup = useMemo(
@@ -16,6 +16,7 @@ export function Drawing({ art, box, fit = 'contain' }: DrawingProps): ReactEleme
   return (
     <svg
       aria-hidden
+      data-testid={testID}
       viewBox={viewBoxOf(art)}
       preserveAspectRatio={FITS[fit]}
       strokeLinecap="round"

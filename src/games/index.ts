@@ -30,8 +30,3 @@ export const GAMES: readonly Game[] = [
   body,
   animals,
 ];
-
-/** One after another, so that no frame waits long. A game that fails to load tries again when it is opened. */
-export async function loadGames(): Promise<void> {
-  for (const { code } of GAMES) await code.load().catch(() => undefined);
-}

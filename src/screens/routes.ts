@@ -3,7 +3,6 @@ import {
   type NavigationAction,
   type NavigationState,
   StackActions,
-  type StackNavigationState,
   useNavigation,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
@@ -12,8 +11,7 @@ import { useMemo } from 'react';
 export type Routes = {
   Garden: undefined;
   PlayTent: undefined;
-  /** `null` while the games wait, unseen, behind the Play Tent. */
-  Game: { id: string | null };
+  Game: { id: string };
   TimesUp: { dimness: number };
   Gate: { target: 'Settings' | 'Grant' };
   Grant: undefined;
@@ -41,8 +39,6 @@ type Destination = {
 export type Go = {
   readonly open: (...destination: Destination) => void;
   readonly replace: (...destination: Destination) => void;
-  /** Draws a screen unseen, so that `open` has only to show it. */
-  readonly prepare: (...destination: Destination) => void;
   readonly back: () => void;
   /** Back to the Garden, from any depth. */
   readonly home: () => void;
@@ -52,10 +48,8 @@ export type Go = {
 
 export function closeScreens(names: readonly string[]): (state: NavigationState) => NavigationAction {
   return (state) => {
-    const stays = ({ name }: { readonly name: string }): boolean => !names.includes(name);
-    const { routes, preloadedRoutes } = state as StackNavigationState<Routes>;
-    const kept = { routes: routes.filter(stays), preloadedRoutes: preloadedRoutes.filter(stays) };
-    return CommonActions.reset({ ...state, ...kept, index: kept.routes.length - 1 });
+    const routes = state.routes.filter(({ name }) => !names.includes(name));
+    return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
   };
 }
 
@@ -69,7 +63,6 @@ export function useGo(): Go {
     return {
       open: (...[name, params]) => dispatch(StackActions.push(name, params)),
       replace: (...[name, params]) => dispatch(StackActions.replace(name, params)),
-      prepare: (...[name, params]) => dispatch(CommonActions.preload(name, params)),
       back: () => dispatch(StackActions.pop()),
       home: () => dispatch(StackActions.popToTop()),
       close: (names) => dispatch(closeScreens(names)),

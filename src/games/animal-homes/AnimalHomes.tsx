@@ -13,12 +13,12 @@ import {
   Moving,
   FADE_IN,
   Picture,
-  Piece,
+  ReactingTappable,
   Tile,
   useCelebration,
   useDirector,
   useLiveState,
-  usePaced,
+  useThrottledValue,
   usePrompt,
   useStage,
   type Wanted,
@@ -47,7 +47,7 @@ function atHome(animal: Animal): Wanted {
   return { id: animal, draw };
 }
 
-export default function AnimalHomes(): ReactElement {
+export function AnimalHomes(): ReactElement {
   const stage = useStage();
   const { guides, bubble, area } = layOutGame(stage);
   const boxes = layOut(stage);
@@ -58,7 +58,7 @@ export default function AnimalHomes(): ReactElement {
   const [{ animals, homes, arrived, picked, turn }, setPlay, now] = useLiveState(() =>
     nextPlay(undefined, Math.random),
   );
-  const shownPick = usePaced(picked);
+  const shownPick = useThrottledValue(picked);
   const prompting = usePrompt(
     picked ? { key: picked, say: [askLines[picked]], wanted: atHome(shownPick ?? picked) } : null,
   );
@@ -101,7 +101,7 @@ export default function AnimalHomes(): ReactElement {
         {homes.map((home) => {
           const { back, front } = HOMES[home];
           return (
-            <Piece
+            <ReactingTappable
               key={home}
               box={boxOfHome(home)}
               label={homeName(home)}
@@ -114,7 +114,7 @@ export default function AnimalHomes(): ReactElement {
                   {front && <Drawing art={front} />}
                 </Moving>
               )}
-            </Piece>
+            </ReactingTappable>
           );
         })}
         {animals.map((animal, index) => {

@@ -1,6 +1,7 @@
-import { type Game, loadable } from '@/kit';
+import type { Game } from '@/kit';
 
 import { BOBI_AT_HOME } from './art';
+import { AnimalHomes } from './AnimalHomes';
 import { nameLines } from './nameLines';
 
 export const animalHomes: Game = {
@@ -8,5 +9,5 @@ export const animalHomes: Game = {
   picture: BOBI_AT_HOME,
   family: 'green',
   name: nameLines.name,
-  code: loadable(() => import('./AnimalHomes')),
+  getComponent: () => AnimalHomes,
 };

@@ -25,7 +25,7 @@ const ANIMALS = (Object.keys(PICTURES) as (keyof typeof PICTURES)[]).map((id): H
   ask: [askLines[id], id],
 }));
 
-export default function Animals(): ReactElement {
+export function Animals(): ReactElement {
   return (
     <ListenOrFind
       family="blue"

@@ -1,7 +1,8 @@
 import picture from '@assets/pictures/cow-face.webp';
 
-import { type Game, loadable } from '@/kit';
+import type { Game } from '@/kit';
 
+import { Animals } from './Animals';
 import { nameLines } from './nameLines';
 
 export const animals: Game = {
@@ -9,5 +10,5 @@ export const animals: Game = {
   picture,
   family: 'green',
   name: nameLines.name,
-  code: loadable(() => import('./Animals')),
+  getComponent: () => Animals,
 };

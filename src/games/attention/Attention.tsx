@@ -18,7 +18,7 @@ function dealShown(last: Question<Findable> | undefined, solved: number): Questi
   return makeQuestion(SHOWN_THINGS, solved < FINDS_IN_A_ROUND ? 4 : 6, last, Math.random);
 }
 
-export default function Attention(): ReactElement {
+export function Attention(): ReactElement {
   const odd = <FindGame family="orange" deal={dealOdd} />;
   const same = <FindGame family="blue" deal={dealShown} alwaysShown />;
   return (

@@ -1,7 +1,8 @@
 import picture from '@assets/pictures/magnifying-glass-tilted-left.webp';
 
-import { type Game, loadable } from '@/kit';
+import type { Game } from '@/kit';
 
+import { Attention } from './Attention';
 import { nameLines } from './nameLines';
 
 export const attention: Game = {
@@ -9,5 +10,5 @@ export const attention: Game = {
   picture,
   family: 'purple',
   name: nameLines.name,
-  code: loadable(() => import('./Attention')),
+  getComponent: () => Attention,
 };

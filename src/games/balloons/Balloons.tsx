@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import type { ReactElement } from 'react';
 
 import {
   Companions,
@@ -9,6 +9,7 @@ import {
   usePose,
   usePrompt,
   useStage,
+  useThrottle,
   useWarmed,
 } from '@/kit';
 
@@ -23,21 +24,21 @@ const CLAP_MS = 1600;
 const SOUNDS: readonly Effect[] = ['pop'];
 const ASK = { key: 'pop', say: [lines.ask], wanted: { id: 'balloon', picture: drawBalloon('red') } };
 
-export default function Balloons(): ReactElement {
+export function Balloons(): ReactElement {
   const stage = useStage();
   const { guides, bubble } = layOutGame(stage);
   const { effect, speak } = useDirector();
   const prompt = usePrompt(ASK);
   const [pose, strike] = usePose<'clap'>();
-  const praisedAt = useRef(-Infinity);
+  const throttlePraise = useThrottle(QUIET_MS);
   useWarmed(SOUNDS);
 
   const pop = (colour: BalloonColour): void => {
     effect('pop');
-    if (performance.now() - praisedAt.current < QUIET_MS) return;
-    praisedAt.current = performance.now();
-    speak(poppedLines[colour]);
-    strike('clap', CLAP_MS);
+    throttlePraise(() => {
+      speak(poppedLines[colour]);
+      strike('clap', CLAP_MS);
+    });
   };
 
   return (

@@ -1,7 +1,8 @@
 import balloon from '@assets/pictures/balloon.webp';
 
-import { type Game, loadable } from '@/kit';
+import type { Game } from '@/kit';
 
+import { Balloons } from './Balloons';
 import { nameLines } from './nameLines';
 
 export const balloons: Game = {
@@ -9,5 +10,5 @@ export const balloons: Game = {
   picture: balloon,
   family: 'blue',
   name: nameLines.name,
-  code: loadable(() => import('./Balloons')),
+  getComponent: () => Balloons,
 };

@@ -8,7 +8,7 @@ import {
   MoreArrow,
   type Question,
   REPLIES,
-  useFindRound,
+  useFindQuestion,
   useInvitation,
   usePages,
   useStage,
@@ -42,7 +42,7 @@ function deal(last: Question<PartItem> | undefined): Question<PartItem> {
 
 function Find(): ReactElement {
   const { guides, bubble, area } = layOutGame(useStage());
-  const round = useFindRound({ deal });
+  const round = useFindQuestion({ deal });
   const { chart } = round.question.answer;
   return (
     <>
@@ -58,6 +58,6 @@ function Find(): ReactElement {
   );
 }
 
-export default function Body(): ReactElement {
+export function Body(): ReactElement {
   return <ListenOrFind family="blue" listen={<Listen />} find={<Find />} />;
 }

@@ -9,10 +9,10 @@ import {
   fitInside,
   type Move,
   Moving,
-  Piece,
+  ReactingTappable,
   placeAt,
   RADIUS,
-  usePaced,
+  useThrottledValue,
   usePose,
   useStage,
   WOBBLE,
@@ -37,7 +37,7 @@ const RING_WOBBLE: Move = { ...WOBBLE, frames: [{}, { x: -8 }, { x: 7 }, { x: -4
 export function ChartBoard({ chart, area, handle, onTap }: ChartBoardProps): ReactElement {
   const { unit } = useStage();
   const [touched, ring] = usePose<string>();
-  const ringed = usePaced(touched);
+  const ringed = useThrottledValue(touched);
   const tap = (part: PartItem): Move | undefined => {
     const reply = onTap(part);
     if (reply) ring(part.id, RING_MS);
@@ -55,11 +55,17 @@ export function ChartBoard({ chart, area, handle, onTap }: ChartBoardProps): Rea
           const within = { ...mark, x: mark.x - reach.x, y: mark.y - reach.y };
           const testID = `${side === 0 ? handle : 'other'}-${part.id}`;
           return (
-            <Piece key={testID} box={reach} label={part.label} testID={testID} onTap={() => tap(part)}>
+            <ReactingTappable
+              key={testID}
+              box={reach}
+              label={part.label}
+              testID={testID}
+              onTap={() => tap(part)}
+            >
               {(pressed) =>
                 (pressed || ringed === part.id) && <Drawing art={ringIn(within, 3.5 * unit)} box={within} />
               }
-            </Piece>
+            </ReactingTappable>
           );
         }),
       )}

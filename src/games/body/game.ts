@@ -1,7 +1,8 @@
 import picture from '@assets/pictures/raised-hand-medium-light-skin-tone.webp';
 
-import { type Game, loadable } from '@/kit';
+import type { Game } from '@/kit';
 
+import { Body } from './Body';
 import { nameLines } from './nameLines';
 
 export const body: Game = {
@@ -9,5 +10,5 @@ export const body: Game = {
   picture,
   family: 'blue',
   name: nameLines.name,
-  code: loadable(() => import('./Body')),
+  getComponent: () => Body,
 };

@@ -21,7 +21,7 @@ const LEAVE: Move = {
   easing: 'ease-in',
 };
 
-export default function CarWash(): ReactElement {
+export function CarWash(): ReactElement {
   const stage = useStage();
   const layout = useMemo(() => layOutWash(stage), [stage]);
   const { wash, work } = useWash();

@@ -1,7 +1,8 @@
 import car from '@assets/pictures/automobile.webp';
 
-import { type Game, loadable } from '@/kit';
+import type { Game } from '@/kit';
 
+import { CarWash } from './CarWash';
 import { nameLines } from './nameLines';
 
 export const carWash: Game = {
@@ -9,5 +10,5 @@ export const carWash: Game = {
   picture: car,
   family: 'green',
   name: nameLines.name,
-  code: loadable(() => import('./CarWash')),
+  getComponent: () => CarWash,
 };

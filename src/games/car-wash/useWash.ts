@@ -1,6 +1,13 @@
-import { useRef, useState } from 'react';
-
-import { pick, pickAnother, touches, useCelebration, useDirector, useLater } from '@/kit';
+import {
+  pick,
+  pickAnother,
+  touches,
+  useCelebration,
+  useDirector,
+  useLater,
+  useLiveState,
+  useThrottle,
+} from '@/kit';
 
 import { CARS } from './cars';
 import { doneLines } from './lines';
@@ -17,18 +24,12 @@ export type Washing = {
 
 /** Takes a car through its four steps, and then brings another. */
 export function useWash(): Washing {
-  const [wash, setWash] = useState(() => begin(pick(CARS, Math.random)));
-  // Several moves can come between two renders.
-  const latest = useRef(wash);
-  const soundedAt = useRef(-Infinity);
+  const [wash, show, washNow] = useLiveState(() => begin(pick(CARS, Math.random)));
+  const throttleSound = useThrottle(SOUND_MS);
   const { effect, speak } = useDirector();
   const { celebrate } = useCelebration();
   const later = useLater();
 
-  const show = (next: Wash): void => {
-    latest.current = next;
-    setWash(next);
-  };
   const finish = ({ car, step }: Wash): void => {
     const next = stepAfter(step);
     if (!next) return celebrate(() => show(begin(pickAnother(CARS, car, Math.random))), doneLines[step]);
@@ -40,13 +41,11 @@ export function useWash(): Washing {
     });
   };
   const work: Washing['work'] = (change) => {
-    const next = change(latest.current);
-    if (next === latest.current) return;
+    const next = change(washNow());
+    if (next === washNow()) return;
     show(next);
     if (isStepDone(next)) return finish(next);
-    if (performance.now() - soundedAt.current < SOUND_MS) return;
-    soundedAt.current = performance.now();
-    effect(next.step);
+    throttleSound(() => effect(next.step));
   };
   return { wash, work };
 }

@@ -1,4 +1,5 @@
-import { type ReactElement, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import {
   Companions,
@@ -42,22 +43,22 @@ function Menu({ pages, onChoose }: MenuProps): ReactElement {
   );
 }
 
-export default function Colouring({ progress, saveProgress }: GameProps): ReactElement {
+export function Colouring({ progress, saveProgress }: GameProps): ReactElement {
   const [opened] = useState(() => openPages(progress.colouringSaved));
   const [pages, setPages] = useState(opened);
   const [id, setId] = useState<PictureId>();
-  const { speak } = useDirector();
+  const { stopSpeaking } = useDirector();
   const show = (next: PictureId | undefined): void => {
     // What was being said is about the view that is leaving.
-    speak();
+    stopSpeaking();
     setId(next);
   };
   useInnerBack(id ? () => show(undefined) : null);
 
-  const save = useEffectEvent(() => saveProgress({ colouringSaved: savedFrom(pages) }));
+  const save = useLatestCallback(() => saveProgress({ colouringSaved: savedFrom(pages) }));
   useEffect(() => {
     if (pages !== opened) save();
-  }, [pages, opened]);
+  }, [pages, opened, save]);
 
   return (
     <>

@@ -1,7 +1,8 @@
 import palette from '@assets/pictures/artist-palette.webp';
 
-import { type Game, loadable } from '@/kit';
+import type { Game } from '@/kit';
 
+import { Colouring } from './Colouring';
 import { nameLines } from './nameLines';
 
 export const colouring: Game = {
@@ -9,5 +10,5 @@ export const colouring: Game = {
   picture: palette,
   family: 'orange',
   name: nameLines.name,
-  code: loadable(() => import('./Colouring')),
+  getComponent: () => Colouring,
 };

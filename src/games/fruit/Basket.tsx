@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import {
   type Box,
   Drawing,
-  type FindRound,
+  type FindQuestion,
   Flight,
   HOP,
   type Move,
   Moving,
   Picture,
-  Piece,
+  ReactingTappable,
   placeAt,
   TIMING,
   useDirector,
@@ -39,7 +39,7 @@ function jumpFor(place: number): Move {
 
 type BasketProps = {
   readonly box: Box;
-  readonly round: FindRound<FruitItem>;
+  readonly round: FindQuestion<FruitItem>;
   /** Where the answer lies on the cart. */
   readonly from: Box;
 };
@@ -74,7 +74,7 @@ export function Basket({ box, round, from }: BasketProps): ReactElement {
   // The fruits that land last lie at the back.
   heap.reverse();
   return (
-    <Piece box={box} label={LABEL} testID={`basket-${found.length}`} onTap={nudge}>
+    <ReactingTappable box={box} label={LABEL} testID={`basket-${found.length}`} onTap={nudge}>
       {(pressed) => (
         <Moving to={{ scale: pressed ? 0.96 : 1 }} ms={80}>
           <Drawing art={BASKET_BACK} />
@@ -82,6 +82,6 @@ export function Basket({ box, round, from }: BasketProps): ReactElement {
           <Drawing art={BASKET_FRONT} />
         </Moving>
       )}
-    </Piece>
+    </ReactingTappable>
   );
 }

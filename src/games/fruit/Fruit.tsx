@@ -11,7 +11,7 @@ import {
   makeQuestion,
   Picture,
   type Question,
-  useFindRound,
+  useFindQuestion,
   useStage,
 } from '@/kit';
 
@@ -33,11 +33,11 @@ function seatIn(box: Box, pressed: boolean): Box {
   return inset({ ...box, y: box.y - box.width * 0.08 + margin / 2 }, margin);
 }
 
-export default function Fruit(): ReactElement {
+export function Fruit(): ReactElement {
   const stage = useStage();
   const { guides, bubble, cart, counter, basket } = useMemo(() => layOutFruit(stage), [stage]);
   const orchard = useMemo(() => drawOrchard(stage, cart), [stage, cart]);
-  const round = useFindRound({ deal, cheer: basketLines.full });
+  const round = useFindQuestion({ deal, cheer: basketLines.full });
   const { choices, answer } = round.question;
   const boxes = fruitBoxes(choices.length, counter);
   return (

@@ -1,7 +1,8 @@
 import picture from '@assets/pictures/red-apple.webp';
 
-import { type Game, loadable } from '@/kit';
+import type { Game } from '@/kit';
 
+import { Fruit } from './Fruit';
 import { nameLines } from './nameLines';
 
 export const fruit: Game = {
@@ -9,5 +10,5 @@ export const fruit: Game = {
   picture,
   family: 'green',
   name: nameLines.name,
-  code: loadable(() => import('./Fruit')),
+  getComponent: () => Fruit,
 };

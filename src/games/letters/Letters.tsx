@@ -49,7 +49,7 @@ function toItem(letter: Letter, language: Language): Hearable {
   };
 }
 
-export default function Letters(): ReactElement {
+export function Letters(): ReactElement {
   const language = useCurrentLanguage();
   const letters = useMemo(() => ALPHABETS[language].map((letter) => toItem(letter, language)), [language]);
   // The keys start afresh in a new language, whose alphabet may lack the letter being asked for.

@@ -1,5 +1,6 @@
-import { type Game, loadable } from '@/kit';
+import type { Game } from '@/kit';
 
+import { Letters } from './Letters';
 import { nameLines } from './nameLines';
 import { ABC } from './sign';
 
@@ -8,5 +9,5 @@ export const letters: Game = {
   picture: ABC,
   family: 'orange',
   name: nameLines.name,
-  code: loadable(() => import('./Letters')),
+  getComponent: () => Letters,
 };

@@ -28,7 +28,7 @@ import { useStrings } from './strings';
 const nextPairLine = createDeck(Object.values(pairLines), Math.random);
 const CHOICES = BOARDS.map((name) => ({ name, picture: drawBoard(name), family: 'purple' as const }));
 
-export default function Memory({ progress, saveProgress }: GameProps): ReactElement {
+export function Memory({ progress, saveProgress }: GameProps): ReactElement {
   const stage = useStage();
   const t = useStrings();
   const { guides, bubble } = layOutGame(stage);

@@ -1,6 +1,7 @@
-import { type Game, loadable } from '@/kit';
+import type { Game } from '@/kit';
 
 import { PAIR } from './art';
+import { Memory } from './Memory';
 import { nameLines } from './nameLines';
 
 export const memory: Game = {
@@ -8,5 +9,5 @@ export const memory: Game = {
   picture: PAIR,
   family: 'purple',
   name: nameLines.name,
-  code: loadable(() => import('./Memory')),
+  getComponent: () => Memory,
 };

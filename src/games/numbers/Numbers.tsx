@@ -19,7 +19,7 @@ const MENU = [
   { name: 'match', View: Match, family: 'pink' },
 ] as const;
 
-export default function Numbers({ progress, saveProgress }: GameProps): ReactElement {
+export function Numbers({ progress, saveProgress }: GameProps): ReactElement {
   const t = useStrings();
   const reach = reachFrom(progress.lastLevel);
   const widen = (): void => saveProgress({ lastLevel: String(widened(reach)) });

@@ -1,6 +1,7 @@
-import { type Game, loadable } from '@/kit';
+import type { Game } from '@/kit';
 
 import { BLOCKS } from './art';
+import { Numbers } from './Numbers';
 import { nameLines } from './nameLines';
 
 export const numbers: Game = {
@@ -8,5 +9,5 @@ export const numbers: Game = {
   picture: BLOCKS,
   family: 'blue',
   name: nameLines.name,
-  code: loadable(() => import('./Numbers')),
+  getComponent: () => Numbers,
 };

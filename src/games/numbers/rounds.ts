@@ -1,12 +1,13 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import {
   type Findable,
-  type FindRound,
+  type FindQuestion,
   type Line,
   makeQuestion,
   useCelebration,
-  useFindRound,
+  useFindQuestion,
   useLiveState,
 } from '@/kit';
 
@@ -14,29 +15,29 @@ import { widened } from './rules';
 
 export type ModeProps = { readonly reach: number; readonly onRoundDone: () => void };
 
-type Rounds<Task, Piece> = {
+type Rounds<Task, Item> = {
   readonly task: Task;
   /** The pieces counted or placed so far, in turn. */
-  readonly taken: readonly Piece[];
+  readonly taken: readonly Item[];
   readonly turn: number;
   readonly celebrating: boolean;
   readonly poses: ReturnType<typeof useCelebration>['poses'];
   /** `taken` at this very moment, for touch handlers. */
-  readonly takenNow: () => readonly Piece[];
-  readonly take: (piece: Piece) => void;
+  readonly takenNow: () => readonly Item[];
+  readonly take: (item: Item) => void;
   /** Celebrates, then sets the next task. */
   readonly finish: (line?: Line) => void;
 };
 
 /** The rounds of a mode in which pieces are taken one by one. */
-export function useRounds<Task, Piece>(
+export function useRounds<Task, Item>(
   { reach, onRoundDone }: ModeProps,
   makeTask: (reach: number, last?: Task) => Task,
-): Rounds<Task, Piece> {
+): Rounds<Task, Item> {
   const { celebrating, poses, celebrate } = useCelebration();
   const [round, setRound, now] = useLiveState(() => ({
     task: makeTask(reach),
-    taken: [] as Piece[],
+    taken: [] as Item[],
     turn: 0,
   }));
   return {
@@ -44,7 +45,7 @@ export function useRounds<Task, Piece>(
     celebrating,
     poses,
     takenNow: () => now().taken,
-    take: (piece) => setRound({ ...now(), taken: [...now().taken, piece] }),
+    take: (item) => setRound({ ...now(), taken: [...now().taken, item] }),
     finish(line) {
       onRoundDone();
       celebrate(
@@ -61,13 +62,13 @@ export const CHOICES = 3;
 export function useQuestions<Item extends Findable>(
   { reach, onRoundDone }: ModeProps,
   items: () => Item[],
-): FindRound<Item> {
-  const round = useFindRound<Item>({
+): FindQuestion<Item> {
+  const round = useFindQuestion<Item>({
     deal: (last) => makeQuestion(items().slice(0, reach), CHOICES, last, Math.random),
   });
-  const done = useEffectEvent(onRoundDone);
+  const done = useLatestCallback(onRoundDone);
   useEffect(() => {
     if (round.celebrating) done();
-  }, [round.celebrating]);
+  }, [done, round.celebrating]);
   return round;
 }

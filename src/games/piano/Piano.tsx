@@ -24,7 +24,7 @@ const PAUSE_MS = 2200;
 
 const nextApplause = createDeck(Object.values(applauseLines), Math.random);
 
-export default function Piano(): ReactElement {
+export function Piano(): ReactElement {
   const stage = useStage();
   const layout = layOutPiano(stage);
   const { speakNext } = useDirector();

@@ -1,7 +1,8 @@
 import keyboard from '@assets/pictures/musical-keyboard.webp';
 
-import { type Game, loadable } from '@/kit';
+import type { Game } from '@/kit';
 
+import { Piano } from './Piano';
 import { nameLines } from './nameLines';
 
 export const piano: Game = {
@@ -9,5 +10,5 @@ export const piano: Game = {
   picture: keyboard,
   family: 'purple',
   name: nameLines.name,
-  code: loadable(() => import('./Piano')),
+  getComponent: () => Piano,
 };

@@ -11,7 +11,7 @@ import {
   TIMING,
   useDirector,
   useIdle,
-  usePaced,
+  useThrottledValue,
   usePose,
   useStage,
 } from '@/kit';
@@ -35,14 +35,14 @@ const DOLL_LINES = [lines.dollWaves, lines.dollHello, lines.dollHair];
 /** The last sparkles have settled this long after a sweep begins. */
 const TRAIL_MS = 2300;
 
-export default function Wardrobe(game: GameProps): ReactElement {
+export function Wardrobe(game: GameProps): ReactElement {
   const stage = useStage();
   const t = useStrings();
   const director = useDirector();
   const layout = useMemo(() => layOut(stage), [stage]);
   const room = useMemo(() => roomArt(stage, layout), [stage, layout]);
   const [askedFor, setOpen] = useState<Category>('clothes');
-  const open = usePaced(askedFor);
+  const open = useThrottledValue(askedFor);
   const [dealDollLine] = useState(() => createDeck(DOLL_LINES, Math.random));
   const [reaction, react] = usePose<keyof typeof REACTIONS>();
   const [trail, leaveTrail] = usePose<number>();
@@ -60,7 +60,7 @@ export default function Wardrobe(game: GameProps): ReactElement {
 
   useEffect(() => director.warm(['cloth', 'wand', 'tap', 'pickUp']), [director]);
   // Clothes change the whole mirror, which must not flicker under quick taps.
-  const worn = { ...dressed, clothes: usePaced(dressed.clothes) };
+  const worn = { ...dressed, clothes: useThrottledValue(dressed.clothes) };
   useIdle(TIMING.idleReminder, () => director.speak(lines.invite));
 
   const greet = (): void => {

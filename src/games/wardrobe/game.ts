@@ -1,7 +1,8 @@
 import dress from '@assets/pictures/dress.webp';
 
-import { type Game, loadable } from '@/kit';
+import type { Game } from '@/kit';
 
+import { Wardrobe } from './Wardrobe';
 import { nameLines } from './nameLines';
 
 export const wardrobe: Game = {
@@ -9,5 +10,5 @@ export const wardrobe: Game = {
   picture: dress,
   family: 'pink',
   name: nameLines.name,
-  code: loadable(() => import('./Wardrobe')),
+  getComponent: () => Wardrobe,
 };

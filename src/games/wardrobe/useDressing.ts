@@ -96,7 +96,7 @@ export function useDressing({ progress, saveProgress }: GameProps, { onDressed, 
     save(outfit);
     setSweeping(true);
     onSweep();
-    director.speak();
+    director.stopSpeaking();
     director.effect('wand');
     for (const piece of ['headwear', ...CATEGORIES] as const) putOn(piece, calm ? 0 : SWEEP_PASSES_MS[piece]);
     sweepEnd.after(SWEEP_MS, () => {

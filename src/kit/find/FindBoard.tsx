@@ -10,8 +10,8 @@ import { Companions } from '../guides/Companions';
 import { FADE_IN, HOP, WOBBLE } from '../motion/moves';
 import { Moving } from '../motion/Moving';
 import { useStage } from '../screen/stage';
-import { ItemCard, Piece } from './Piece';
-import { type Findable, type FindRound, type FindRules, useFindRound } from './useFindRound';
+import { ItemCard, ReactingTappable } from './ReactingTappable';
+import { type Findable, type FindQuestion, type FindRules, useFindQuestion } from './useFindQuestion';
 
 /** How a piece answers each outcome of `choose`. */
 export const REPLIES = { right: HOP, miss: WOBBLE, ignored: undefined } as const;
@@ -19,7 +19,7 @@ export const REPLIES = { right: HOP, miss: WOBBLE, ignored: undefined } as const
 const LARGEST_CARD = 150;
 
 type FindBoardProps<Item extends Findable> = {
-  readonly round: FindRound<Item>;
+  readonly round: FindQuestion<Item>;
   /** One for each choice. */
   readonly boxes: readonly Box[];
   /** Draws a choice in its own points. */
@@ -35,7 +35,7 @@ export function FindBoard<Item extends Findable>(props: FindBoardProps<Item>): R
         const item = round.question.choices[place];
         return (
           item && (
-            <Piece
+            <ReactingTappable
               key={item.id}
               box={box}
               label={item.label}
@@ -43,7 +43,7 @@ export function FindBoard<Item extends Findable>(props: FindBoardProps<Item>): R
               onTap={() => REPLIES[round.choose(item)]}
             >
               {(pressed) => children(item, box, pressed)}
-            </Piece>
+            </ReactingTappable>
           )
         );
       })}
@@ -57,7 +57,7 @@ type FindGameProps<Item extends Findable> = FindRules<Item> & { readonly family:
 export function FindGame<Item extends Findable>({ family, ...rules }: FindGameProps<Item>): ReactElement {
   const stage = useStage();
   const { guides, bubble, area } = layOutGame(stage);
-  const round = useFindRound(rules);
+  const round = useFindQuestion(rules);
   const { choices, answer } = round.question;
   const columns = choices.length === 3 && !stage.portrait ? 3 : undefined;
   const grid = { largest: LARGEST_CARD * stage.unit, gap: SPACE.s, columns };

@@ -14,13 +14,13 @@ import { usePages } from '../game/usePages';
 import { Companions } from '../guides/Companions';
 import { declareStrings } from '../i18n/strings';
 import { HOP, type Move } from '../motion/moves';
-import { usePaced } from '../screen/pace';
+import { useThrottledValue } from '../screen/throttle';
 import { useStage } from '../screen/stage';
 import type { Utterance } from '../sound/director';
 import { useDirector } from '../sound/useDirector';
 import type { Line } from '../voice/line';
-import { ItemCard, Piece } from './Piece';
-import type { Findable } from './useFindRound';
+import { ItemCard, ReactingTappable } from './ReactingTappable';
+import type { Findable } from './useFindQuestion';
 import { type Prompting, usePrompt } from './usePrompt';
 
 /** Something that says what it is when touched. */
@@ -69,7 +69,7 @@ export function useInvitation(invitation: Line): Invitation {
   const { speak } = useDirector();
   const { guides } = usePrompt({ key: invitation.id, say: [invitation] });
   const [touched, setTouched] = useState<Hearable>();
-  const told = usePaced(touched);
+  const told = useThrottledValue(touched);
   return {
     told,
     guides: {
@@ -104,7 +104,7 @@ export function ListenBoard({ items, family, invitation }: ListenBoardProps): Re
         const box = boxes[place] ?? area;
         const outlined = item.id === listening.told?.id;
         return (
-          <Piece
+          <ReactingTappable
             key={item.id}
             box={box}
             label={item.label}
@@ -114,7 +114,7 @@ export function ListenBoard({ items, family, invitation }: ListenBoardProps): Re
             {(pressed) => (
               <ItemCard item={item} size={box} family={family} pressed={pressed} outlined={outlined} />
             )}
-          </Piece>
+          </ReactingTappable>
         );
       })}
       {count > 1 && <MoreArrow onTap={turn} />}

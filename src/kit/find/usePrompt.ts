@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { TIMING } from '@/constants/timing';
 
@@ -38,10 +39,10 @@ export function usePrompt(prompt: Prompt | null): Prompting {
   const [missed, setMissed] = useState({ key, times: 0 });
   if (missed.key !== key) setMissed({ key, times: 0 });
 
-  const ask = useEffectEvent(() => prompt && speakNext(...prompt.say));
+  const ask = useLatestCallback(() => prompt && speakNext(...prompt.say));
   useEffect(() => {
     if (heard) ask();
-  }, [key, heard]);
+  }, [key, heard, ask]);
 
   const repeat = (): void => {
     if (prompt) speak(...prompt.say);

@@ -12,12 +12,11 @@ type Mode = MenuChoice<string> & { readonly view: ReactNode };
 /** A picture menu with the guides beside it, then the chosen view. The back icon returns to the menu. */
 export function Modes({ modes }: { readonly modes: readonly Mode[] }): ReactElement {
   const { guides, area } = layOutGame(useStage());
-  const { speak, effect } = useDirector();
+  const { stopSpeaking, effect } = useDirector();
   const [chosen, setChosen] = useState<string>();
   const mode = modes.find(({ name }) => name === chosen);
   const show = (name?: string): void => {
-    // Saying nothing ends the line of the view that is going.
-    speak();
+    stopSpeaking();
     effect('open');
     setChosen(name);
   };

@@ -6,7 +6,7 @@ import { type Art, art, dot, group, stroke } from '@/utils/art';
 import type { Box } from '@/utils/geometry';
 
 import { declareStrings } from '../i18n/strings';
-import { usePace } from '../screen/pace';
+import { useThrottle } from '../screen/throttle';
 import { useStage } from '../screen/stage';
 import { Tappable } from '../touch/Tappable';
 import { moreArrowBox } from './gameLayout';
@@ -38,7 +38,7 @@ type MoreArrowProps = {
 export function MoreArrow({ onTap, box }: MoreArrowProps): ReactElement {
   const stage = useStage();
   const t = useStrings();
-  const paced = usePace();
+  const paced = useThrottle();
   return (
     <Tappable
       box={box ?? moreArrowBox(stage)}

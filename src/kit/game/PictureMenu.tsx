@@ -8,7 +8,7 @@ import { gridCells } from '@/utils/grid';
 
 import type { Label } from '../i18n/strings';
 import { useStage } from '../screen/stage';
-import { usePace } from '../screen/pace';
+import { useThrottle } from '../screen/throttle';
 import { Tappable } from '../touch/Tappable';
 import { touches } from '../touch/touches';
 
@@ -34,7 +34,7 @@ const LARGEST_TILE = 200;
 export function PictureMenu<Name extends string>(props: PictureMenuProps<Name>): ReactElement[] {
   const { choices, area, chosen, onChoose } = props;
   const cells = gridCells(choices.length, area, { largest: LARGEST_TILE * useStage().unit, gap: 4 });
-  const paced = usePace();
+  const paced = useThrottle();
   return choices.map(({ name, picture, family, label }, index) => {
     const box = cells[index] ?? area;
     const choose = (): void => {

@@ -1,8 +1,8 @@
-import { type ComponentType, createContext, use, useEffect, useEffectEvent } from 'react';
+import { type ComponentType, createContext, use, useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import type { PictureSource } from '@/components/Picture';
 import type { Family } from '@/constants/colors';
-import type { Loadable } from '@/utils/loadable';
 
 import type { GameProgress } from '../stores/progress';
 import type { Line } from '../voice/line';
@@ -19,7 +19,8 @@ export type Game = {
   readonly family: Family;
   /** Said as the game opens, and its tile's label. */
   readonly name: Line;
-  readonly code: Loadable<{ default: ComponentType<GameProps> }>;
+  /** A function, so that the game's code runs when it is first opened: Metro inlines each import where it is used. */
+  readonly getComponent: () => ComponentType<GameProps>;
 };
 
 export const SetInnerBack = createContext<(action: (() => void) | null) => void>(() => undefined);
@@ -28,10 +29,10 @@ export const SetInnerBack = createContext<(action: (() => void) | null) => void>
 export function useInnerBack(action: (() => void) | null): void {
   const setInnerBack = use(SetInnerBack);
   const wanted = action !== null;
-  const act = useEffectEvent(() => action?.());
+  const act = useLatestCallback(() => action?.());
   useEffect(() => {
     if (!wanted) return;
     setInnerBack(() => act());
     return () => setInnerBack(null);
-  }, [wanted, setInnerBack]);
+  }, [wanted, setInnerBack, act]);
 }

@@ -8,8 +8,8 @@ import {
   type Bone,
   type Extras,
   isBone,
-  type Piece,
-  piecesOf,
+  type RigPart,
+  partsOf,
   placed,
   type Posture,
   type Stances,
@@ -35,10 +35,10 @@ type LimbProps = {
 
 const Drawn = memo(Part);
 
-function draw(pieces: readonly Piece[], motion: Omit<LimbProps, 'bone'>): ReactNode {
-  let parts = 0;
-  return pieces.map((piece) =>
-    isBone(piece) ? <Limb key={piece.name} bone={piece} {...motion} /> : <Drawn key={parts++} art={piece} />,
+function draw(parts: readonly RigPart[], motion: Omit<LimbProps, 'bone'>): ReactNode {
+  let drawings = 0;
+  return parts.map((part) =>
+    isBone(part) ? <Limb key={part.name} bone={part} {...motion} /> : <Drawn key={drawings++} art={part} />,
   );
 }
 
@@ -55,7 +55,7 @@ function Limb({ bone, ...motion }: LimbProps): ReactElement {
       ms={bone.name === 'gaze' ? GAZE_MS : ms}
       move={move}
     >
-      {draw(bone.pieces, motion)}
+      {draw(bone.parts, motion)}
     </Joint>
   );
 }
@@ -101,14 +101,14 @@ export function Jointed({
   flip,
   pace,
 }: JointedProps): ReactNode {
-  const pieces = useMemo(
-    () => piecesOf(posture, { scarf, carrying }, speaking),
+  const parts = useMemo(
+    () => partsOf(posture, { scarf, carrying }, speaking),
     [posture, scarf, carrying, speaking],
   );
   const swings = useSwings(posture, swinging);
   const { swing } = posture;
   const stances = swings % 2 === 1 ? { ...posture.stances, ...swing?.stances } : posture.stances;
-  return draw(pieces, {
+  return draw(parts, {
     stances: looking(stances, { x: gaze.x * flip, y: gaze.y }),
     ms: swing && swings > 0 ? swing.ms : POSE_MS,
     pace,

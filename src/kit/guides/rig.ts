@@ -3,10 +3,10 @@ import type { Box, Point, Size } from '@/utils/geometry';
 
 import type { Frame, Stance } from '../motion/moves';
 
-/** Its pieces are drawn about their own origin, which sits `at` a point of the parent and is what they turn on. */
-export type Bone = { readonly name: string; readonly at: Point; readonly pieces: readonly Piece[] };
+/** Its parts are drawn about their own origin, which sits `at` a point of the parent and is what they turn on. */
+export type Bone = { readonly name: string; readonly at: Point; readonly parts: readonly RigPart[] };
 
-export type Piece = Art | Bone;
+export type RigPart = Art | Bone;
 
 export type Stances = Readonly<Record<string, Stance>>;
 
@@ -19,7 +19,7 @@ export type Face = {
 export type Extras = { readonly scarf?: string; readonly carrying?: Art };
 
 /** A tree of bones, with the origin on the ground between the feet. */
-export type Rig = (face: Face, extras: Extras) => readonly Piece[];
+export type Rig = (face: Face, extras: Extras) => readonly RigPart[];
 
 export type Posture = {
   readonly rig: Rig;
@@ -33,12 +33,12 @@ export type Posture = {
   readonly bounds: readonly [number, number, number, number];
 };
 
-export function bone(name: string, x: number, y: number, ...pieces: Piece[]): Bone {
-  return { name, at: { x, y }, pieces };
+export function bone(name: string, x: number, y: number, ...parts: RigPart[]): Bone {
+  return { name, at: { x, y }, parts };
 }
 
-export function isBone(piece: Piece): piece is Bone {
-  return 'pieces' in piece;
+export function isBone(part: RigPart): part is Bone {
+  return 'parts' in part;
 }
 
 export function restingBounds({ width, height }: Size): Box {
@@ -50,10 +50,10 @@ export function placed({ at }: Bone, stance: Frame = {}): Frame {
   return { ...stance, x: at.x + (stance.x ?? 0), y: at.y + (stance.y ?? 0) };
 }
 
-function markupOf(piece: Piece, stances: Stances): string {
-  if (!isBone(piece)) return piece.markup;
-  const { x, y, rotate = 0, scale = 1, scaleX = 1, scaleY = 1 } = placed(piece, stances[piece.name]);
-  const inside = piece.pieces.map((inner) => markupOf(inner, stances)).join('');
+function markupOf(part: RigPart, stances: Stances): string {
+  if (!isBone(part)) return part.markup;
+  const { x, y, rotate = 0, scale = 1, scaleX = 1, scaleY = 1 } = placed(part, stances[part.name]);
+  const inside = part.parts.map((inner) => markupOf(inner, stances)).join('');
   const steps = [
     x || y ? `translate(${x} ${y})` : '',
     rotate ? `rotate(${rotate})` : '',
@@ -62,12 +62,12 @@ function markupOf(piece: Piece, stances: Stances): string {
   return steps.length > 0 ? group(steps.join(' '), inside) : inside;
 }
 
-export function piecesOf(posture: Posture, extras: Extras, speaking: boolean): readonly Piece[] {
+export function partsOf(posture: Posture, extras: Extras, speaking: boolean): readonly RigPart[] {
   return posture.rig(speaking ? { ...posture.face, mouth: 'speaking' } : posture.face, extras);
 }
 
 /** The posture as one still drawing. */
 export function flatten(posture: Posture, extras: Extras = {}, speaking: boolean = false): Art {
-  const pieces = piecesOf(posture, extras, speaking);
-  return art(posture.bounds, ...pieces.map((piece) => markupOf(piece, posture.stances)));
+  const parts = partsOf(posture, extras, speaking);
+  return art(posture.bounds, ...parts.map((part) => markupOf(part, posture.stances)));
 }

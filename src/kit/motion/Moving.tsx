@@ -1,5 +1,6 @@
-import { type ComponentType, createContext, type ReactElement, type ReactNode, use } from 'react';
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { type ReactElement, type ReactNode, use } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { createCSSAnimatedComponent } from 'react-native-reanimated';
 
 import { TIMING } from '@/constants/timing';
 import { type Box, placeAt, type Point } from '@/utils/geometry';
@@ -9,8 +10,8 @@ import { keyframesOf, transformOf } from './motionStyle';
 import type { Easing, Move, Stance } from './moves';
 import { useReduceMotion } from './reduceMotion';
 
-/** Reanimated's view, once it has loaded. Until then everything is drawn still, so launch need not wait for it. */
-export const Reanimated = createContext<{ readonly View: ComponentType<ViewProps> } | null>(null);
+// Lighter to mount than `Animated.View`, which also looks for shared values and layout animations.
+const AnimatedView = createCSSAnimatedComponent(View);
 
 export type MovingProps = {
   /** Left out, it fills its parent. */
@@ -57,22 +58,20 @@ function animationStyle(move: Move, calm: boolean, unit: number): object | null 
 /** A view that eases to a stance or plays a move. It runs off the JavaScript thread, with no render for each frame. */
 export function Moving(props: MovingProps): ReactElement {
   const { box, to, move, pivot, unit = 1, style, testID, children } = props;
-  const engine = use(Reanimated);
   const calm = useReduceMotion();
-  const plays = engine && move && (!move.loop || use(Showing));
-  const host = engine ?? { View };
+  const plays = move && (!move.loop || use(Showing));
   const look: ViewStyle = {
     ...(box && placeAt(box)),
     ...(pivot && { transformOrigin: [pivot.x, pivot.y, 0] }),
     ...(to && { transform: transformOf(to, unit), opacity: to.opacity ?? 1 }),
-    ...(to && engine && transitionStyle(props, calm)),
+    ...(to && transitionStyle(props, calm)),
     ...(plays && animationStyle(move, calm, unit)),
     ...style,
   };
   return (
-    <host.View testID={testID} style={[box ? styles.placed : styles.filling, look]}>
+    <AnimatedView testID={testID} style={[box ? styles.placed : styles.filling, look]}>
       {children}
-    </host.View>
+    </AnimatedView>
   );
 }
 

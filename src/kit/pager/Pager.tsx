@@ -1,10 +1,11 @@
-import { type ReactElement, useDeferredValue, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Easing, ReduceMotion, useSharedValue, withTiming } from 'react-native-reanimated';
 import { Carousel } from 'react-native-reanimated-carousel';
 
 import { useReduceMotion } from '../motion/reduceMotion';
-import { usePace } from '../screen/pace';
+import { useThrottle } from '../screen/throttle';
 import { useStage } from '../screen/stage';
 import type { Ending, Finger } from '../touch/router';
 import { touches } from '../touch/touches';
@@ -43,7 +44,7 @@ function SizedPager<Page>(props: PagerProps<Page>): ReactElement {
   const offset = useSharedValue(-index * width);
   const pull = useRef<{ id: number; travel: number } | null>(null);
   const pulled = useSharedValue(false);
-  const paced = usePace();
+  const paced = useThrottle();
   const withNeighbours = useDeferredValue(true, false);
 
   function rest(): void {
@@ -51,8 +52,8 @@ function SizedPager<Page>(props: PagerProps<Page>): ReactElement {
     const far = Math.abs(offset.get() - target) > 2 * width;
     offset.set(far ? target : withTiming(target, { ...TURN, duration: turnMs }));
   }
-  const restOnPage = useEffectEvent(rest);
-  useEffect(() => restOnPage(), [index]);
+  const restOnPage = useLatestCallback(rest);
+  useEffect(() => restOnPage(), [index, restOnPage]);
 
   function turn(step: Step): void {
     if (step === 0 || index + step < 0) return;

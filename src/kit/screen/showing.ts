@@ -1,9 +1,10 @@
-import { createContext, use, useEffect, useEffectEvent } from 'react';
+import { createContext, use, useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 /** Answers at the very moment of a touch or a timer, before React has drawn a change of screen. */
 export const IsShowingNow = createContext<() => boolean>(() => false);
 
-/** False for a screen that another covers, and for the still picture shown at launch. */
+/** False for a screen that another covers. */
 export const Showing = createContext(false);
 
 export function useShowing(): boolean {
@@ -13,8 +14,8 @@ export function useShowing(): boolean {
 /** Runs when the screen appears, and again each time it is uncovered. */
 export function useOnShow(action: () => void): void {
   const showing = useShowing();
-  const act = useEffectEvent(action);
+  const act = useLatestCallback(action);
   useEffect(() => {
     if (showing) act();
-  }, [showing]);
+  }, [act, showing]);
 }

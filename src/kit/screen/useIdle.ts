@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { useForeground } from '../stores/foreground';
 import { touches } from '../touch/touches';
@@ -10,7 +11,7 @@ export function useIdle(ms: number, action: () => void): void {
   const showing = useShowing();
   const inFront = useForeground();
   const later = useLater();
-  const act = useEffectEvent(action);
+  const act = useLatestCallback(action);
   useEffect(() => {
     if (!showing || !inFront) return;
     const wait = (): void => later.after(ms, act);
@@ -20,5 +21,5 @@ export function useIdle(ms: number, action: () => void): void {
       stopWatching();
       later.cancel();
     };
-  }, [showing, inFront, ms, later]);
+  }, [showing, inFront, ms, later, act]);
 }

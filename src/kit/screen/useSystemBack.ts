@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { BackHandler, Platform } from 'react-native';
 
 import { useShowing } from './showing';
@@ -6,7 +7,7 @@ import { useShowing } from './showing';
 /** Gives Android's Back to the showing screen. Without an action, Back is left to the system. */
 export function useSystemBack(action: (() => void) | undefined): void {
   const listening = useShowing() && action !== undefined && Platform.OS === 'android';
-  const act = useEffectEvent(() => action?.());
+  const act = useLatestCallback(() => action?.());
   useEffect(() => {
     if (!listening) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -14,5 +15,5 @@ export function useSystemBack(action: (() => void) | undefined): void {
       return true;
     });
     return () => subscription.remove();
-  }, [listening]);
+  }, [act, listening]);
 }

@@ -35,6 +35,7 @@ export type Director = {
   readonly speak: (...utterances: Utterance[]) => void;
   /** Says these once the line that is playing ends, in place of any that were waiting. */
   readonly speakNext: (...utterances: Utterance[]) => void;
+  readonly stopSpeaking: () => void;
   readonly effect: (effect: Effect) => void;
   /** Loads effects that must start without delay. */
   readonly warm: (effects: readonly Effect[]) => void;
@@ -94,6 +95,10 @@ export function createDirector({ audible, language }: Surroundings): Director {
     speakNext(...utterances) {
       waiting = utterances;
       if (!voice) sayWhatWaits();
+    },
+    stopSpeaking() {
+      waiting = [];
+      sayWhatWaits();
     },
     effect(effect) {
       if (mayStart()) output?.effect(effect, useSounding.getState().volume);

@@ -5,7 +5,7 @@ import type { Director } from './director';
 import type { Effect, Music } from './library';
 import { director, useAudible } from './sound';
 
-export type ScreenSound = Pick<Director, 'speak' | 'speakNext' | 'effect' | 'warm'>;
+export type ScreenSound = Pick<Director, 'speak' | 'speakNext' | 'stopSpeaking' | 'effect' | 'warm'>;
 
 /** The sound director as one screen may use it: a timer that fires after the screen was left makes no sound. */
 export function useDirector(): ScreenSound {
@@ -19,6 +19,7 @@ export function useDirector(): ScreenSound {
     return {
       speak: whileShowing(director.speak),
       speakNext: whileShowing(director.speakNext),
+      stopSpeaking: whileShowing(director.stopSpeaking),
       effect: whileShowing(director.effect),
       warm: whileShowing(director.warm),
     };

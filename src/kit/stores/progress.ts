@@ -1,4 +1,4 @@
-import * as v from '@/utils/schema';
+import * as v from 'valibot';
 
 import { createSavedStore } from './savedStore';
 

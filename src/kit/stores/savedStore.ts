@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
-import * as v from '@/utils/schema';
+import * as v from 'valibot';
 
 type Change<State> = Partial<State> | ((state: State) => Partial<State>);
 

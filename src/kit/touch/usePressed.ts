@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { PACE_MS } from '../screen/pace';
+import { FLASH_SAFE_MS } from '../screen/throttle';
 import { useLater } from '../screen/useLater';
 
 /** Touches that land this close together are drumming. */
@@ -24,7 +24,7 @@ export function usePressed(): Pressing {
     },
     lift() {
       if (--fingers.current.count > 0) return;
-      if (fingers.current.drumming) rise.after(PACE_MS, () => setPressed(false));
+      if (fingers.current.drumming) rise.after(FLASH_SAFE_MS, () => setPressed(false));
       else setPressed(false);
     },
   };

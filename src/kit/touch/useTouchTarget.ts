@@ -1,4 +1,5 @@
-import { type RefObject, use, useEffectEvent, useLayoutEffect, useRef } from 'react';
+import { type RefObject, use, useLayoutEffect, useRef } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import type { View } from 'react-native';
 
 import { IsShowingNow } from '../screen/showing';
@@ -12,12 +13,15 @@ export function useTouchTarget(options: TargetOptions): RefObject<View | null> {
   const { enabled = true, onTop } = options;
   const view = useRef<View>(null);
   const isShowingNow = use(IsShowingNow);
-  const measure = useEffectEvent(() =>
+  const measure = useLatestCallback(() =>
     enabled && isShowingNow() ? (view.current?.getBoundingClientRect() ?? null) : null,
   );
-  const onDown = useEffectEvent((finger: Finger) => options.onDown?.(finger));
-  const onMove = useEffectEvent((finger: Finger) => options.onMove?.(finger));
-  const onEnd = useEffectEvent((finger: Finger, ending: Ending) => options.onEnd?.(finger, ending));
-  useLayoutEffect(() => touches.add({ measure, onTop, onDown, onMove, onEnd }), [onTop]);
+  const onDown = useLatestCallback((finger: Finger) => options.onDown?.(finger));
+  const onMove = useLatestCallback((finger: Finger) => options.onMove?.(finger));
+  const onEnd = useLatestCallback((finger: Finger, ending: Ending) => options.onEnd?.(finger, ending));
+  useLayoutEffect(
+    () => touches.add({ measure, onTop, onDown, onMove, onEnd }),
+    [measure, onDown, onEnd, onMove, onTop],
+  );
   return view;
 }

@@ -1,5 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import type { Page } from '@/books/book';
 import { PAGE_FRAME } from '@/books/compose';
@@ -47,10 +48,10 @@ export function Reader({ pages, onFinish }: ReaderProps): ReactElement {
   function narrate(): void {
     speak(...(audio ? [audio] : []));
   }
-  const narrateAfresh = useEffectEvent(narrate);
+  const narrateAfresh = useLatestCallback(narrate);
   useEffect(() => {
     if (inView && audible) narrateAfresh();
-  }, [index, language, inView, audible]);
+  }, [index, language, inView, audible, narrateAfresh]);
   useEffect(() => warm(['page']), [warm]);
   useIdle(LINGER_MS, () => setPutDown(true));
 

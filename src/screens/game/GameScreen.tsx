@@ -1,39 +1,45 @@
-import { memo, type ReactElement, useCallback, useEffect, useState } from 'react';
+import { createElement, type ReactElement, useCallback, useRef } from 'react';
 
+import { FAMILIES } from '@/constants/colors';
 import { GAMES } from '@/games';
-import { Showing, useShowing } from '@/kit/screen/showing';
+import { type Game, SetInnerBack } from '@/kit/game/game';
+import { ChildScreen } from '@/kit/screen/ChildScreen';
+import { type GameProgress, saveGameProgress, useGameProgress } from '@/kit/stores/progress';
+import { touches } from '@/kit/touch/touches';
 
-import type { RouteProps } from '../routes';
-import { GameFrame } from './GameFrame';
-import { Wings } from './Wings';
+import { type RouteProps, useGo } from '../routes';
 
-/** The games that were not chosen are let go once the chosen one has settled. */
-const DISMISS_AFTER_MS = 700;
+function Play({ game }: { readonly game: Game }): ReactElement {
+  const progress = useGameProgress(game.id);
+  const saveProgress = useCallback(
+    (change: Partial<GameProgress>) => saveGameProgress(game.id, change),
+    [game.id],
+  );
+  return createElement(game.getComponent(), { progress, saveProgress });
+}
 
-const SteadyFrame = memo(GameFrame);
-
-/** Prepared with no id, it draws every game unseen, so that opening one has only to show it. */
+/** The one screen that hosts every game. */
 export function GameScreen({ route }: RouteProps<'Game'>): ReactElement {
-  const { id } = route.params;
-  // One at a time: React starts its idle work afresh whenever a guide moves, so a long piece would never end.
-  const [waiting, setWaiting] = useState(id === null ? 1 : 0);
-  const drawNext = useCallback(() => setWaiting((count) => count && count + 1), []);
-  const showing = useShowing();
+  const go = useGo();
+  const innerBack = useRef<(() => void) | null>(null);
+  const setInnerBack = useCallback((action: (() => void) | null) => void (innerBack.current = action), []);
+  const game = GAMES.find(({ id }) => id === route.params.id);
+  if (!game) throw new Error(`There is no game called ${route.params.id}`);
 
-  useEffect(() => {
-    if (id === null) return;
-    const timer = setTimeout(() => setWaiting(0), DISMISS_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [id]);
-
+  const back = (): void => {
+    touches.settle();
+    (innerBack.current ?? go.back)();
+  };
   return (
-    // A waiting game is drawn as it will be seen, so that it need not render again when it is called.
-    <Showing value={showing || id === null}>
-      {GAMES.filter((game, index) => index < waiting || game.id === id).map((game) => (
-        <Wings key={game.id} called={game.id === id} onDrawn={drawNext}>
-          <SteadyFrame game={game} />
-        </Wings>
-      ))}
-    </Showing>
+    <ChildScreen
+      name={`game-${game.id}`}
+      announce={game.name}
+      ground={FAMILIES[game.family].tint}
+      onBack={back}
+    >
+      <SetInnerBack value={setInnerBack}>
+        <Play game={game} />
+      </SetInnerBack>
+    </ChildScreen>
   );
 }

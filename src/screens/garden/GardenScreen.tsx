@@ -1,24 +1,29 @@
-import { useNavigationState } from '@react-navigation/native';
-import { type ReactElement, useDeferredValue, useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
+import { ChildScreen } from '@/kit/screen/ChildScreen';
+import { useStage } from '@/kit/screen/stage';
+
+import { GrownUpCorner } from '../parent-gate/GrownUpCorner';
 import { useGo } from '../routes';
-import { Garden } from './Garden';
+import { GardenPlay } from './components/GardenPlay';
+import { Hotspot } from './components/Hotspot';
+import { Scenery } from './components/Scenery';
+import { layOutGarden, PLACES } from './layout';
 
 const DOORS = { tent: 'PlayTent', tree: 'StoryTree', cinema: 'PictureHouse', sleep: 'Sleep' } as const;
 
-/** Two screens deep, it gives its memory to the game or the book, and is drawn again on the way back. */
-export function GardenScreen(): ReactElement | null {
+export function GardenScreen(): ReactElement {
   const go = useGo();
-  const depth = useNavigationState(({ index }) => index);
-  const buried = useDeferredValue(depth > 1) && depth > 0;
-  const garden = useMemo(
-    () => (
-      <Garden
-        onOpen={(place) => go.open(DOORS[place])}
-        onGrownUp={() => go.open('Gate', { target: 'Settings' })}
-      />
-    ),
-    [go],
+  const stage = useStage();
+  const layout = useMemo(() => layOutGarden(stage), [stage]);
+  return (
+    <ChildScreen name="garden">
+      <Scenery layout={layout} />
+      {PLACES.map((place) => (
+        <Hotspot key={place} place={place} box={layout[place]} onOpen={() => go.open(DOORS[place])} />
+      ))}
+      <GardenPlay layout={layout} />
+      <GrownUpCorner onHeld={() => go.open('Gate', { target: 'Settings' })} />
+    </ChildScreen>
   );
-  return buried ? null : garden;
 }

@@ -1,4 +1,5 @@
-import { use, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { use, useEffect, useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { TIMING } from '@/constants/timing';
 import { IsShowingNow, useOnShow } from '@/kit/screen/showing';
@@ -66,10 +67,10 @@ export function useGuideTalk(): GuideTalk {
   }
 
   useOnShow(() => (greetedThisLaunch ? perform(cueFor('return')) : greetSoon()));
-  const greetOnceAllowed = useEffectEvent(greetSoon);
+  const greetOnceAllowed = useLatestCallback(greetSoon);
   useEffect(() => {
     if (soundAllowed) greetOnceAllowed();
-  }, [soundAllowed]);
+  }, [greetOnceAllowed, soundAllowed]);
   useIdle(TIMING.idleReminder, () => perform(cueFor('idle')));
 
   return { cue, perform, remarkOn };

@@ -1,4 +1,5 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { StyleSheet, View } from 'react-native';
 
 import { RoundButton } from '@/components/RoundButton';
@@ -52,8 +53,8 @@ export function GrownUpCorner({ onHeld }: { readonly onHeld?: () => void }): Rea
       hintTimer.after(HINT_MS, () => setHinting(false));
     },
   });
-  const cancel = useEffectEvent(letGo);
-  useEffect(() => touches.watch((news) => keepsHold(news) || cancel()), []);
+  const cancel = useLatestCallback(letGo);
+  useEffect(() => touches.watch((news) => keepsHold(news) || cancel()), [cancel]);
   const button = useButtonRole(t('label'), () => onHeld?.());
   const left = leftCorner.x + leftCorner.width;
 

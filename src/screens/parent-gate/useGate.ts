@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { touches } from '@/kit/touch/touches';
 import { type Gate, type GateEvent, openGate, type Spot, stepGate } from '@/services/gate/gate';
@@ -29,8 +30,8 @@ export function useGate(spotAt: (point: Point) => Spot): [Gate, (answer: number)
     setGate(after);
   }
 
-  const report = useEffectEvent(send);
-  const locate = useEffectEvent(spotAt);
+  const report = useLatestCallback(send);
+  const locate = useLatestCallback(spotAt);
   useEffect(() => {
     remember(latest.current);
     // The holding finger may have lifted since the first render.
@@ -43,7 +44,7 @@ export function useGate(spotAt: (point: Point) => Spot): [Gate, (answer: number)
       clearInterval(timer);
       stopWatching();
     };
-  }, []);
+  }, [locate, report]);
 
   return [gate, (answer) => send({ kind: 'choose', answer })];
 }

@@ -1,4 +1,5 @@
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AdultPressable } from '@/components/AdultPressable';
@@ -44,14 +45,14 @@ export function ParentPage({ name, title, wide = false, children }: ParentPagePr
   useSystemBack(go.back);
 
   const stayOpen = (): void => idleTimer.after(VISIT_IDLE_MS, () => go.close(PARENT_SCREENS));
-  const onActivity = useEffectEvent(stayOpen);
+  const onActivity = useLatestCallback(stayOpen);
   useEffect(() => {
     if (!showing) return;
     onActivity();
     // A screen reader changes a setting without a touch.
     const stops = [touches.watch(() => onActivity()), settings.use.subscribe(() => onActivity())];
     return () => stops.forEach((stop) => stop());
-  }, [showing]);
+  }, [onActivity, showing]);
 
   const column = wide ? styles.wide : styles.narrow;
   return (

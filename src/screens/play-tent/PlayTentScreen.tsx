@@ -11,7 +11,6 @@ import { Tappable } from '@/kit/touch/Tappable';
 import { usePlaceName } from '../garden/usePlaceName';
 import { useGo } from '../routes';
 import { layOutTent } from './layout';
-import { PrepareGames } from './PrepareGames';
 import { drawTentInside } from './tentInside';
 
 export function PlayTentScreen(): ReactElement {
@@ -21,7 +20,7 @@ export function PlayTentScreen(): ReactElement {
   const { tiles, ...guides } = layOutTent(stage, GAMES.length);
 
   return (
-    <ChildScreen name="tent" announce={usePlaceName('tent')} onBack={() => go.close(['PlayTent', 'Game'])}>
+    <ChildScreen name="tent" announce={usePlaceName('tent')} onBack={go.back}>
       <Drawing art={inside} />
       {GAMES.map(({ id, name, family, picture }, index) => {
         const box = tiles[index];
@@ -41,7 +40,6 @@ export function PlayTentScreen(): ReactElement {
         );
       })}
       <Companions box={stage.board} apart={guides} />
-      <PrepareGames />
     </ChildScreen>
   );
 }

@@ -1,6 +1,7 @@
 import { useEvent, useEventListener } from 'expo';
 import { useVideoPlayer, type VideoPlayer, VideoView } from 'expo-video';
-import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { StyleSheet, View } from 'react-native';
 
 import { IconControl } from '@/kit/screen/IconControl';
@@ -49,7 +50,7 @@ export function Player({ uri, onEnd, onFault }: PlayerProps): ReactElement {
     if (!mayPlay) player.pause();
   }, [player, mayPlay, playing]);
 
-  const follow = useEffectEvent((now: VideoPlayer['status']) => {
+  const follow = useLatestCallback((now: VideoPlayer['status']) => {
     if (now === 'error') onFault();
     // Not sooner: a browser throws when it is paused or closed while a start is pending.
     if (now !== 'readyToPlay' || started.current) return;
@@ -58,7 +59,7 @@ export function Player({ uri, onEnd, onFault }: PlayerProps): ReactElement {
   });
   useEffect(
     () => follow(status === 'idle' || status === 'loading' ? player.status : status),
-    [player, status],
+    [follow, player, status],
   );
 
   function toggle(): void {

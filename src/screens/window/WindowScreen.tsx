@@ -39,7 +39,7 @@ function Pane({ picture }: { readonly picture: ReadyItem }): ReactElement {
 function Gallery({ pictures }: { readonly pictures: readonly ReadyItem[] }): ReactElement {
   const t = useWindowStrings();
   const { replay } = layOutWindow(useStage());
-  const { speak, speakNext } = useDirector();
+  const { speak, stopSpeaking, speakNext } = useDirector();
   const [turn, setTurn] = useState({ to: 0 });
   const index = Math.min(turn.to, pictures.length - 1);
   const picture = pictures[index];
@@ -52,7 +52,7 @@ function Gallery({ pictures }: { readonly pictures: readonly ReadyItem[] }): Rea
   }, [caption, heard, turn, speakNext]);
 
   function turnTo(place: number): void {
-    speak();
+    stopSpeaking();
     setTurn({ to: place % pictures.length });
   }
 

@@ -1,5 +1,5 @@
 // The formats that the host publishes (docs/catalog.md). The host's tools load this file too, so it imports nothing native.
-import * as v from '@/utils/schema';
+import * as v from 'valibot';
 
 export const CATALOG_PATH = 'catalog.json';
 

@@ -1,5 +1,5 @@
 import { type Language, LANGUAGES } from '@/constants/languages';
-import * as v from '@/utils/schema';
+import * as v from 'valibot';
 
 import { type CatalogItem, CatalogItemSchema, KINDS } from './catalog';
 import { FAILURES } from './failure';

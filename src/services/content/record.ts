@@ -1,5 +1,5 @@
 import { type Language, LANGUAGES } from '@/constants/languages';
-import * as v from '@/utils/schema';
+import * as v from 'valibot';
 
 import { type BookPage, BookPageSchema, type CatalogItem, CatalogItemSchema } from './catalog';
 import { type FileStore, readText } from './fileStore';

@@ -11,10 +11,10 @@ const ANONYMOUS: RequestInit = {
 
 const PIECE_BYTES = 512 * 1024;
 
-type Piece = Uint8Array<ArrayBuffer>;
+type Chunk = Uint8Array<ArrayBuffer>;
 
 /** Reads into one buffer again and again: a new one for each piece piles up faster than a browser frees them. */
-function readerOf(body: ReadableStream<Piece>): () => Promise<ReadableStreamReadResult<Piece>> {
+function readerOf(body: ReadableStream<Chunk>): () => Promise<ReadableStreamReadResult<Chunk>> {
   let reader: ReadableStreamBYOBReader;
   try {
     reader = body.getReader({ mode: 'byob' });
@@ -35,7 +35,7 @@ function readerOf(body: ReadableStream<Piece>): () => Promise<ReadableStreamRead
 export async function streamFrom(
   url: string,
   { signal, onProgress }: Transfer,
-  take: (chunk: Piece) => unknown,
+  take: (chunk: Chunk) => unknown,
 ): Promise<void> {
   const response = await fetch(url, { ...ANONYMOUS, signal });
   if (response.status !== 200 || !response.body) throw new DownloadError('transfer');

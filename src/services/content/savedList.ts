@@ -1,5 +1,5 @@
 import { createSavedStore } from '@/kit/stores/savedStore';
-import * as v from '@/utils/schema';
+import * as v from 'valibot';
 
 import { type ContentItem, ContentItemSchema } from './item';
 

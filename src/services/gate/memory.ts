@@ -1,6 +1,6 @@
 import { createSavedStore } from '@/kit/stores/savedStore';
 import { momentNow } from '@/utils/moment';
-import * as v from '@/utils/schema';
+import * as v from 'valibot';
 
 import type { GateMemory } from './gate';
 import { LOCK_MS, lockAt, lockFromRecord, NO_LOCK, recordOfLock, TRIES } from './lock';

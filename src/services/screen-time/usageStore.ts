@@ -1,5 +1,5 @@
 import { createSavedStore, type SavedStore } from '@/kit/stores/savedStore';
-import * as v from '@/utils/schema';
+import * as v from 'valibot';
 
 import type { Days } from './usage';
 

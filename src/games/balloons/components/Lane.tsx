@@ -1,4 +1,5 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import {
   atOrigin,
@@ -44,13 +45,13 @@ export function Lane({ index, lane, onPop }: LaneProps): ReactElement {
   const popped = lastPopped === number;
   const { box, move } = flightOf(balloon, lane, calm);
 
-  const replace = useEffectEvent(() => setBalloon(blowUp(number + MOST_LANES, nextColour(), Math.random)));
+  const replace = useLatestCallback(() => setBalloon(blowUp(number + MOST_LANES, nextColour(), Math.random)));
   useEffect(() => {
     if (!showing) return;
     const timer = setTimeout(replace, popped ? NEXT_BALLOON_MS : lifeMs);
     return () => clearTimeout(timer);
     // A new size or a change of reduce motion starts the flight again, and the wait with it.
-  }, [showing, number, popped, lifeMs, calm, box.y]);
+  }, [showing, number, popped, lifeMs, calm, box.y, replace]);
 
   const pop = (): void => {
     setLastPopped(number);

@@ -16,7 +16,7 @@ import {
   type Ending,
   useButtonRole,
   useLater,
-  usePace,
+  useThrottle,
   useTouchTarget,
 } from '@/kit';
 
@@ -45,7 +45,7 @@ export function Tool({
   const [hold, setHold] = useState<Hold>();
   const rubbedTo = useRef(new Map<number, Point>());
   const later = useLater();
-  const paced = usePace();
+  const paced = useThrottle();
   const scale = car.width / CAR_BOX.width;
   const onCar = ({ x, y }: Point): Point => ({ x: (x - car.x) / scale, y: (y - car.y) / scale });
   const home = centreOf(tool);

@@ -1,6 +1,16 @@
 import type { ReactElement } from 'react';
 
-import { atOrigin, Drawing, HOP, type Move, Piece, Tile, useDirector, usePrompt, useStage } from '@/kit';
+import {
+  atOrigin,
+  Drawing,
+  HOP,
+  type Move,
+  ReactingTappable,
+  Tile,
+  useDirector,
+  usePrompt,
+  useStage,
+} from '@/kit';
 
 import { drawCard, MODE_PICTURES } from '../art';
 import { badgeOn, layOutTiles } from '../layout';
@@ -37,7 +47,7 @@ export function Count(props: ModeProps): ReactElement {
       {layOutTiles(stage, amount).map((box, place) => {
         const countedAs = NUMBERS[taken.indexOf(place)];
         return (
-          <Piece
+          <ReactingTappable
             key={place}
             box={box}
             label={countedAs ? wordLines[countedAs] : t(thing)}
@@ -56,7 +66,7 @@ export function Count(props: ModeProps): ReactElement {
                 {countedAs && <Drawing art={drawCard(countedAs)} box={badgeOn(atOrigin(box))} />}
               </>
             )}
-          </Piece>
+          </ReactingTappable>
         );
       })}
     </Scene>

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type Art, type Box, Joint, Part, Puppet, useReduceMotion } from '@/kit';
+import { CrossFade, type Art, type Box, Joint, Part, Puppet, useReduceMotion } from '@/kit';
 
 import { DOLL_BOUNDS, EYE_LEVEL, HIP, NECK, SHOULDER } from '../art/body';
 import { DOLL, piecesOf } from '../art/pieces';
 import { BLINK, type Reaction } from '../reactions';
 import { CATEGORIES, type Worn } from '../rules';
-import { Changing } from './Changing';
 
 const CHANGE_MS = 220;
 const CALM_CHANGE_MS = 700;
@@ -16,11 +15,11 @@ const REST = {};
 const EYES = { x: 0, y: EYE_LEVEL };
 const LEFT_SHOULDER = { ...SHOULDER, x: -SHOULDER.x };
 
-function Piece({ art: { box, markup } }: { readonly art: Art }): ReactElement {
+function Garment({ art: { box, markup } }: { readonly art: Art }): ReactElement {
   return (
-    <Changing value={markup} ms={useReduceMotion() ? CALM_CHANGE_MS : CHANGE_MS}>
+    <CrossFade value={markup} ms={useReduceMotion() ? CALM_CHANGE_MS : CHANGE_MS}>
       {(shown) => (shown ? <Part art={{ box, markup: shown }} /> : null)}
-    </Changing>
+    </CrossFade>
   );
 }
 
@@ -37,36 +36,36 @@ export function Doll({ box, worn, pressed, reaction = {} }: DollProps): ReactEle
   const leg = (side: 'left' | 'right'): ReactElement => (
     <>
       <Part art={DOLL.legs[side]} />
-      <Piece art={pieces.trousers[side]} />
-      <Piece art={pieces.shoes[side]} />
+      <Garment art={pieces.trousers[side]} />
+      <Garment art={pieces.shoes[side]} />
     </>
   );
   const arm = (side: 'left' | 'right'): ReactElement => (
     <>
       <Part art={DOLL.arms[side]} />
-      <Piece art={pieces.sleeves[side]} />
+      <Garment art={pieces.sleeves[side]} />
     </>
   );
 
   return (
     <Puppet box={box} bounds={DOLL_BOUNDS}>
-      <Piece art={pieces.wings} />
+      <Garment art={pieces.wings} />
       <Joint pivot={NECK} to={reaction.head ?? REST} ms={TURN_MS}>
-        <Piece art={pieces.hood} />
+        <Garment art={pieces.hood} />
       </Joint>
       {leg('left')}
       <Joint pivot={HIP} move={reaction.foot}>
         {leg('right')}
       </Joint>
       <Part art={DOLL.trunk} />
-      <Piece art={pieces.body} />
+      <Garment art={pieces.body} />
       <Joint pivot={NECK} to={reaction.head ?? REST} ms={TURN_MS}>
         <Part art={DOLL.face} />
         <Joint pivot={EYES} to={reaction.eyes ?? REST} move={reaction.eyes ? undefined : BLINK}>
           <Part art={pressed ? DOLL.smilingEyes : DOLL.eyes} />
         </Joint>
-        <Piece art={pieces.hat} />
-        <Piece art={pieces.glasses} />
+        <Garment art={pieces.hat} />
+        <Garment art={pieces.glasses} />
       </Joint>
       <Joint pivot={LEFT_SHOULDER} to={reaction.leftArm ?? REST} ms={TURN_MS}>
         {arm('left')}

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { atOrigin, type Box, boxAround, centreOf, Joint, Part, placeAt, Puppet } from '@/kit';
+import { CrossFade, atOrigin, type Box, boxAround, centreOf, Joint, Part, placeAt, Puppet } from '@/kit';
 
 import { MIRROR_VIEWS, VIEW_BOUNDS } from '../art/mirrorViews';
 import { archOf, glassOf } from '../layout';
 import type { Item } from '../rules';
-import { Changing } from './Changing';
 
 const CHANGE_MS = 900;
 
@@ -23,7 +22,7 @@ export function Mirror({ box, clothes }: MirrorProps): ReactElement {
   );
   return (
     <View style={[placeAt(glass), styles.glass, { borderTopLeftRadius: arch, borderTopRightRadius: arch }]}>
-      <Changing value={clothes} ms={CHANGE_MS} opaque>
+      <CrossFade value={clothes} ms={CHANGE_MS} opaque>
         {(item) => (
           <Puppet box={view} bounds={VIEW_BOUNDS}>
             <Part art={MIRROR_VIEWS[item].still} />
@@ -32,7 +31,7 @@ export function Mirror({ box, clothes }: MirrorProps): ReactElement {
             </Joint>
           </Puppet>
         )}
-      </Changing>
+      </CrossFade>
     </View>
   );
 }

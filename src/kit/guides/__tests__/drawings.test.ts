@@ -7,7 +7,7 @@ import { BOBI_POSTURES } from '../art/bobiPostures';
 import { ELA_POSTURES } from '../art/elaPostures';
 import { bobiArt, elaArt } from '../portraits';
 import { BOBI_POSES, ELA_POSES } from '../poses';
-import { bone, flatten, isBone, piecesOf } from '../rig';
+import { bone, flatten, isBone, partsOf } from '../rig';
 
 const MARGIN = 40;
 const POSTURES = [
@@ -15,8 +15,8 @@ const POSTURES = [
   ...BOBI_POSES.map((pose) => [`Bobi's ${pose}`, BOBI_POSTURES[pose]]),
 ];
 
-function everyPiece(pieces) {
-  return pieces.flatMap((piece) => [piece, ...(isBone(piece) ? everyPiece(piece.pieces) : [])]);
+function everyPiece(parts) {
+  return parts.flatMap((part) => [part, ...(isBone(part) ? everyPiece(part.parts) : [])]);
 }
 
 /** The box that a drawing's paint really covers. */
@@ -36,11 +36,11 @@ async function paintedBox(drawing) {
 const checked = new Set();
 
 describe.each(POSTURES)('%s', (_, posture) => {
-  const pieces = everyPiece(piecesOf(posture, {}, false));
+  const parts = everyPiece(partsOf(posture, {}, false));
 
   test('is cut off nowhere, whole or in parts', async () => {
     const clipped = [];
-    for (const drawing of [flatten(posture), ...pieces.filter((piece) => !isBone(piece))]) {
+    for (const drawing of [flatten(posture), ...parts.filter((part) => !isBone(part))]) {
       if (checked.has(drawing.markup)) continue;
       checked.add(drawing.markup);
       const { box } = drawing;
@@ -57,7 +57,7 @@ describe.each(POSTURES)('%s', (_, posture) => {
 
   test('moves only bones that its rig has', () => {
     const moved = Object.keys({ ...posture.stances, ...posture.swing?.stances });
-    expect(pieces.filter(isBone).map(({ name }) => name)).toEqual(expect.arrayContaining(moved));
+    expect(parts.filter(isBone).map(({ name }) => name)).toEqual(expect.arrayContaining(moved));
   });
 
   test('repeats at most three times a second', () => {
@@ -66,8 +66,8 @@ describe.each(POSTURES)('%s', (_, posture) => {
 
   test('has a moving mouth only while speaking', () => {
     const speech = expect.objectContaining({ name: 'speech' });
-    expect(pieces).not.toContainEqual(speech);
-    expect(everyPiece(piecesOf(posture, {}, true))).toContainEqual(speech);
+    expect(parts).not.toContainEqual(speech);
+    expect(everyPiece(partsOf(posture, {}, true))).toContainEqual(speech);
   });
 });
 
@@ -78,7 +78,7 @@ test('no two poses look the same', () => {
 
 test('sleepers do not blink', () => {
   for (const posture of [ELA_POSTURES.sleep, BOBI_POSTURES.sleep])
-    expect(everyPiece(piecesOf(posture, {}, false)).map(({ name }) => name)).not.toContain('blink');
+    expect(everyPiece(partsOf(posture, {}, false)).map(({ name }) => name)).not.toContain('blink');
 });
 
 test.each(BOBI_POSES)('Bobi keeps his scarf and what he carries in %s', (pose) => {

@@ -1,7 +1,7 @@
 import { art, type Art, dot, group, mirrored, oval, shape, softShape, stroke } from '@/utils/art';
 import { boxAround, fitInside } from '@/utils/geometry';
 
-import { type Bone, bone, type Extras, type Face, type Piece } from '../rig';
+import { type Bone, bone, type Extras, type Face, type RigPart } from '../rig';
 import { CORAL, DARK, eyes, MOUTH, TONGUE } from './features';
 
 export const FUR = '#FFF3DF';
@@ -30,7 +30,7 @@ const JAW = art(
 );
 
 /** What shows under his upper lip, which is at this point. */
-function mouth(x: number, y: number, face: Face, { carrying }: Extras): Piece[] {
+function mouth(x: number, y: number, face: Face, { carrying }: Extras): RigPart[] {
   if (carrying) return [carried(carrying, x, y + 29)];
   if (face.mouth === 'smile') return [];
   return [bone(face.mouth === 'speaking' ? 'speech' : 'mouth', x, y, JAW)];

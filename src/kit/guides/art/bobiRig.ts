@@ -1,6 +1,6 @@
 import { art, type Art, dot, group, mirrored, oval, shape, softShape, stroke } from '@/utils/art';
 
-import { type Bone, bone, type Extras, type Face, type Piece } from '../rig';
+import { type Bone, bone, type Extras, type Face, type RigPart } from '../rig';
 import { frontHead, FUR, FUR_SHADE, furry, sideHead, TAN, TAN_SHADE } from './bobiHead';
 import { groundShadow } from './features';
 
@@ -35,7 +35,7 @@ const SEATED_BODY = [
   ),
 ].join('');
 
-export function seatedBobi(face: Face, extras: Extras): readonly Piece[] {
+export function seatedBobi(face: Face, extras: Extras): readonly RigPart[] {
   const body = art([-76, -108, 152, 112], SEATED_BODY, group('translate(0 -92)', bandana(extras)));
   return [
     groundShadow(4, 80),
@@ -57,7 +57,7 @@ const TRUNK = art(
   shape('M-40-30q16-3 40-2l14-1c2 30-48 36-54 3z', TAN),
 );
 
-export function standingBobi(face: Face, extras: Extras): readonly Piece[] {
+export function standingBobi(face: Face, extras: Extras): readonly RigPart[] {
   const collar = art([-44, -12, 88, 56], bandana(extras));
   return [
     groundShadow(10, 92),
@@ -92,7 +92,7 @@ const TUMMY = art(
   dot(22, -44, 2, PADS),
 );
 
-export function upturnedBobi(face: Face, extras: Extras): readonly Piece[] {
+export function upturnedBobi(face: Face, extras: Extras): readonly RigPart[] {
   return [
     groundShadow(12, 112),
     bone(
@@ -127,7 +127,7 @@ const TUCKED_IN = art(
   stroke('M-68-6v5M-57-6v5M-19-6v5M-8-6v5', TOES, 2.6),
 );
 
-export function curledBobi(face: Face, extras: Extras): readonly Piece[] {
+export function curledBobi(face: Face, extras: Extras): readonly RigPart[] {
   return [
     groundShadow(0, 98),
     bone('breath', 0, 0, CURLED_BODY),

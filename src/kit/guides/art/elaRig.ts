@@ -1,6 +1,6 @@
 import { art, type Art, dot, group, mirrored, oval, shape, slab, softShape, star, stroke } from '@/utils/art';
 
-import { type Bone, bone, type Face, type Piece, type Rig } from '../rig';
+import { type Bone, bone, type Face, type RigPart, type Rig } from '../rig';
 import { CORAL, DARK, eyes, groundShadow, MOUTH, TONGUE } from './features';
 
 const SKIN = '#F7CFAE';
@@ -180,6 +180,6 @@ const BLANKET = art(
   stroke('M-38-78q-4 44-36 74', BLOUSE, 19),
 );
 
-export function sleepingEla(face: Face): readonly Piece[] {
+export function sleepingEla(face: Face): readonly RigPart[] {
   return [BED, head(-56, -44, face), bone('breath', 0, -6, BLANKET)];
 }

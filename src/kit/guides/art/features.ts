@@ -1,6 +1,6 @@
 import { art, type Art, dot, group, oval, repeat, stroke } from '@/utils/art';
 
-import { bone, type Face, type Piece } from '../rig';
+import { bone, type Face, type RigPart } from '../rig';
 
 export const DARK = '#4A3A30';
 export const CORAL = '#F08A7A';
@@ -14,7 +14,7 @@ const EYES: Record<Face['eyes'], string> = {
 };
 
 /** Eyes on the line `y`, one at each of `across`. Only open ones can blink. */
-export function eyes(kind: Face['eyes'], y: number, across: readonly number[], trim: string = ''): Piece {
+export function eyes(kind: Face['eyes'], y: number, across: readonly number[], trim: string = ''): RigPart {
   const pair = repeat(across.length, (index) => group(`translate(${across[index]} 0)`, EYES[kind]));
   return bone(kind === 'open' ? 'blink' : 'lids', 0, y, art([-48, -16, 96, 32], pair, trim));
 }

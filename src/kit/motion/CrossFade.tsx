@@ -1,8 +1,10 @@
 import { Fragment, type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
-import { type Move, Moving, useLater } from '@/kit';
+import { useLater } from '../screen/useLater';
+import type { Move } from './moves';
+import { Moving } from './Moving';
 
-type ChangingProps<Value> = {
+type CrossFadeProps<Value> = {
   readonly value: Value;
   readonly ms: number;
   /** Each look hides the whole of the one before, which then need not fade. */
@@ -13,7 +15,7 @@ type ChangingProps<Value> = {
 type Look<Value> = { readonly value: Value; readonly turn: number };
 
 /** Cross-fades when its value changes. The old look stays whole until the new one is, so nothing shows through. */
-export function Changing<Value>({ value, ms, opaque, children }: ChangingProps<Value>): ReactElement {
+export function CrossFade<Value>({ value, ms, opaque, children }: CrossFadeProps<Value>): ReactElement {
   const [{ now, before }, setLooks] = useState<{ now: Look<Value>; before?: Look<Value> }>({
     now: { value, turn: 0 },
   });

@@ -11,7 +11,7 @@ import { Moving } from '../motion/Moving';
 import { useMove } from '../motion/useMove';
 import { Tappable } from '../touch/Tappable';
 
-type PieceProps = {
+type ReactingTappableProps = {
   readonly box: Box;
   readonly label: Label;
   readonly testID: string;
@@ -21,7 +21,7 @@ type PieceProps = {
 };
 
 /** A touch target that stays put while its picture hops or wobbles. */
-export function Piece({ onTap, children, ...target }: PieceProps): ReactElement {
+export function ReactingTappable({ onTap, children, ...target }: ReactingTappableProps): ReactElement {
   const [move, play] = useMove();
   const tap = (): void => {
     const reply = onTap();

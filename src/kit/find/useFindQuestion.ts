@@ -29,7 +29,7 @@ export type FindRules<Item extends Findable> = {
   readonly alwaysShown?: boolean;
 };
 
-export type FindRound<Item extends Findable> = {
+export type FindQuestion<Item extends Findable> = {
   readonly question: Question<Item>;
   /** Goes up by one with each question. */
   readonly turn: number;
@@ -47,7 +47,7 @@ export type FindRound<Item extends Findable> = {
 const PRAISE_MS = 1800;
 
 /** Question after question, with a celebration at every fifth. */
-export function useFindRound<Item extends Findable>(rules: FindRules<Item>): FindRound<Item> {
+export function useFindQuestion<Item extends Findable>(rules: FindRules<Item>): FindQuestion<Item> {
   const { deal, cheer, alwaysShown } = rules;
   const { speak, effect } = useDirector();
   const { celebrating, poses, celebrate } = useCelebration();
