@@ -3,6 +3,8 @@ import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
 import * as v from 'valibot';
 
+import { onOtherTabsWrite, readShared } from './otherTabs';
+
 type Change<State> = Partial<State> | ((state: State) => Partial<State>);
 
 export type SavedStore<State> = {
@@ -10,7 +12,7 @@ export type SavedStore<State> = {
   readonly use: UseBoundStore<Omit<StoreApi<State>, 'setState'>>;
   /** Reads the record once. Never rejects. */
   readonly load: () => Promise<void>;
-  /** Changes the state and writes it. A change made before loading is applied on top of what was saved. */
+  /** Applies the change on top of what is saved, by this tab or another, and writes the result. */
   readonly save: (change: Change<State>) => void;
 };
 
@@ -42,6 +44,8 @@ export function createSavedStore<State extends object>(options: SavedStoreOption
   let loading: Promise<void> | undefined;
   // A record that could not be read may still be whole, so it is never written over.
   let readable = true;
+  /** The record as this tab last read or wrote it. */
+  let seen: string | null = null;
 
   function decode(text: string | null): State {
     try {
@@ -55,19 +59,29 @@ export function createSavedStore<State extends object>(options: SavedStoreOption
 
   async function write(): Promise<void> {
     try {
-      await AsyncStorage.setItem(
-        key,
-        JSON.stringify({ version: migrations.length + 1, state: use.getState() }),
-      );
+      const text = JSON.stringify({ version: migrations.length + 1, state: use.getState() });
+      const writing = AsyncStorage.setItem(key, text);
+      // A browser has already written it, or failed to.
+      seen = readShared(key);
+      await writing;
       reportSaving(name, true);
     } catch {
       reportSaving(name, false);
     }
   }
 
+  function takeOtherTabsChanges(): void {
+    const text = readShared(key);
+    if (text === null || text === seen) return;
+    seen = text;
+    use.setState(decode(text), true);
+  }
+
   async function read(): Promise<void> {
     try {
-      use.setState(decode(await AsyncStorage.getItem(key)), true);
+      seen = await AsyncStorage.getItem(key);
+      use.setState(decode(seen), true);
+      onOtherTabsWrite(key, takeOtherTabsChanges);
     } catch {
       readable = false;
       reportSaving(name, false);
@@ -87,6 +101,8 @@ export function createSavedStore<State extends object>(options: SavedStoreOption
       void load();
       return;
     }
+    // The news of another tab's write may not have come yet.
+    if (readable) takeOtherTabsChanges();
     use.setState(change);
     if (readable) void write();
   }

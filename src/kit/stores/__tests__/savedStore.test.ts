@@ -4,6 +4,14 @@ import * as v from 'valibot';
 
 import { createSavedStore, useUnsavedStores } from '../savedStore';
 
+// As in a browser whose news of another tab's write comes only when the test says so.
+const mockNews: (() => void)[] = [];
+jest.mock('../otherTabs', () => ({
+  readShared: (key: string) =>
+    jest.requireActual('@react-native-async-storage/async-storage').__INTERNAL_MOCK_STORAGE__[key] ?? null,
+  onOtherTabsWrite: (_: string, listener: () => void) => mockNews.push(listener),
+}));
+
 const schema = v.object({ name: v.fallback(v.string(), 'Ela'), age: v.fallback(v.number(), 3) });
 const open = (migrations?: ((older: any) => unknown)[]) =>
   createSavedStore({ name: 'test', schema, migrations });
@@ -83,4 +91,27 @@ it('never writes over a record that it could not read', async () => {
   await store.load();
   store.save({ age: 4 });
   expect((await onDisk()).state).toEqual({ name: 'Bobi', age: 2 });
+});
+
+describe('two tabs', () => {
+  it("show each other's changes", async () => {
+    const [first, second] = [open(), open()];
+    await Promise.all([first.load(), second.load()]);
+    second.save({ age: 4 });
+    mockNews.forEach((tell) => tell());
+    expect(first.use.getState()).toEqual({ name: 'Ela', age: 4 });
+  });
+
+  it('lose no change, in whatever order they save and however late the news comes', async () => {
+    await fc.assert(
+      fc.asyncProperty(fc.array(fc.nat(1)), async (turns) => {
+        await put({ name: 'Ela', age: 0 });
+        const tabs = [open(), open()];
+        await Promise.all(tabs.map((tab) => tab.load()));
+        turns.forEach((turn) => tabs[turn]!.save(({ age }) => ({ age: age + 1 })));
+        tabs[0]!.save({ name: 'Bobi' });
+        expect((await onDisk()).state).toEqual({ name: 'Bobi', age: turns.length });
+      }),
+    );
+  });
 });
