@@ -2,8 +2,8 @@ import { declareLines, ela } from '@/kit/pure';
 
 export const lines = declareLines('book-rainbow', {
   rain: ela(
-    'The rain is falling down. Where are all the colours hiding?',
-    'Bugün yağmur yağıyor. Renkler nereye saklandı?',
+    'Pitter-patter goes the rain. Where are all the colours hiding?',
+    'Şıp şıp yağmur yağıyor. Renkler nereye saklandı?',
   ),
   red: ela(
     'Here is a red ladybird. Come out and play, red!',
@@ -22,6 +22,6 @@ export const lines = declareLines('book-rainbow', {
   purple: ela('Here is a purple flower. Come out and play, purple!', 'İşte mor bir çiçek. Mor, sen de gel!'),
   together: ela(
     'All the colours are holding hands. Look, they made a rainbow!',
-    'Renkler el ele verdi. Kocaman bir gökkuşağı oldular!',
+    'Renkler el ele verdi. Bak, gökkuşağı çıktı!',
   ),
 });

@@ -1,5 +1,5 @@
 import { declareLines, ela } from '@/kit/pure';
 
 export const nameLines = declareLines('homes-game', {
-  name: ela("Let's find the animals' homes!", 'Hadi, hayvanların evlerini bulalım!'),
+  name: ela("Let's find the animals' homes!", 'Hayvanları evlerine götürelim!'),
 });

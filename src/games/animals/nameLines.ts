@@ -1,5 +1,5 @@
 import { declareLines, ela } from '@/kit/pure';
 
 export const nameLines = declareLines('animals-game', {
-  name: ela("Let's meet the animals!", 'Hadi, hayvanlarla tanışalım!'),
+  name: ela("Let's meet the animals!", 'Gel, hayvanlarla tanışalım!'),
 });

@@ -1,6 +1,6 @@
 import { bobi, declareLines } from '@/kit/pure';
 
 export const lines = declareLines('attention', {
-  odd: bobi('Which one is different?', 'Hangisi farklı, bulalım mı?'),
-  same: bobi('Find the one like this!', 'Hadi, bunun aynısını bulalım!'),
+  odd: bobi('Which one is different?', 'Bak bakalım, hangisi farklı?'),
+  same: bobi('Find one just like this!', 'Bunun aynısı nerede?'),
 });

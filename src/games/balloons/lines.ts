@@ -1,7 +1,7 @@
 import { bobi, declareLines, ela } from '@/kit/pure';
 
 export const lines = declareLines('balloons', {
-  ask: bobi('Can you touch a balloon?', 'Bir balona dokunur musun?'),
+  ask: bobi('Can you pop a balloon?', 'Bir balona dokun bakalım!'),
 });
 
 /** Praise that names the colour of the balloon that has just gone. */
@@ -10,7 +10,7 @@ export const poppedLines = declareLines('balloons-popped', {
   orange: ela('You popped an orange balloon!', 'Turuncu balonu patlattın!'),
   yellow: ela('You popped a yellow balloon!', 'Sarı balonu patlattın!'),
   green: ela('You popped a green balloon!', 'Yeşil balonu patlattın!'),
-  blue: ela('You popped a blue balloon!', 'Patlayan balonun rengi maviydi.'),
-  purple: ela('You popped a purple balloon!', 'Rengi mor olan balonu patlattın!'),
+  blue: ela('You popped a blue balloon!', 'Mavi balonu patlattın!'),
+  purple: ela('You popped a purple balloon!', 'Mor balonu patlattın!'),
   pink: ela('You popped a pink balloon!', 'Pembe balonu patlattın!'),
 });

@@ -1,5 +1,5 @@
 import { declareLines, ela } from '@/kit/pure';
 
 export const nameLines = declareLines('balloons-tile', {
-  name: ela("Let's pop some balloons!", 'Hadi, balonları patlatalım!'),
+  name: ela("Let's pop some balloons!", 'Hadi, balon patlatalım!'),
 });

@@ -1,5 +1,5 @@
 import { declareLines, ela } from '@/kit/pure';
 
 export const nameLines = declareLines('car-wash-tile', {
-  name: ela("Let's wash the car!", 'Hadi, arabayı yıkayalım!'),
+  name: ela("Let's wash the car!", 'Gel, arabayı yıkayalım!'),
 });

@@ -1,5 +1,5 @@
 import { declareLines, ela } from '@/kit/pure';
 
 export const nameLines = declareLines('colouring-tile', {
-  name: ela("Let's colour a picture!", 'Hadi, resim boyayalım!'),
+  name: ela("Let's colour a picture!", 'Gel, boyama yapalım!'),
 });

@@ -1,5 +1,5 @@
 import { declareLines, ela } from '@/kit/pure';
 
 export const nameLines = declareLines('fruit-game', {
-  name: ela("Let's fill the fruit basket!", 'Hadi, meyve toplayalım!'),
+  name: ela("Let's fill the fruit basket!", 'Gel, meyve toplayalım!'),
 });

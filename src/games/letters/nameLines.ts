@@ -1,5 +1,5 @@
 import { declareLines, ela } from '@/kit/pure';
 
 export const nameLines = declareLines('letters-game', {
-  name: ela("Let's meet the letters!", 'Hadi, harflerle tanışalım!'),
+  name: ela("Let's meet the letters!", 'Gel, harflerle tanışalım!'),
 });

@@ -1,5 +1,5 @@
 import { declareLines, ela } from '@/kit/pure';
 
 export const nameLines = declareLines('numbers-game', {
-  name: ela("Let's play with numbers!", 'Hadi, sayılarla oynayalım!'),
+  name: ela("Let's play with numbers!", 'Hadi, sayı sayalım!'),
 });

@@ -6,6 +6,6 @@ export const lines = declareLines('piano', {
 
 export const applauseLines = declareLines('piano-applause', {
   song: ela('What a lovely song!', 'Ne güzel bir şarkı!'),
-  played: ela('You played so nicely!', 'Ne kadar güzel çaldın!'),
-  tail: bobi('Your music makes my tail wag!', 'Şarkını duyunca kuyruğumu salladım!'),
+  played: ela('You played so nicely!', 'Ellerine sağlık, çok güzel çaldın!'),
+  tail: bobi('Your music makes my tail wag!', 'Bak, kuyruğum bile dans ediyor!'),
 });

@@ -1,5 +1,5 @@
 import { declareLines, ela } from '@/kit/pure';
 
 export const nameLines = declareLines('piano-tile', {
-  name: ela("Let's play the piano!", 'Hadi, piyano çalalım!'),
+  name: ela("Let's play the piano!", 'Gel, piyano çalalım!'),
 });
