@@ -61,7 +61,7 @@ export function Wardrobe(game: GameProps): ReactElement {
   useEffect(() => director.warm(['cloth', 'wand', 'tap', 'pickUp']), [director]);
   // Clothes change the whole mirror, which must not flicker under quick taps.
   const worn = { ...dressed, clothes: useThrottledValue(dressed.clothes) };
-  useIdle(TIMING.idleReminder, () => director.speak(lines.invite));
+  useIdle(TIMING.idleReminder, () => director.speak(lines.inviteWand));
 
   const greet = (): void => {
     react('greeting', REACTION_MS);

@@ -1,5 +1,5 @@
 import { declareLines, ela } from '@/kit/pure';
 
 export const nameLines = declareLines('wardrobe-game', {
-  name: ela("Let's dress the doll!", 'Hadi, bebeği giydirelim!'),
+  name: ela("Let's dress the doll!", 'Bebeği giydirelim!'),
 });

@@ -21,7 +21,7 @@ export const FLIGHT_MS = 320;
 /** A flying item starts to turn into the worn one just before it lands, and is taken away once it has. */
 const NEARLY_LANDED_MS = 260;
 const LANDED_MS = 460;
-const WAND_LINES = [lines.wandChanged, lines.wandHeadToToe, lines.wandLook];
+const WAND_LINES = [lines.spellHocus, lines.spellTwinkle, lines.spellSwish];
 
 export type Dressing = {
   /** What is saved. */
