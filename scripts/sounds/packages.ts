@@ -27,6 +27,11 @@ const PACKAGES = {
     archive: 'usr/share/games/0ad/mods/public/public.zip',
     folder: 'audio/actor/fauna/animal',
   },
+  minetest: {
+    registry: 'debian',
+    name: 'minetest-data',
+    folder: 'usr/share/games/minetest/games/minetest_game/mods',
+  },
   fluid: { registry: 'debian', name: 'fluid-soundfont-gm', folder: 'usr/share/sounds/sf2' },
 } satisfies Record<string, Package>;
 

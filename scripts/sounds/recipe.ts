@@ -15,8 +15,8 @@ interface Recorded {
   source: Source;
   path: string;
   fromSeconds?: number;
-  /** Plays the cut again, this long after it began. */
-  againAfterSeconds?: number;
+  /** Plays the cut again at each of these times, counted from when it began. */
+  againAtSeconds?: readonly number[];
   /** Above 1 is quicker and higher. */
   speed?: number;
 }
@@ -35,6 +35,7 @@ export type Take = Played | Recorded | Brushed;
 export interface Recipe {
   take: Take;
   seconds: number;
+  fadeInSeconds?: number;
   fadeOutSeconds: number;
   underVoiceDb: number;
   /** Rolls off what is shrill above this. */

@@ -13,9 +13,17 @@ function brushed(seconds: number, options: TakeOptions<'brushed'>): Recipe {
   return { take: { kind: 'brushed', ...options }, seconds, fadeOutSeconds: 0.04, underVoiceDb: 7.5 };
 }
 
-function foley(path: string, seconds: number, cut: Cut = {}): Recipe {
-  const take: Take = { kind: 'recorded', source: 'scratch', path: `Effects/${path}`, ...cut };
+function recorded(source: Source, path: string, seconds: number, cut: Cut = {}): Recipe {
+  const take: Take = { kind: 'recorded', source, path, ...cut };
   return { take, seconds, fadeOutSeconds: seconds * 0.35, underVoiceDb: 7 };
+}
+
+function foley(path: string, seconds: number, cut: Cut = {}): Recipe {
+  return recorded('scratch', `Effects/${path}`, seconds, cut);
+}
+
+function footstep(name: string, seconds: number, cut: Cut = {}): Recipe {
+  return { ...recorded('minetest', `default/sounds/default_${name}.ogg`, seconds, cut), mellowAboveHz: 4000 };
 }
 
 function call(source: Source, path: string, seconds: number, cut: Cut = {}): Recipe {
@@ -73,6 +81,65 @@ const EFFECTS = {
   dry: brushed(0.5, { bandHz: [300, 1400], strokes: 2, grain: 0.2 }),
 };
 
+const OUTDOORS = {
+  splash: footstep('water_footstep.1', 0.9, { fromSeconds: 0.8, speed: 1.15 }),
+  snow: footstep('snow_footstep.5', 0.75, { againAtSeconds: [0.4] }),
+  munch: footstep('snow_footstep.4', 0.8, { speed: 1.6, againAtSeconds: [0.28, 0.56] }),
+  pour: {
+    ...foley('WaterRunning.mp3', 1.5, { fromSeconds: 0.15, speed: 0.9 }),
+    fadeInSeconds: 0.2,
+    mellowAboveHz: 3200,
+  },
+  rain: {
+    ...recorded('minetest', 'env_sounds/sounds/env_sounds_water.3.ogg', 4, { fromSeconds: 0.9, speed: 1.1 }),
+    fadeInSeconds: 0.7,
+    underVoiceDb: 7.5,
+    mellowAboveHz: 4500,
+  },
+  bubbles: { ...foley('Bubbles.wav', 1.3, { fromSeconds: 0.9, speed: 1.5 }), mellowAboveHz: 2500 },
+  wind: { ...brushed(1.8, { bandHz: [250, 800], strokes: 1, grain: 0.1 }), fadeOutSeconds: 0.3 },
+  rake: brushed(1.2, { bandHz: [900, 3600], strokes: 2, grain: 1 }),
+  puff: brushed(0.4, { bandHz: [350, 1500], strokes: 1, grain: 0.1 }),
+  roll: { ...brushed(1.4, { bandHz: [180, 700], strokes: 2, grain: 0.7 }), fadeOutSeconds: 0.15 },
+
+  grow: played(1.4, 6, { instrument: 'kalimba', notes: 'C4 E4 G4 C5 E5 G5', stepSeconds: 0.13 }),
+  kick: played(0.3, 7, { instrument: 'marimba', notes: 'C4+G4', touch: 0.6 }),
+  hop: played(0.45, 7, { instrument: 'pizzicato', notes: 'G4 C5', stepSeconds: 0.09 }),
+  twinkle: played(1.1, 7, { instrument: 'celesta', notes: 'E6 C6 G6', stepSeconds: 0.14, touch: 0.35 }),
+  // A muffled wood block, since a phone's speaker cannot play a thud as low as a real heart's.
+  heartbeat: {
+    ...played(1.7, 7.5, {
+      instrument: 'woodblock',
+      notes: 'E3 C3 - - E3 C3',
+      stepSeconds: 0.21,
+      holdSeconds: 0.1,
+    }),
+    fadeOutSeconds: 0.35,
+    mellowAboveHz: 700,
+  },
+
+  // No licensed recording of these was found, so each is an instrument or foley that passes for no animal.
+  pant: {
+    ...recorded('scratch', 'Percussion/Shaker.wav', 0.95, {
+      fromSeconds: 0.38,
+      speed: 0.6,
+      againAtSeconds: [0.23, 0.46],
+    }),
+    mellowAboveHz: 2200,
+  },
+  shake: brushed(0.9, { bandHz: [600, 3000], strokes: 6, grain: 0.8 }),
+  lap: foley('WaterDrop.mp3', 1.1, { fromSeconds: 0.07, speed: 1.4, againAtSeconds: [0.27, 0.54, 0.81] }),
+  buzz: {
+    ...played(0.9, 7.5, {
+      instrument: 'cello',
+      notes: 'G3 A3 '.repeat(6),
+      stepSeconds: 0.07,
+      holdSeconds: 0.09,
+    }),
+    mellowAboveHz: 2200,
+  },
+};
+
 const PIANO = {
   'note-1': pianoKey('C4', 261.63),
   'note-2': pianoKey('D4', 293.66),
@@ -85,10 +152,11 @@ const PIANO = {
 };
 
 const ANIMALS = {
-  bird: call('scratch', 'Animal/Bird.wav', 0.95, { againAfterSeconds: 0.52 }),
+  bark: { ...call('scratch', 'Animal/Dog2.wav', 0.25, { speed: 0.9 }), underVoiceDb: 7 },
+  bird: call('scratch', 'Animal/Bird.wav', 0.95, { againAtSeconds: [0.52] }),
   cat: call('bigSoundBank', 'cat.mp3', 1.25, { fromSeconds: 1.49 }),
   cow: call('bigSoundBank', 'cow.mp3', 1.9, { fromSeconds: 3.45 }),
-  dog: call('scratch', 'Animal/Dog1.wav', 0.62, { againAfterSeconds: 0.36 }),
+  dog: call('scratch', 'Animal/Dog1.wav', 0.62, { againAtSeconds: [0.36] }),
   duck: call('bigSoundBank', 'duck.mp3', 1.32, { fromSeconds: 1.38 }),
   frog: call('bigSoundBank', 'frog.mp3', 1.42, { fromSeconds: 0.25 }),
   hen: call('zeroAd', 'chicken_11.ogg', 1.3, { fromSeconds: 0.5 }),
@@ -136,4 +204,4 @@ const lullaby: Recipe = {
 };
 
 /** Each key names a file in assets/sounds. */
-export const RECIPES: Record<string, Recipe> = { ...EFFECTS, ...PIANO, ...ANIMALS, lullaby };
+export const RECIPES: Record<string, Recipe> = { ...EFFECTS, ...OUTDOORS, ...PIANO, ...ANIMALS, lullaby };

@@ -35,14 +35,16 @@ async function takeArguments({ take, seconds }: Recipe): Promise<string[]> {
     case 'played':
       return ['-i', await perform(take.parts), '-af', MONO];
     case 'recorded': {
-      const { fromSeconds = 0, speed = 1, againAfterSeconds } = take;
+      const { fromSeconds = 0, speed = 1, againAtSeconds: again } = take;
       const filters = [
         MONO,
         // Wind and handling rumble lie below anything a phone's speaker plays.
         'highpass=f=90',
         `atrim=start=${fromSeconds},asetpts=N/SR/TB`,
         `asetrate=${Math.round(SAMPLE_RATE * speed)},aresample=${SAMPLE_RATE}`,
-        ...(againAfterSeconds ? [`aecho=0.5:1:${againAfterSeconds * 1000}:0.45`] : []),
+        ...(again
+          ? [`aecho=0.5:1:${again.map((at) => at * 1000).join('|')}:${again.map(() => 0.45).join('|')}`]
+          : []),
       ];
       return ['-i', packageFile(take.source, take.path), '-af', filters.join(',')];
     }
@@ -64,7 +66,7 @@ async function takeArguments({ take, seconds }: Recipe): Promise<string[]> {
 }
 
 export async function render(recipe: Recipe, output: string): Promise<void> {
-  const { seconds, fadeOutSeconds, underVoiceDb, mellowAboveHz } = recipe;
+  const { seconds, fadeInSeconds, fadeOutSeconds, underVoiceDb, mellowAboveHz } = recipe;
   const [take, trimmed] = [join(WORK_DIR, 'take.wav'), join(WORK_DIR, 'trimmed.wav')];
   await ffmpeg([...(await takeArguments(recipe)), ...AS_FLOAT, take]);
 
@@ -73,6 +75,8 @@ export async function render(recipe: Recipe, output: string): Promise<void> {
     `apad,atrim=duration=${seconds}`,
     ...(mellowAboveHz ? [`lowpass=f=${mellowAboveHz}`] : []),
     'afade=t=in:d=0.002',
+    // It swells from a quarter of its level, not from silence, so that a touch is still answered at once.
+    ...(fadeInSeconds ? [`aeval='val(0)*min(1,0.25+0.75*t/${fadeInSeconds})'`] : []),
     `afade=t=out:curve=hsin:st=${seconds - fadeOutSeconds}:d=${fadeOutSeconds}`,
   ];
   await ffmpeg(['-i', take, '-af', filters.join(','), ...AS_FLOAT, trimmed]);

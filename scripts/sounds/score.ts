@@ -1,7 +1,17 @@
 import { Midi } from '@tonejs/midi';
 
 /** General MIDI program numbers. */
-const PROGRAMS = { piano: 0, celesta: 8, musicBox: 10, marimba: 12, harp: 46, kalimba: 108 };
+const PROGRAMS = {
+  piano: 0,
+  celesta: 8,
+  musicBox: 10,
+  marimba: 12,
+  cello: 42,
+  pizzicato: 45,
+  harp: 46,
+  kalimba: 108,
+  woodblock: 115,
+};
 
 export interface Part {
   instrument: keyof typeof PROGRAMS;

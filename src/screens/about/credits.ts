@@ -7,6 +7,8 @@ export const CREDITS = {
     { work: 'BigSoundBank', by: 'Joseph Sardin', licence: 'CC0' },
     { work: 'Scratch 1.4', by: 'Massachusetts Institute of Technology', licence: 'CC BY-SA 3.0' },
     { work: '0 A.D.', by: 'Wildfire Games', licence: 'CC BY-SA 3.0' },
+    { work: 'Minetest Game', by: 'Ryding, Yuval', licence: 'CC0' },
+    { work: 'Water footsteps', by: 'AGFX', licence: 'CC BY 3.0' },
     { work: 'Fluid (R3) SoundFont', by: 'Frank Wen, Toby Smithe', licence: 'MIT' },
   ],
   pictureCredit: [{ work: 'Noto Emoji', by: 'Google Inc.', licence: 'Apache-2.0' }],
