@@ -25,7 +25,5 @@ test('the site can be installed, and after one visit opens, plays and speaks off
   await app.openGame('wardrobe');
   await fingers.tap('item-raincoat');
   await expect(app.see('worn-clothes-raincoat')).toBeVisible();
-  const spokenSeconds = () =>
-    page.evaluate(() => window.played.findLast(({ path }) => path.includes('raincoat'))?.media.currentTime);
-  await expect.poll(spokenSeconds).toBeGreaterThan(0.2);
+  await expect.poll(() => app.sounding()).toContainEqual(expect.stringContaining('raincoat'));
 });

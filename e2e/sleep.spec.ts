@@ -50,8 +50,8 @@ for (const reducedMotion of ['no-preference', 'reduce'] as const) {
     await page.clock.fastForward(90_000);
     await expectDimness(app, 0.85);
     await parent.wait(5000);
-    const volume = await page.evaluate(
-      () => window.played.find(({ path }) => path.includes('lullaby'))?.media.volume,
+    const volume = await page.evaluate(() =>
+      window.played.find(({ path }) => path.includes('lullaby'))?.volume(),
     );
     expect(volume).toBeCloseTo(0.5, 1);
     await parent.wait(6000);

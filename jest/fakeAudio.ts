@@ -3,24 +3,22 @@ export const players: FakePlayer[] = [];
 
 class FakePlayer {
   playing = false;
-  released = false;
   currentTime = 0;
   volume = 1;
   loop = false;
   private listener?: (status: object) => void;
 
-  constructor(readonly source: unknown) {}
+  constructor(public source: unknown) {}
 
   play() {
-    if (this.released) throw new Error('The player was released');
     this.playing = true;
   }
   pause() {
     this.playing = false;
   }
-  remove() {}
-  release() {
-    this.released = true;
+  replace(source: unknown) {
+    this.source = source;
+    this.currentTime = 0;
   }
   async seekTo(seconds: number) {
     this.currentTime = seconds;
@@ -29,9 +27,13 @@ class FakePlayer {
     this.listener = listener;
     return { remove: () => (this.listener = undefined) };
   }
+  report(status: object) {
+    this.listener?.(status);
+  }
   finish() {
     this.playing = false;
-    this.listener?.({ didJustFinish: true, playing: false });
+    this.currentTime = 1;
+    this.report({ didJustFinish: true, playing: false });
   }
 }
 

@@ -1,7 +1,8 @@
 import { test as base, expect } from '@playwright/test';
 
+import { listenToSound } from '../../scripts/lib/listenToSound';
 import { serveFolder } from '../../scripts/lib/serveFolder';
-import { App, listenToSound } from './app';
+import { App } from './app';
 import { Fingers } from './fingers';
 
 export const SCREEN_SIZES = [

@@ -3,7 +3,7 @@ import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { openLoudspeaker } from '@/kit/sound/loudspeaker';
+import { createAudioOutput } from '@/kit/sound/audioOutput';
 import { director } from '@/kit/sound/sound';
 import { TouchSurface } from '@/kit/touch/TouchSurface';
 
@@ -16,7 +16,7 @@ import { prepare } from './prepare';
 import { startContent } from './startContent';
 
 preventAutoHideAsync().catch(() => undefined);
-director.attach(openLoudspeaker());
+director.attach(createAudioOutput());
 followLanguage();
 
 function onFirstScreen(): void {

@@ -10,7 +10,7 @@ export type Utterance = Line | Effect | { readonly uri: string };
 
 export type Playing = { readonly stop: () => void; readonly setVolume: (volume: number) => void };
 
-/** The loudspeaker. None of these may throw, and `onEnd` comes once, never during the call, even if the clip fails. */
+/** What plays the sounds. None of these may throw, and `onEnd` comes once, never during the call, even if the clip fails. */
 export type Output = {
   readonly voice: (utterance: Utterance, language: Language, onEnd: () => void) => Playing;
   readonly music: (music: Music) => Playing;

@@ -36,7 +36,7 @@ export function useMusic(music: Music | null): void {
   }, [wanted]);
 }
 
-/** Keeps these effects loaded, again after each hush, so that they start without delay. */
+/** Loads these effects each time the screen shows, so that they start without delay. */
 export function useWarmed(effects: readonly Effect[]): void {
   const wanted = [useShowing(), useAudible()].every(Boolean);
   useEffect(() => {
