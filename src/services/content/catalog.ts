@@ -1,10 +1,13 @@
 // The formats that the host publishes (docs/catalog.md). The host's tools load this file too, so it imports nothing native.
 import * as v from 'valibot';
 
+import { tidy } from './tidy';
+
 export const CATALOG_PATH = 'catalog.json';
 
 export const LIMITS = {
-  catalogBytes: 2_000_000,
+  /** 2 kB for each item, which holds the longest id, titles and paths. */
+  catalogBytes: 10_000_000,
   items: 5_000,
   bookBytes: 500_000,
   bookPages: 100,
@@ -20,8 +23,15 @@ export const KINDS = ['video', 'picture', 'book'] as const;
 
 export type Kind = (typeof KINDS)[number];
 
-/** An id becomes a folder's name. */
+/** An id that can be a folder's name as it is. The content tool gives only these. */
 export const IdSchema = v.pipe(v.string(), v.maxLength(LIMITS.idLength), v.regex(/^[A-Za-z0-9][\w.-]*$/));
+
+/** A hand-written id may also hold spaces and accented Latin letters, which include every Turkish one. */
+const WrittenIdSchema = v.pipe(
+  v.string(),
+  v.maxLength(LIMITS.idLength),
+  v.regex(/^[A-Za-z0-9\u00c0-\u024f][\w. \u00c0-\u024f-]*$/),
+);
 
 /** Control characters, whatever has a meaning of its own in a URL, and what cannot be encoded in one. */
 const NOT_IN_A_PATH = /[\x00-\x1f\x7f\\:?#%\ud800-\udfff]/;
@@ -39,7 +49,7 @@ const Count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 
 export const CatalogItemSchema = v.pipe(
   v.object({
-    id: IdSchema,
+    id: WrittenIdSchema,
     kind: v.picklist(KINDS),
     titleTr: Title,
     titleEn: Title,
@@ -77,12 +87,11 @@ export const BookPageSchema = v.object({
 
 export type BookPage = v.InferOutput<typeof BookPageSchema>;
 
-const ManifestSchema = v.object({
-  version: v.number(),
-  items: v.pipe(v.array(v.unknown()), v.maxLength(LIMITS.items)),
-});
-
-const Pages = v.pipe(v.array(BookPageSchema), v.nonEmpty(), v.maxLength(LIMITS.bookPages));
+const Pages = v.pipe(
+  v.array(v.pipe(v.unknown(), v.transform(tidy), BookPageSchema)),
+  v.nonEmpty(),
+  v.maxLength(LIMITS.bookPages),
+);
 
 const BookSchema = v.union([
   Pages,
@@ -92,23 +101,85 @@ const BookSchema = v.union([
   ),
 ]);
 
-function parseText<Output>(schema: v.GenericSchema<unknown, Output>, text: string, limit: number): Output {
-  if (text.length > limit) throw new Error(`The file is larger than ${limit} bytes.`);
-  return v.parse(schema, JSON.parse(text), { abortEarly: true });
+const ManifestSchema = v.object({
+  version: v.fallback(v.pipe(v.unknown(), v.transform(Number), v.finite()), 0),
+  items: v.array(v.unknown()),
+});
+
+const PATH_RULE =
+  `a path inside the catalog's folder, of at most ${LIMITS.pathLength} characters, ` +
+  'with no leading "/", no ".." and none of \\ : ? # %';
+const TITLE_RULE = `text of at most ${LIMITS.titleLength} characters`;
+
+/** What each field must be, in words for the catalog's author. */
+const FIELD_RULES: Record<keyof CatalogItem, string> = {
+  id: `at most ${LIMITS.idLength} letters, digits, spaces, "_", "." and "-", beginning with a letter or digit`,
+  kind: '"video", "picture" or "book"',
+  titleTr: TITLE_RULE,
+  titleEn: TITLE_RULE,
+  thumbPath: PATH_RULE,
+  remotePathTr: PATH_RULE,
+  remotePathEn: PATH_RULE,
+  captionPathTr: PATH_RULE,
+  captionPathEn: PATH_RULE,
+  sizeBytes: `a number of bytes, at most ${LIMITS.itemBytes}`,
+  version: 'a whole number',
+  publishedAt: 'a date, such as 2025-03-31',
+};
+
+export type UnreadableEntry = {
+  /** Its place in `items`, counted from 1. */
+  readonly position: number;
+  /** `null` when it has none that is text. */
+  readonly id: string | null;
+  /** Whole English sentences, one for each fault. */
+  readonly reasons: readonly string[];
+};
+
+export type Catalog = CatalogManifest & {
+  readonly unreadable: readonly UnreadableEntry[];
+  /** How many entries are unreadable. */
+  readonly skipped: number;
+};
+
+function reasonOf(issue: v.BaseIssue<unknown>): string {
+  const field = issue.path?.[0]?.key as keyof CatalogItem | undefined;
+  if (field === undefined) {
+    return issue.type === 'check' ? 'It needs remotePathTr or remotePathEn.' : 'It is not an object.';
+  }
+  const value = issue.path?.[0]?.value;
+  const found = value === undefined ? 'is missing' : `is ${JSON.stringify(value).slice(0, 80)}`;
+  return `${field} ${found}, and must be ${FIELD_RULES[field]}.`;
 }
 
-/** Throws when the whole is unusable. A bad item, or a second one with the same id, is left out and counted. */
-export function parseCatalog(text: string): CatalogManifest & { readonly skipped: number } {
-  const { version, items: entries } = parseText(ManifestSchema, text, LIMITS.catalogBytes);
+function jsonOf(text: string, limit: number): unknown {
+  if (text.length > limit) throw new Error(`The file is larger than ${limit} bytes.`);
+  // Some editors begin a file with a byte order mark.
+  return JSON.parse(text.replace(/^\ufeff/, ''));
+}
+
+/** Throws, saying why, when the whole is unusable. A bad entry, or a second one with the same id, is left out and named. */
+export function parseCatalog(text: string): Catalog {
+  const manifest = v.safeParse(ManifestSchema, jsonOf(text, LIMITS.catalogBytes));
+  if (!manifest.success) throw new Error('The file needs an "items" list.');
+  const { version, items: entries } = manifest.output;
+  if (entries.length > LIMITS.items) throw new Error(`The file has more than ${LIMITS.items} items.`);
+
   const items = new Map<string, CatalogItem>();
-  for (const entry of entries) {
-    const item = v.safeParse(CatalogItemSchema, entry, { abortEarly: true });
-    if (item.success && !items.has(item.output.id)) items.set(item.output.id, item.output);
-  }
-  return { version, items: [...items.values()], skipped: entries.length - items.size };
+  const unreadable: UnreadableEntry[] = [];
+  entries.map(tidy).forEach((entry, index) => {
+    const { success, output, issues } = v.safeParse(CatalogItemSchema, entry);
+    if (success && !items.has(output.id)) return void items.set(output.id, output);
+    unreadable.push({
+      position: index + 1,
+      id: v.is(v.object({ id: v.string() }), entry) ? entry.id : null,
+      reasons: issues ? [...new Set(issues.map(reasonOf))] : ['An earlier entry has the same id.'],
+    });
+  });
+  return { version, items: [...items.values()], unreadable, skipped: unreadable.length };
 }
 
 /** A book's pages in reading order. Throws when any page is bad, since a book with a gap cannot be read. */
 export function parseBook(text: string): BookPage[] {
-  return parseText(BookSchema, text, LIMITS.bookBytes).sort((a, b) => a.index - b.index);
+  return v.parse(BookSchema, jsonOf(text, LIMITS.bookBytes)).sort((a, b) => a.index - b.index);
 }

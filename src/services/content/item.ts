@@ -1,7 +1,7 @@
 import { type Language, LANGUAGES } from '@/constants/languages';
 import * as v from 'valibot';
 
-import { type CatalogItem, CatalogItemSchema, KINDS } from './catalog';
+import { type Catalog, type CatalogItem, CatalogItemSchema, KINDS } from './catalog';
 import { FAILURES } from './failure';
 
 /** What is on the device. While a new version is on its way, this is still the old one. */
@@ -37,8 +37,10 @@ export function isCheckDue(lastCheck: string | null, now: number): boolean {
   return lastCheck === null || now < Date.parse(lastCheck) || now - Date.parse(lastCheck) > CHECK_EVERY_MS;
 }
 
+/** In ASCII, since file systems differ in how they spell other letters: `yağmur` is `ya~7zmur.v1`. */
 export function folderOf({ id, version }: CatalogItem): string {
-  return `${id}.v${version}`;
+  const name = id.replace(/[^\w.-]/g, (letter) => `~${letter.charCodeAt(0).toString(36).padStart(2, '0')}`);
+  return `${name}.v${version}`;
 }
 
 export function titleOf(item: CatalogItem, language: Language): string {
@@ -68,10 +70,14 @@ export function deleted(item: ContentItem): ContentItem {
   return { ...item, status: 'available', localPath: null, copy: null, failure: null };
 }
 
-/** What was deleted stays so, what failed gets another chance, and what left the catalog keeps its copy. */
-export function mergeCatalog(items: readonly ContentItem[], entries: readonly CatalogItem[]): ContentItem[] {
+/**
+ * What was deleted stays so, what failed gets another chance, and what left the catalog keeps its copy.
+ * An item whose entry cannot be read has not left, and stays as it was.
+ */
+export function mergeCatalog(items: readonly ContentItem[], catalog: Catalog): ContentItem[] {
+  const unreadable = new Set(catalog.unreadable.map(({ id }) => id));
   const unlisted = new Map(items.map((item) => [item.id, item]));
-  const merged = entries.map((entry) => {
+  const merged = catalog.items.map((entry) => {
     const known = unlisted.get(entry.id);
     unlisted.delete(entry.id);
     if (!known) return newItem(entry);
@@ -79,7 +85,8 @@ export function mergeCatalog(items: readonly ContentItem[], entries: readonly Ca
     return wanted({ ...newItem(entry), localPath: known.localPath, copy: known.copy });
   });
   for (const item of unlisted.values()) {
-    if (hasCopy(item)) merged.push(wanted({ ...item, listed: false }));
+    if (unreadable.has(item.id)) merged.push(item);
+    else if (hasCopy(item)) merged.push(wanted({ ...item, listed: false }));
     else if (item.status === 'available') merged.push({ ...item, listed: false });
   }
   return merged;

@@ -86,7 +86,7 @@ export function createLibrary(surroundings: Surroundings): Library {
     let text: string | undefined;
     try {
       text = await fetchText(urlOf(baseUrl, CATALOG_PATH), LIMITS.catalogBytes, stallMs);
-      shelf.replaceAll(mergeCatalog(shelf.use.getState(), parseCatalog(text).items));
+      shelf.replaceAll(mergeCatalog(shelf.use.getState(), parseCatalog(text)));
     } catch (error) {
       const unreachable = text === undefined && failureOf(error) === 'transfer';
       useStatus.setState({ check: unreachable ? 'unreachable' : 'unreadable' });

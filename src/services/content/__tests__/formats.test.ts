@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { testFile } from '../../../../scripts/lib/testMedia';
 import { baseUrlOf, urlOf } from '../address';
 import { LIMITS, parseBook, parseCatalog } from '../catalog';
+import { folderOf } from '../item';
 import { isWhole } from '../media';
 
 const RAIN = {
@@ -14,7 +15,12 @@ const catalogOf = (...items: unknown[]) => parseCatalog(JSON.stringify({ version
 
 describe('a catalog', () => {
   it('is read as written, without the fields that are unknown', () => {
-    expect(catalogOf({ ...RAIN, status: 'ready' })).toEqual({ version: 4, items: [RAIN], skipped: 0 });
+    expect(catalogOf({ ...RAIN, status: 'ready' })).toEqual({
+      version: 4,
+      items: [RAIN],
+      unreadable: [],
+      skipped: 0,
+    });
   });
 
   it.each([
@@ -30,6 +36,81 @@ describe('a catalog', () => {
     { id: RAIN.id },
   ])('skips an item with %j alone', (change) => {
     expect(catalogOf(RAIN, { ...RAIN, id: 'other', ...change })).toMatchObject({ items: [RAIN], skipped: 1 });
+  });
+
+  it.each([
+    ['id', 'yağmur', 'yağmur'],
+    ['id', 'yag\u0306mur', 'yağmur'],
+    ['id', 7, '7'],
+    ['kind', 'Video', 'video'],
+    ['thumbPath', './a.jpg', 'a.jpg'],
+    ['thumbPath', 'a%20b.jpg', 'a b.jpg'],
+    ['remotePathEn', '', null],
+    ['titleEn', undefined, 'Yağmur'],
+    ['version', '1', 1],
+    ['sizeBytes', '8400000', 8_400_000],
+    ['publishedAt', '31.03.2025', '2025-03-31'],
+    ['publishedAt', '1.3.2025 09:30', '2025-03-01T09:30'],
+    ['publishedAt', '31/03/2025', '2025-03-31'],
+  ])('takes the %s %j as %j', (field, written, read) => {
+    expect(catalogOf({ ...RAIN, [field]: written }).items).toEqual([{ ...RAIN, [field]: read }]);
+  });
+
+  it('names each entry that it cannot read, with every reason', () => {
+    const broken = { ...RAIN, id: 'snow', version: 'one', thumbPath: undefined };
+    const silent = { ...RAIN, id: 'hail', remotePathTr: null, remotePathEn: null };
+    expect(catalogOf(RAIN, broken, 7, RAIN, silent).unreadable).toEqual([
+      {
+        position: 2,
+        id: 'snow',
+        reasons: [
+          expect.stringMatching(/^thumbPath is missing, and must be a path/),
+          'version is "one", and must be a whole number.',
+        ],
+      },
+      { position: 3, id: null, reasons: ['It is not an object.'] },
+      { position: 4, id: 'vid-rain', reasons: ['An earlier entry has the same id.'] },
+      { position: 5, id: 'hail', reasons: ['It needs remotePathTr or remotePathEn.'] },
+    ]);
+  });
+
+  it('accounts for every entry, whatever it holds', () => {
+    const changed = fc.dictionary(fc.constantFrom(...Object.keys(RAIN)), fc.jsonValue());
+    const entry = fc.oneof(
+      fc.jsonValue(),
+      changed.map((change) => ({ ...RAIN, ...change })),
+    );
+    fc.assert(
+      fc.property(fc.array(entry), (entries) => {
+        const { items, unreadable } = catalogOf(...entries);
+        expect(items.length + unreadable.length).toBe(entries.length);
+      }),
+    );
+  });
+
+  it('gives each id an ASCII folder of its own, with a name that every disk takes', () => {
+    const ids = ['yağmur', 'yagmur', 'Yağmur damlası', 'ğ'.repeat(LIMITS.idLength)];
+    const folders = catalogOf(...ids.map((id) => ({ ...RAIN, id }))).items.map(folderOf);
+    expect(new Set(folders).size).toBe(ids.length);
+    for (const folder of folders) expect(folder).toMatch(/^[\w.~-]{1,255}$/);
+    expect(folders[0]).toBe('ya~7zmur.v1');
+  });
+
+  it('has room for the most items, each with the longest id, titles and paths', () => {
+    const [title, path] = ['ğ'.repeat(LIMITS.titleLength), 'a'.repeat(LIMITS.pathLength)];
+    const items = Array.from({ length: LIMITS.items }, (_, index) => ({
+      ...{ ...RAIN, id: String(index).padStart(LIMITS.idLength, 'a'), titleTr: title, titleEn: title },
+      ...{
+        thumbPath: path,
+        remotePathTr: path,
+        remotePathEn: path,
+        captionPathTr: path,
+        captionPathEn: path,
+      },
+    }));
+    const text = JSON.stringify({ version: 1, items }, null, 2);
+    expect(Buffer.byteLength(text)).toBeLessThan(LIMITS.catalogBytes);
+    expect(parseCatalog(text).items).toHaveLength(LIMITS.items);
   });
 
   it('is refused past its item limit', () => {
@@ -57,7 +138,7 @@ describe('a catalog', () => {
       fc.property(fc.string({ unit: piece, maxLength: 6 }), (thumbPath) => {
         for (const item of catalogOf({ ...RAIN, thumbPath }).items) {
           const { origin, pathname } = new URL(urlOf('https://host.example/base', item.thumbPath));
-          expect(origin + decodeURIComponent(pathname)).toBe(`https://host.example/base/${thumbPath}`);
+          expect(origin + decodeURIComponent(pathname)).toBe(`https://host.example/base/${item.thumbPath}`);
         }
       }),
       { numRuns: 2000 },
