@@ -10,6 +10,15 @@ export function distance(from: Point, to: Point): number {
   return Math.hypot(to.x - from.x, to.y - from.y);
 }
 
+/** Evenly spaced points at most `gap` apart, leaving out `from` and ending on `to`. */
+export function pointsAlong(from: Point, to: Point, gap: number): Point[] {
+  const count = Math.max(1, Math.ceil(distance(from, to) / gap));
+  return Array.from({ length: count }, (_, index) => {
+    const left = 1 - (index + 1) / count;
+    return { x: to.x - (to.x - from.x) * left, y: to.y - (to.y - from.y) * left };
+  });
+}
+
 export function centreOf(box: Box): Point {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }

@@ -55,7 +55,9 @@ export function Colouring({ progress, saveProgress }: GameProps): ReactElement {
   };
   useInnerBack(id ? () => show(undefined) : null);
 
-  const save = useLatestCallback(() => saveProgress({ colouringSaved: savedFrom(pages) }));
+  const save = useLatestCallback(() =>
+    saveProgress({ colouringSaved: savedFrom(pages), lastLevel: id ?? null }),
+  );
   useEffect(() => {
     if (pages !== opened) save();
   }, [pages, opened, save]);

@@ -75,3 +75,16 @@ export function praiseFor(id: PictureId, page: Page, region: string): 'lovely' |
   if (empty.length === 1) return 'finished';
   return empty.length === Math.ceil(regionsOf(id).length / 2) ? 'lovely' : undefined;
 }
+
+function countColoured({ fills }: Page): number {
+  return Object.values(fills).filter((colour) => colour !== 'white').length;
+}
+
+/** The picture last worked on. Where that is not known, as in 0.1.0's saves, or it is blank, the most coloured one. */
+export function latestPicture(pages: Pages, lastWorkedOn: string | null): PictureId | undefined {
+  const coloured = PICTURE_IDS.filter((id) => countColoured(pages[id]) > 0);
+  return (
+    coloured.find((id) => id === lastWorkedOn) ??
+    coloured.sort((a, b) => countColoured(pages[b]) - countColoured(pages[a]))[0]
+  );
+}

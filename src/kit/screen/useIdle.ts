@@ -16,7 +16,7 @@ export function useIdle(ms: number, action: () => void): void {
     if (!showing || !inFront) return;
     const wait = (): void => later.after(ms, act);
     wait();
-    const stopWatching = touches.watch(wait);
+    const stopWatching = touches.watch(({ holding }) => holding || wait());
     return () => {
       stopWatching();
       later.cancel();

@@ -1,17 +1,18 @@
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TIMING } from '@/constants/timing';
 import { type Box, distance, placeAt, type Point } from '@/utils/geometry';
 
 import type { Label } from '../i18n/strings';
-import { Moving, type MovingProps } from '../motion/Moving';
+import { Following, useDragOffset } from './Following';
 import { useButtonRole } from './useButtonRole';
 import { usePressed } from './usePressed';
 import { useTouchTarget } from './useTouchTarget';
 
 /** A finger that has moved this far is carrying the piece. */
 const CARRY_AFTER = 10;
+const HELD_SCALE = 1.12;
+const HOME = { x: 0, y: 0 };
 
 type DraggableProps = {
   /** Where the piece rests, which is also its touch area. */
@@ -23,7 +24,10 @@ type DraggableProps = {
   /** Required, because most two-year-olds cannot drag: a tap must do the same job. */
   readonly onTap: () => void;
   readonly onDown?: () => void;
-  /** The finger's place on the screen, as it carries the piece. */
+  readonly onTop?: boolean;
+  /** Called once, as a finger begins to carry the piece. */
+  readonly onPickUp?: () => void;
+  /** The finger's place on the screen, at each move while it carries the piece. Set no state in it. */
   readonly onCarry?: (at: Point) => void;
   /** Return true to keep the drop; otherwise the piece glides home. A short slide that is not kept is a tap. */
   readonly onDrop: (at: Point) => boolean;
@@ -40,7 +44,9 @@ export function Draggable(props: DraggableProps): ReactElement {
     selected,
     enabled = true,
     onTap,
+    onTop,
     onDown,
+    onPickUp,
     onCarry,
     onDrop,
     base,
@@ -48,18 +54,27 @@ export function Draggable(props: DraggableProps): ReactElement {
   } = props;
   const { pressed: held, land, lift } = usePressed();
   const carrier = useRef<number | null>(null);
-  const [place, setPlace] = useState<Pick<MovingProps, 'to' | 'ms'>>();
+  const offset = useDragOffset();
+  // A kept piece goes home only once its owner has drawn the drop, or it would be seen to jump back first.
+  const [keptDrops, setKeptDrops] = useState(0);
+  useEffect(() => {
+    if (keptDrops > 0) offset.moveTo(HOME);
+  }, [keptDrops, offset]);
 
   const view = useTouchTarget({
     enabled,
+    onTop,
     onDown() {
       land();
       onDown?.();
     },
     onMove({ id, start, at }) {
-      if (distance(start, at) > CARRY_AFTER) carrier.current ??= id;
+      if (carrier.current === null && distance(start, at) > CARRY_AFTER) {
+        carrier.current = id;
+        onPickUp?.();
+      }
       if (carrier.current !== id) return;
-      setPlace({ to: { x: at.x - start.x, y: at.y - start.y }, ms: 0 });
+      offset.moveTo({ x: at.x - start.x, y: at.y - start.y });
       onCarry?.(at);
     },
     onEnd({ id, at }, ending) {
@@ -68,7 +83,8 @@ export function Draggable(props: DraggableProps): ReactElement {
       const kept = wasCarrying && ending !== 'cancel' && onDrop(at);
       if (wasCarrying) {
         carrier.current = null;
-        setPlace({ to: {}, ms: kept ? 0 : TIMING.ease });
+        if (kept) setKeptDrops((count) => count + 1);
+        else offset.glideTo(HOME);
       }
       if (ending === 'tap' && !kept) onTap();
     },
@@ -84,15 +100,11 @@ export function Draggable(props: DraggableProps): ReactElement {
       {...button}
     >
       {base?.(held)}
-      <Moving {...place}>
-        <View style={[styles.piece, held && styles.held]}>{children}</View>
-      </Moving>
+      <Following offset={offset} scale={held ? HELD_SCALE : 1}>
+        {children}
+      </Following>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  raised: { zIndex: 10 },
-  piece: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-  held: { transform: [{ scale: 1.12 }] },
-});
+const styles = StyleSheet.create({ raised: { zIndex: 10 } });

@@ -4,21 +4,22 @@ import { StyleSheet, View } from 'react-native';
 import { type Box, placeAt } from '@/utils/geometry';
 
 import type { Label } from '../i18n/strings';
-import type { Ending, Finger } from './router';
+import type { Ending, Finger, TargetRules } from './target';
 import { useButtonRole } from './useButtonRole';
 import { usePressed } from './usePressed';
 import { useTouchTarget } from './useTouchTarget';
 
-export type TappableProps = {
+export type TappableProps = TargetRules & {
   /** The touch area, in its parent's points. */
   readonly box: Box;
   readonly label: Label;
   readonly testID?: string;
   readonly selected?: boolean;
   readonly enabled?: boolean;
-  readonly onTop?: boolean;
   /** Acts as the finger lands. */
   readonly onDown?: () => void;
+  /** Acts as a stroke that began elsewhere slides onto it. */
+  readonly onEnter?: (finger: Finger) => void;
   /** Acts as the finger lifts. */
   readonly onTap?: () => void;
   /** For a control that also answers strokes or flicks. */
@@ -35,18 +36,23 @@ export function Tappable(props: TappableProps): ReactElement {
     testID,
     selected,
     enabled = true,
-    onTop,
     onDown,
+    onEnter,
     onTap,
-    onMove,
     onEnd,
     children,
+    ...rest
   } = props;
   const { pressed, land, lift } = usePressed();
   const view = useTouchTarget({
+    ...rest,
     enabled,
-    onTop,
-    onMove,
+    onEnter:
+      onEnter &&
+      ((finger) => {
+        land();
+        onEnter(finger);
+      }),
     onDown() {
       land();
       onDown?.();

@@ -1,27 +1,34 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import {
   Gesture,
   GestureDetector,
   GestureHandlerRootView,
   type GestureTouchEvent,
 } from 'react-native-gesture-handler';
-
-import type { Point } from '@/utils/geometry';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { touches } from './touches';
+import { createTouchFeed, type TouchReport } from './touchFeed';
 
-function forEachChanged(report: (id: number, at: Point) => void): (event: GestureTouchEvent) => void {
-  return ({ changedTouches }) => changedTouches.forEach(({ id, x, y }) => report(id, { x, y }));
+const feed = createTouchFeed(touches, Platform.OS === 'ios');
+
+function report(phase: TouchReport['phase'], event: GestureTouchEvent, ended: boolean): void {
+  'worklet';
+  scheduleOnRN(feed, { phase, changed: event.changedTouches, ended });
 }
 
-// It never activates, so scroll views, buttons and the carousel beneath it keep working.
+// It never activates, so scroll views and buttons beneath it keep working.
 const everyFinger = Gesture.Manual()
-  .runOnJS(true)
-  .onTouchesDown(forEachChanged(touches.down))
-  .onTouchesMove(forEachChanged(touches.move))
-  .onTouchesUp(forEachChanged(touches.up))
-  .onTouchesCancelled(touches.cancelAll);
+  .onTouchesDown((event) => report('down', event, false))
+  .onTouchesMove((event) => report('move', event, false))
+  .onTouchesUp((event, gesture) => {
+    const last = event.numberOfTouches === 0;
+    report('up', event, last);
+    // A manual gesture never ends by itself, and only a worklet can end it. Failing cancels no other gesture.
+    if (last) gesture.fail();
+  })
+  .onTouchesCancelled((event) => report('cancel', event, false));
 
 /** The app's one gesture: it feeds every finger to the touch router. */
 export function TouchSurface({ children }: { readonly children: ReactNode }): ReactElement {

@@ -1,27 +1,42 @@
 import { type RefObject, use, useLayoutEffect, useRef } from 'react';
-import useLatestCallback from 'use-latest-callback';
 import type { View } from 'react-native';
 
 import { IsShowingNow } from '../screen/showing';
-import type { Ending, Finger, TouchHandlers } from './router';
+import type { TargetRules, TouchHandlers } from './target';
 import { touches } from './touches';
 
-type TargetOptions = TouchHandlers & { readonly enabled?: boolean; readonly onTop?: boolean };
+type TargetOptions = TouchHandlers & TargetRules & { readonly enabled?: boolean };
 
 /** Makes the view that takes the returned ref a target for fingers, wherever it has moved to. */
 export function useTouchTarget(options: TargetOptions): RefObject<View | null> {
-  const { enabled = true, onTop } = options;
+  const { onTop, backdrop, shortTapOnly } = options;
   const view = useRef<View>(null);
   const isShowingNow = use(IsShowingNow);
-  const measure = useLatestCallback(() =>
-    enabled && isShowingNow() ? (view.current?.getBoundingClientRect() ?? null) : null,
-  );
-  const onDown = useLatestCallback((finger: Finger) => options.onDown?.(finger));
-  const onMove = useLatestCallback((finger: Finger) => options.onMove?.(finger));
-  const onEnd = useLatestCallback((finger: Finger, ending: Ending) => options.onEnd?.(finger, ending));
+  const latest = useRef(options);
+  useLayoutEffect(() => {
+    latest.current = options;
+  });
   useLayoutEffect(
-    () => touches.add({ measure, onTop, onDown, onMove, onEnd }),
-    [measure, onDown, onEnd, onMove, onTop],
+    () =>
+      touches.add({
+        onTop,
+        backdrop,
+        shortTapOnly,
+        measure: () =>
+          latest.current.enabled !== false && isShowingNow()
+            ? (view.current?.getBoundingClientRect() ?? null)
+            : null,
+        onDown: (finger) => latest.current.onDown?.(finger),
+        onEnd: (finger, ending) => latest.current.onEnd?.(finger, ending),
+        // The router reads whether these two are there at all.
+        get onEnter() {
+          return latest.current.onEnter;
+        },
+        get onMove() {
+          return latest.current.onMove;
+        },
+      }),
+    [isShowingNow, onTop, backdrop, shortTapOnly],
   );
   return view;
 }

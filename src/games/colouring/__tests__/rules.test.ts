@@ -6,7 +6,17 @@ import { anyStage, expectRoomy } from '../../../../jest/stages';
 import { layOutColouring } from '../layout';
 import { COLOURS } from '../palette';
 import { PICTURE_IDS, SHEET } from '../pictures';
-import { clear, fill, openPages, praiseFor, regionFinder, regionsOf, savedFrom, undo } from '../rules';
+import {
+  clear,
+  fill,
+  latestPicture,
+  openPages,
+  praiseFor,
+  regionFinder,
+  regionsOf,
+  savedFrom,
+  undo,
+} from '../rules';
 
 const FINGERTIP = 44;
 const SMALLEST_SHEET = 330;
@@ -87,4 +97,18 @@ test('everything is large enough, inside the safe area and apart, on any screen'
       expectRoomy(stage, [sheet, ...swatches, ...Object.values(others)], TOUCH.control);
     }),
   );
+});
+
+test('the latest picture is the one last worked on, or else the most coloured', () => {
+  const pages = openPages({
+    house: { roof: 'red' },
+    fish: { tail: 'red', sand: 'pink' },
+    boat: { sky: 'white' },
+  });
+  expect([null, 'house', 'boat'].map((last) => latestPicture(pages, last))).toEqual([
+    'fish',
+    'house',
+    'fish',
+  ]);
+  expect(latestPicture(openPages({ boat: { sky: 'white' } }), 'boat')).toBeUndefined();
 });
