@@ -36,7 +36,7 @@ module.exports = {
   projects: [
     {
       displayName: 'rules',
-      testMatch: ['<rootDir>/{src,scripts,host}/**/*.test.ts', '!**/*.host.test.ts'],
+      testMatch: ['<rootDir>/{src,scripts,host,plugins}/**/*.test.ts', '!**/*.host.test.ts'],
       setupFiles: ['<rootDir>/jest/seed.ts'],
       moduleNameMapper: {
         ...moduleNameMapper,
