@@ -4,6 +4,7 @@ export { Picture, type PictureSource } from '@/components/Picture';
 export { Tile } from '@/components/Tile';
 export { Writing } from '@/components/Writing';
 
+export { useToday } from './calendar/useToday';
 export { FindBoard, FindGame, REPLIES } from './find/FindBoard';
 export { type Hearable, ListenBoard, ListenOrFind, useInvitation } from './find/ListenOrFind';
 export { ReactingTappable } from './find/ReactingTappable';

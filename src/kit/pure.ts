@@ -9,6 +9,7 @@ export * from '@/utils/geometry';
 export * from '@/utils/grid';
 export * from '@/utils/random';
 
+export * from './calendar/calendar';
 export * from './find/question';
 export * from './game/gameLayout';
 export * from './guides/art/elaBarefoot';
@@ -18,4 +19,6 @@ export * from './guides/poses';
 export * from './motion/moves';
 export * from './screen/stageLayout';
 export * from './touch/nearest';
+export * from './visitors/names';
+export * from './visitors/visitorArt';
 export * from './voice/line';
