@@ -1,7 +1,8 @@
 import { art, type Art, group } from '@/utils/art';
-import type { Box, Point, Size } from '@/utils/geometry';
+import { type Box, inset, type Point, type Size } from '@/utils/geometry';
 
 import type { Frame, Stance } from '../motion/moves';
+import type { Outfit } from './poses';
 
 /** Its parts are drawn about their own origin, which sits `at` a point of the parent and is what they turn on. */
 export type Bone = { readonly name: string; readonly at: Point; readonly parts: readonly RigPart[] };
@@ -11,12 +12,21 @@ export type RigPart = Art | Bone;
 export type Stances = Readonly<Record<string, Stance>>;
 
 export type Face = {
-  readonly eyes: 'open' | 'happy' | 'shut';
-  readonly mouth: 'smile' | 'open' | 'yawn' | 'speaking';
+  readonly eyes: 'open' | 'wide' | 'happy' | 'shut';
+  readonly mouth: 'smile' | 'open' | 'round' | 'yawn' | 'speaking';
 };
 
 /** What a screen may add to a guide. */
-export type Extras = { readonly scarf?: string; readonly carrying?: Art };
+export type Extras = {
+  /** The colour of Bobi's scarf. */
+  readonly scarf?: string;
+  /** Ela's clothes. Left out, she wears her yellow pinafore. */
+  readonly outfit?: Outfit;
+  /** In her hand or his mouth. The drawing's box is scaled to fit, so it should be snug. */
+  readonly carrying?: Art;
+  /** The bottom edge of the drawing's box rests on the head. */
+  readonly hat?: Art;
+};
 
 /** A tree of bones, with the origin on the ground between the feet. */
 export type Rig = (face: Face, extras: Extras) => readonly RigPart[];
@@ -66,8 +76,12 @@ export function partsOf(posture: Posture, extras: Extras, speaking: boolean): re
   return posture.rig(speaking ? { ...posture.face, mouth: 'speaking' } : posture.face, extras);
 }
 
+/** How far a hat or a carried thing may reach outside a posture's bounds. */
+const EXTRAS_REACH = 90;
+
 /** The posture as one still drawing. */
 export function flatten(posture: Posture, extras: Extras = {}, speaking: boolean = false): Art {
   const parts = partsOf(posture, extras, speaking);
-  return art(posture.bounds, ...parts.map((part) => markupOf(part, posture.stances)));
+  const { box, markup } = art(posture.bounds, ...parts.map((part) => markupOf(part, posture.stances)));
+  return { box: extras.hat || extras.carrying ? inset(box, -EXTRAS_REACH) : box, markup };
 }

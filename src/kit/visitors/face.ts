@@ -16,7 +16,8 @@ export function cheek(x: number, y: number, size: number = 1): string {
 /** Shut while resting, and open when pleased. */
 export function smile(x: number, y: number, pleased: boolean, size: number = 1): string {
   const drawn = pleased
-    ? softShape('M-7 0q7 2 14 0q-1 9-7 9t-7-9z', MOUTH, 1.6) + shape('M-4.4 7q4.4-5 8.8 0q-4.4 4-8.8 0z', TONGUE)
+    ? softShape('M-7 0q7 2 14 0q-1 9-7 9t-7-9z', MOUTH, 1.6) +
+      shape('M-4.4 7q4.4-5 8.8 0q-4.4 4-8.8 0z', TONGUE)
     : stroke('M-6 1q6 6 12 0', DARK, 2.4);
   return group(`translate(${x} ${y}) scale(${size})`, drawn);
 }

@@ -12,7 +12,10 @@ function spines(reach: number, count: number, colour: string): string {
     const turn = (-0.08 + share * 0.82) * Math.PI;
     return `L${(-12 - Math.cos(turn) * radius).toFixed(1)} ${(-26 - Math.sin(turn) * radius * 1.08).toFixed(1)}`;
   };
-  const edge = repeat(count, (index) => point(index / count, reach) + point((index + 0.8) / count, reach - 12));
+  const edge = repeat(
+    count,
+    (index) => point(index / count, reach) + point((index + 0.8) / count, reach - 12),
+  );
   return softShape(`M-40-10${edge}L30-40L10-10z`, colour, 4);
 }
 
@@ -38,7 +41,11 @@ export function hedgehog(pleased: boolean): string {
       smile(47, -25, pleased, 0.9),
     ),
     rimmed('M-44-3c0-9 22-9 22 0q0 3-4 3h-14q-4 0-4-3z', fur, shade),
-    rimmed(pleased ? 'M14-16c2-8 22-2 20 6q-2 4-8 2l-9-3q-4-2-3-5z' : 'M4-3c0-9 22-9 22 0q0 3-4 3h-14q-4 0-4-3z', fur, shade),
+    rimmed(
+      pleased ? 'M14-16c2-8 22-2 20 6q-2 4-8 2l-9-3q-4-2-3-5z' : 'M4-3c0-9 22-9 22 0q0 3-4 3h-14q-4 0-4-3z',
+      fur,
+      shade,
+    ),
   ].join('');
 }
 
@@ -63,7 +70,11 @@ export function cat(pleased: boolean): string {
     stroke('M-28-44l11 4M-33-31l13 3M-33-18l10 1', stripe, 4.5),
     shape('M-8-66h32q6 26-15 42q-21-16-17-42z', CREAM),
     stroke('M9-24v18M-9-30v22', stripe, 2.4),
-    rimmed('M-10-4c0-11 19-11 19 0q0 4-5 4h-9q-5 0-5-4zM11-4c0-11 20-11 20 0q0 4-5 4h-10q-5 0-5-4z', CREAM, '#CFC3B6'),
+    rimmed(
+      'M-10-4c0-11 19-11 19 0q0 4-5 4h-9q-5 0-5-4zM11-4c0-11 20-11 20 0q0 4-5 4h-10q-5 0-5-4z',
+      CREAM,
+      '#CFC3B6',
+    ),
     group(`translate(8 -92) rotate(${pleased ? 11 : -2})`, ...head),
   ].join('');
 }

@@ -1,6 +1,15 @@
 import type { Language } from '@/constants/languages';
 
-export const VISITORS = ['hedgehog', 'stork', 'cat', 'tortoise', 'butterfly', 'rabbit', 'frog', 'squirrel'] as const;
+export const VISITORS = [
+  'hedgehog',
+  'stork',
+  'cat',
+  'tortoise',
+  'butterfly',
+  'rabbit',
+  'frog',
+  'squirrel',
+] as const;
 
 export type Visitor = (typeof VISITORS)[number];
 

@@ -12,7 +12,11 @@ export function stork(pleased: boolean): string {
   return [
     stroke('M-2-52l-2 26l2 24M-10-2h22', red, 4.6),
     stroke(pleased ? 'M10-52l4 26l-1 24M8-2h20' : 'M8-52l18 20l-32 4l-3 8', red, 4.6),
-    rimmed('M-46-72c16-24 44-22 58-18c8-4 4-14 1-26c-8-36 44-40 40-8c-2 12-14 14-14 24c4 34-8 52-40 52c-22 0-34-10-45-24z', white, rim),
+    rimmed(
+      'M-46-72c16-24 44-22 58-18c8-4 4-14 1-26c-8-36 44-40 40-8c-2 12-14 14-14 24c4 34-8 52-40 52c-22 0-34-10-45-24z',
+      white,
+      rim,
+    ),
     turned(pleased ? 42 : 0, 10, -76, ...wing),
     softShape(pleased ? 'M50-130l28-10l-26 17l26 2l-29 4z' : 'M50-129l29 12l-30 0z', red, 3.4),
     eye(37, -128, pleased, 0.85),
@@ -35,7 +39,11 @@ export function tortoise(pleased: boolean): string {
     leg(10),
     shape('M-62-28c-2-78 98-78 96 0z', seam),
     softShape('M-25-64l11-7l11 7v15l-11 7l-11-7z', '#E0AE66', 5),
-    softShape('M-34-63v15l-21 9q1-20 12-31zM6-63v15l21 9q-1-20-12-31zM-36-76l8-4l7 2l-9 6zM8-76l-8-4l-7 2l9 6z', shell, 4),
+    softShape(
+      'M-34-63v15l-21 9q1-20 12-31zM6-63v15l21 9q-1-20-12-31zM-36-76l8-4l7 2l-9 6zM8-76l-8-4l-7 2l9 6z',
+      shell,
+      4,
+    ),
     softShape('M-30-41l10 6h-25zM2-41l-10 6h25z', shell, 4),
     stroke('M-62-26h96', '#E0AE66', 11),
     group(
@@ -77,7 +85,8 @@ export function frog(pleased: boolean): string {
   const foot = (x: number, y: number): string =>
     stroke(`M${x} ${y}l-7 6M${x} ${y}l1 7M${x} ${y}l9 5`, shade, 6);
   const mouth = pleased
-    ? softShape('M-20-60q20 6 40 0q-4 17-20 17t-20-17z', MOUTH, 2) + shape('M-10-46q10-10 20 0q-10 6-20 0z', TONGUE)
+    ? softShape('M-20-60q20 6 40 0q-4 17-20 17t-20-17z', MOUTH, 2) +
+      shape('M-10-46q10-10 20 0q-10 6-20 0z', TONGUE)
     : stroke('M-20-59q20 16 40 0', DARK, 2.8);
   return group(
     `translate(0 ${pleased ? -16 : 0})`,

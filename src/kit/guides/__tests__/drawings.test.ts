@@ -1,15 +1,12 @@
-import sharp from 'sharp';
+import { art, dot, slab } from '@/utils/art';
 
-import { art, dot, svgDocument } from '@/utils/art';
-import { inset } from '@/utils/geometry';
-
+import { cutOff, paintedBox } from '../../../../jest/paint';
 import { BOBI_POSTURES } from '../art/bobiPostures';
 import { ELA_POSTURES } from '../art/elaPostures';
 import { bobiArt, elaArt } from '../portraits';
-import { BOBI_POSES, ELA_POSES } from '../poses';
+import { BOBI_POSES, ELA_POSES, OUTFITS } from '../poses';
 import { bone, flatten, isBone, partsOf } from '../rig';
 
-const MARGIN = 40;
 const POSTURES = [
   ...ELA_POSES.map((pose) => [`Ela's ${pose}`, ELA_POSTURES[pose]]),
   ...BOBI_POSES.map((pose) => [`Bobi's ${pose}`, BOBI_POSTURES[pose]]),
@@ -19,40 +16,20 @@ function everyPiece(parts) {
   return parts.flatMap((part) => [part, ...(isBone(part) ? everyPiece(part.parts) : [])]);
 }
 
-/** The box that a drawing's paint really covers. */
-async function paintedBox(drawing) {
-  const box = inset(drawing.box, -MARGIN);
-  const { info } = await sharp(Buffer.from(svgDocument({ ...drawing, box })))
-    .trim({ threshold: 1 })
-    .toBuffer({ resolveWithObject: true });
-  return {
-    x: box.x - info.trimOffsetLeft,
-    y: box.y - info.trimOffsetTop,
-    width: info.width,
-    height: info.height,
-  };
-}
-
-const checked = new Set();
+const THING = art([0, 0, 10, 10], slab(0, 0, 10, 10, 0, '#654321'));
+const HAT = art([0, 0, 10, 10], slab(0, 0, 10, 10, 0, '#abcdef'));
+const SEEN_BOBI = BOBI_POSES.filter((pose) => pose !== 'hide');
 
 describe.each(POSTURES)('%s', (_, posture) => {
   const parts = everyPiece(partsOf(posture, {}, false));
 
   test('is cut off nowhere, whole or in parts', async () => {
-    const clipped = [];
-    for (const drawing of [flatten(posture), ...parts.filter((part) => !isBone(part))]) {
-      if (checked.has(drawing.markup)) continue;
-      checked.add(drawing.markup);
-      const { box } = drawing;
-      const paint = await paintedBox(drawing);
-      const fits =
-        paint.x >= box.x &&
-        paint.y >= box.y &&
-        paint.x + paint.width <= box.x + box.width &&
-        paint.y + paint.height <= box.y + box.height;
-      if (!fits) clipped.push(JSON.stringify({ box, paint }));
-    }
-    expect(clipped).toEqual([]);
+    const dressed = [{}, { hat: HAT, carrying: THING }, ...OUTFITS.map((outfit) => ({ outfit }))];
+    const drawings = dressed.flatMap((extras) => [
+      flatten(posture, extras),
+      ...everyPiece(partsOf(posture, extras, false)).filter((part) => !isBone(part)),
+    ]);
+    expect(await cutOff(drawings)).toEqual([]);
   });
 
   test('moves only bones that its rig has', () => {
@@ -60,11 +37,16 @@ describe.each(POSTURES)('%s', (_, posture) => {
     expect(parts.filter(isBone).map(({ name }) => name)).toEqual(expect.arrayContaining(moved));
   });
 
+  test('swings at most six bones, since each is an animated view on a phone', () => {
+    expect(Object.keys(posture.swing?.stances ?? {}).length).toBeLessThanOrEqual(6);
+  });
+
   test('repeats at most three times a second', () => {
     expect(2 * (posture.swing?.ms ?? Infinity)).toBeGreaterThanOrEqual(1000 / 3);
   });
 
   test('has a moving mouth only while speaking', () => {
+    if (posture === BOBI_POSTURES.hide) return;
     const speech = expect.objectContaining({ name: 'speech' });
     expect(parts).not.toContainEqual(speech);
     expect(everyPiece(partsOf(posture, {}, true))).toContainEqual(speech);
@@ -72,8 +54,8 @@ describe.each(POSTURES)('%s', (_, posture) => {
 });
 
 test('no two poses look the same', () => {
-  const drawings = [...ELA_POSES.map(elaArt), ...BOBI_POSES.map((pose) => bobiArt(pose))];
-  expect(new Set(drawings.map(({ markup }) => markup)).size).toBe(16);
+  const drawings = [...ELA_POSES.map((pose) => elaArt(pose)), ...BOBI_POSES.map((pose) => bobiArt(pose))];
+  expect(new Set(drawings.map(({ markup }) => markup)).size).toBe(POSTURES.length);
 });
 
 test('sleepers do not blink', () => {
@@ -81,11 +63,16 @@ test('sleepers do not blink', () => {
     expect(everyPiece(partsOf(posture, {}, false)).map(({ name }) => name)).not.toContain('blink');
 });
 
-test.each(BOBI_POSES)('Bobi keeps his scarf and what he carries in %s', (pose) => {
-  const carrying = art([0, 0, 10, 10], dot(5, 5, 5, '#654321'));
-  const { markup } = bobiArt(pose, { scarf: '#123456', carrying });
-  expect(markup).toContain('#123456');
-  expect(markup).toContain('#654321');
+test.each(SEEN_BOBI)('Bobi keeps his scarf, his hat and what he carries in %s', (pose) => {
+  const { markup } = bobiArt(pose, { scarf: '#123456', carrying: THING, hat: HAT });
+  for (const colour of ['#123456', '#654321', '#abcdef']) expect(markup).toContain(colour);
+});
+
+test.each(ELA_POSES.filter((pose) => pose !== 'sleep'))('Ela keeps her extras in %s', (pose) => {
+  const { markup } = elaArt(pose, { carrying: THING, hat: HAT });
+  for (const colour of ['#654321', '#abcdef']) expect(markup).toContain(colour);
+  const dressed = [undefined, ...OUTFITS].map((outfit) => elaArt(pose, { outfit }).markup);
+  expect(new Set(dressed).size).toBe(OUTFITS.length + 1);
 });
 
 test('a still turns each bone on its own origin, inside its parent', async () => {

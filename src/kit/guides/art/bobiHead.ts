@@ -1,25 +1,20 @@
-import { art, type Art, dot, group, mirrored, oval, shape, softShape, stroke } from '@/utils/art';
-import { boxAround, fitInside } from '@/utils/geometry';
+import { art, dot, group, mirrored, oval, shape, softShape, stroke } from '@/utils/art';
 
 import { type Bone, bone, type Extras, type Face, type RigPart } from '../rig';
-import { CORAL, DARK, eyes, MOUTH, TONGUE } from './features';
+import { CORAL, DARK, eyes, fitted, MOUTH, TONGUE, worn } from './features';
 
-export const FUR = '#FFF3DF';
-export const FUR_SHADE = '#EBD5B2';
-export const TAN = '#D8975A';
-export const TAN_SHADE = '#C2824A';
+export const FUR = '#FFEFD3';
+export const FUR_SHADE = '#EBCFA3';
+export const FUR_RIM = '#CDA16A';
+export const TAN = '#CC8748';
+export const TAN_SHADE = '#B06E36';
 const PATCH = '#EDBE88';
 const CARRIED_SIZE = 74;
+const HAT_SIZE = 92;
 
-/** A rim of shade keeps his cream coat clear of a cream ground. */
+/** A tan rim keeps his cream coat clear of a cream ground. */
 export function furry(path: string): string {
-  return softShape(path, FUR_SHADE, 4) + shape(path, FUR);
-}
-
-function carried(thing: Art, x: number, y: number): Art {
-  const box = fitInside(thing.box, boxAround({ x, y }, CARRIED_SIZE));
-  const fit = `translate(${box.x} ${box.y}) scale(${box.width / thing.box.width})`;
-  return { box, markup: group(`${fit} translate(${-thing.box.x} ${-thing.box.y})`, thing.markup) };
+  return softShape(path, FUR_RIM, 5) + shape(path, FUR);
 }
 
 const JAW = art(
@@ -31,7 +26,7 @@ const JAW = art(
 
 /** What shows under his upper lip, which is at this point. */
 function mouth(x: number, y: number, face: Face, { carrying }: Extras): RigPart[] {
-  if (carrying) return [carried(carrying, x, y + 29)];
+  if (carrying) return [fitted(carrying, { x, y: y + 29 }, CARRIED_SIZE)];
   if (face.mouth === 'smile') return [];
   return [bone(face.mouth === 'speaking' ? 'speech' : 'mouth', x, y, JAW)];
 }
@@ -44,9 +39,9 @@ function ear(name: string, x: number, y: number, flip: 1 | -1): Bone {
 }
 
 const FRONT_SKULL = art(
-  [-62, -104, 124, 114],
+  [-62, -105, 124, 116],
   furry('M-57-46c0-66 114-66 114 0c4 38-24 52-57 52s-61-14-57-52z'),
-  stroke('M-5-94q0-6 5-8M3-94q2-4 7-5', FUR_SHADE, 3),
+  stroke('M-5-94q0-6 5-8M3-94q2-4 7-5', FUR_RIM, 3),
 );
 
 const FRONT_MARKINGS = art(
@@ -80,13 +75,14 @@ export function frontHead(x: number, y: number, face: Face, extras: Extras): Bon
     bone('gaze', 0, 0, ...features),
     ear('farEar', -37, -84, 1),
     ear('nearEar', 37, -84, -1),
+    ...worn(extras.hat, 2, -82, HAT_SIZE, 6),
   );
 }
 
 const SIDE_SKULL = art(
-  [-44, -90, 130, 102],
+  [-44, -90, 132, 103],
   furry('M-38-34c0-62 84-62 88-12c6 4 14 4 22 6c14 6 10 36-14 41c-14 3-30 7-48 7c-30 0-48-14-48-42z'),
-  stroke('M6-76q-2-6 2-10M14-75q1-5 6-7', FUR_SHADE, 3),
+  stroke('M6-76q-2-6 2-10M14-75q1-5 6-7', FUR_RIM, 3),
   oval(22, -44, 19, 21, PATCH),
   oval(56, -20, 22, 18, '#fff'),
   oval(18, -16, 9, 6, CORAL, 0.35),
@@ -111,5 +107,6 @@ export function sideHead(x: number, y: number, face: Face, extras: Extras): Bone
     ...mouth(52, -16, face, extras),
     SIDE_NOSE,
     ear('nearEar', 0, -68, 1),
+    ...worn(extras.hat, 6, -64, HAT_SIZE, -4),
   );
 }

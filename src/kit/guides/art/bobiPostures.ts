@@ -1,6 +1,9 @@
+import { art, dot, group, shape } from '@/utils/art';
+
 import type { BobiPose } from '../poses';
-import type { Posture, Stances } from '../rig';
-import { curledBobi, seatedBobi, standingBobi, upturnedBobi } from './bobiRig';
+import { bone, type Posture, type Stances } from '../rig';
+import { frontHead } from './bobiHead';
+import { curledBobi, hiddenBobi, seatedBobi, standingBobi, upturnedBobi, wavingBobi } from './bobiRig';
 
 const SEATED = { frame: 'seated', rig: seatedBobi, bounds: [-112, -210, 224, 222] } as const;
 const STANDING = { frame: 'standing', rig: standingBobi } as const;
@@ -14,6 +17,33 @@ function legs(fore: number, farFore: number, hind: number, farHind: number, fore
   };
 }
 
+const NOSE_DOWN: Stances = {
+  ...legs(-4, -26, -6, -22, -8),
+  trunk: { rotate: 11, y: 6 },
+  collar: { rotate: 40, x: -2, y: 16, scale: 0.8 },
+  head: { rotate: 30, x: 8, y: 34 },
+  nearEar: { rotate: -42 },
+  tail: { rotate: 8 },
+};
+
+const SPRAY = art(
+  [-146, -146, 292, 170],
+  ...[-92, -64, -36, -10, 16, 66, 94].map((turn, index) =>
+    group(
+      `rotate(${turn}) translate(0 ${index % 2 ? -116 : -126})`,
+      shape('M0 12c-14-18-6-24 0-24s14 6 0 24z', '#6DB9E4'),
+    ),
+  ),
+);
+
+const EARTH = art(
+  [-190, -90, 200, 104],
+  shape('M-70 8q8-30 34-28t36 28z', '#A9764F'),
+  dot(-112, -26, 7, '#A9764F'),
+  dot(-150, -54, 6, '#A9764F'),
+  dot(-178, -36, 5, '#A9764F'),
+);
+
 export const BOBI_POSTURES: Record<BobiPose, Posture> = {
   sit: { ...SEATED, face: { eyes: 'open', mouth: 'smile' }, stances: { head: { rotate: -3 } } },
   wag: {
@@ -23,10 +53,8 @@ export const BOBI_POSTURES: Record<BobiPose, Posture> = {
     swing: {
       ms: 230,
       stances: {
-        head: { rotate: -5 },
+        head: { rotate: -4 },
         tail: { rotate: -16 },
-        farEar: { rotate: 9 },
-        nearEar: { rotate: -9 },
       },
     },
   },
@@ -44,14 +72,7 @@ export const BOBI_POSTURES: Record<BobiPose, Posture> = {
     ...STANDING,
     bounds: [-120, -170, 264, 182],
     face: { eyes: 'shut', mouth: 'smile' },
-    stances: {
-      ...legs(-4, -26, -6, -22, -8),
-      trunk: { rotate: 11, y: 6 },
-      collar: { rotate: 40, x: -2, y: 16, scale: 0.8 },
-      head: { rotate: 30, x: 8, y: 34 },
-      nearEar: { rotate: -42 },
-      tail: { rotate: 8 },
-    },
+    stances: NOSE_DOWN,
     swing: { ms: 300, stances: { head: { rotate: 25, x: 10, y: 33 }, tail: { rotate: -10 } } },
   },
   run: {
@@ -71,9 +92,7 @@ export const BOBI_POSTURES: Record<BobiPose, Posture> = {
       stances: {
         ...legs(32, 10, -34, -14),
         trunk: { rotate: 4, y: 2 },
-        head: { rotate: -3 },
         nearEar: { rotate: 14 },
-        tail: { rotate: 0 },
       },
     },
   },
@@ -93,7 +112,7 @@ export const BOBI_POSTURES: Record<BobiPose, Posture> = {
     },
     swing: {
       ms: 380,
-      stances: { ...legs(-8, 20, 24, 34), trunk: { rotate: 4, scale: 0.94 }, tail: { rotate: 18 } },
+      stances: { foreleg: { rotate: -10 }, hindLeg: { rotate: 22 }, tail: { rotate: 18 } },
     },
   },
   stretch: {
@@ -112,6 +131,118 @@ export const BOBI_POSTURES: Record<BobiPose, Posture> = {
       tail: { rotate: 6 },
     },
     swing: { ms: 520, stances: { head: { rotate: -43, x: 8, y: -4 }, tail: { rotate: -14 } } },
+  },
+  walk: {
+    ...STANDING,
+    bounds: [-116, -192, 244, 204],
+    face: { eyes: 'open', mouth: 'smile' },
+    stances: {
+      ...legs(-22, 20, 22, -20),
+      trunk: { y: 2 },
+      collar: { rotate: 8, scale: 0.85 },
+      nearEar: { rotate: 6 },
+    },
+    swing: { ms: 260, stances: { ...legs(22, -20, -20, 22), tail: { rotate: 14 } } },
+  },
+  drink: {
+    ...STANDING,
+    bounds: [-120, -170, 268, 190],
+    face: { eyes: 'happy', mouth: 'open' },
+    stances: {
+      ...NOSE_DOWN,
+      head: { rotate: 20, x: 14, y: 34 },
+      nearEar: { rotate: -26 },
+      mouth: { rotate: -22, scaleY: 1.25 },
+    },
+    swing: { ms: 220, stances: { mouth: { rotate: -22, scaleY: 0.7 }, tail: { rotate: -8 } } },
+  },
+  shake: {
+    frame: 'shaking',
+    rig: (face, extras) => [bone('spray', 10, -100, SPRAY), ...standingBobi(face, extras, frontHead)],
+    bounds: [-140, -248, 300, 260],
+    face: { eyes: 'happy', mouth: 'smile' },
+    stances: {
+      ...legs(-10, -20, 14, 4),
+      collar: { scale: 0.85, y: 4 },
+      head: { rotate: -14, y: 4 },
+      farEar: { rotate: 62 },
+      nearEar: { rotate: -62 },
+      tail: { rotate: -12 },
+    },
+    swing: {
+      ms: 180,
+      stances: { head: { rotate: 14, y: 4 }, tail: { rotate: 18 }, spray: { scale: 0.86, rotate: 6 } },
+    },
+  },
+  bark: {
+    ...STANDING,
+    bounds: [-112, -204, 240, 216],
+    face: { eyes: 'happy', mouth: 'open' },
+    stances: {
+      ...legs(-6, -14, 18, 6),
+      trunk: { rotate: -4 },
+      collar: { scale: 0.85 },
+      head: { rotate: -22 },
+      mouth: { scale: 1.3 },
+      nearEar: { rotate: 30 },
+      tail: { rotate: 14 },
+    },
+    swing: {
+      ms: 260,
+      stances: { head: { rotate: -10 }, mouth: { scale: 1.3, scaleY: 0.4 }, tail: { rotate: -4 } },
+    },
+  },
+  pant: {
+    ...SEATED,
+    face: { eyes: 'happy', mouth: 'open' },
+    stances: { head: { rotate: 5 }, mouth: { scale: 1.15, scaleY: 1.35 }, tail: { rotate: 10 } },
+    swing: { ms: 220, stances: { head: { rotate: 5, y: 3 }, mouth: { scale: 1.15, scaleY: 1.1 } } },
+  },
+  paw: {
+    ...SEATED,
+    frame: 'waving',
+    rig: wavingBobi,
+    face: { eyes: 'open', mouth: 'open' },
+    stances: { head: { rotate: 11, x: 4 }, farEar: { rotate: 26 }, foreleg: { rotate: -44, scale: 1.1 } },
+    swing: { ms: 320, stances: { foreleg: { rotate: -70, scale: 1.1 }, tail: { rotate: 16 } } },
+  },
+  jump: {
+    ...STANDING,
+    bounds: [-140, -260, 270, 272],
+    face: { eyes: 'happy', mouth: 'open' },
+    stances: {
+      ...legs(-44, -62, 52, 34),
+      trunk: { rotate: -28, y: -44 },
+      collar: { rotate: 16, scale: 0.85 },
+      head: { rotate: 14 },
+      nearEar: { rotate: 56 },
+    },
+    swing: { ms: 320, stances: { trunk: { rotate: -20, y: -8 }, nearEar: { rotate: 90 } } },
+  },
+  dig: {
+    frame: 'digging',
+    rig: (face, extras) => [...standingBobi(face, extras), bone('earth', 96, 0, EARTH)],
+    bounds: [-116, -180, 268, 196],
+    face: { eyes: 'open', mouth: 'smile' },
+    stances: {
+      ...legs(-64, -24, -12, -28, -8),
+      trunk: { rotate: 20, y: 8 },
+      collar: { scale: 0.8 },
+      head: { rotate: -2, x: 8, y: -2 },
+      nearEar: { rotate: -8 },
+    },
+    swing: {
+      ms: 180,
+      stances: { foreleg: { rotate: -6, y: -8 }, farForeleg: { rotate: -72, y: -8 }, tail: { rotate: -18 } },
+    },
+  },
+  hide: {
+    frame: 'hidden',
+    rig: hiddenBobi,
+    bounds: [-62, -168, 124, 180],
+    face: { eyes: 'shut', mouth: 'smile' },
+    stances: { tail: { rotate: -8 } },
+    swing: { ms: 260, stances: { tail: { rotate: -56 } } },
   },
   sleep: {
     frame: 'curled',

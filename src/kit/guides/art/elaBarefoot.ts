@@ -1,7 +1,9 @@
 import { type Art, art, mirrored, stroke } from '@/utils/art';
 
-import { flatten, type Posture } from '../rig';
-import { flesh, SKIN_SHADE, standingEla } from './elaRig';
+import { flatten } from '../rig';
+import { flesh, reach } from './elaArm';
+import { SKIN_SHADE } from './elaHead';
+import { elaPosture } from './elaRig';
 
 const BARE_LEGS = art(
   [-70, -140, 140, 142],
@@ -19,9 +21,13 @@ const BARE_LEGS = art(
   ),
 );
 
-const BAREFOOT: Posture = {
-  frame: 'barefoot',
-  rig: standingEla('spread', 'spread', BARE_LEGS),
+const SPREAD = reach([32, 20], [68, 32], 'spread');
+
+const BAREFOOT = elaPosture({
+  view: 'front',
+  near: SPREAD,
+  far: SPREAD,
+  legs: BARE_LEGS,
   bounds: [-165, -356, 330, 384],
   face: { eyes: 'open', mouth: 'open' },
   stances: {
@@ -29,12 +35,10 @@ const BAREFOOT: Posture = {
     head: { scale: 0.8 },
     blink: { y: -6, scale: 1.18 },
     mouth: { y: 3 },
-    nearArm: { rotate: -58 },
-    nearForearm: { rotate: -14, scale: 1.15 },
-    farArm: { rotate: 58 },
-    farForearm: { rotate: 14, scale: 1.15 },
+    nearForearm: { scale: 1.15 },
+    farForearm: { scale: 1.15 },
   },
-};
+});
 
 /** Ela with bare legs, spread arms and wide-set features, so that a small finger can tell her parts apart. */
 export function barefootElaArt(): Art {
