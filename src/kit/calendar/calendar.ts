@@ -13,7 +13,7 @@ const DAY_MS = 86_400_000;
 /** Whole months, as children are taught: spring is March to May, or September to November in the south. */
 export function seasonOn(date: Date, southern: boolean): Season {
   const monthsSinceSpring = (date.getMonth() - MARCH + (southern ? 6 : 12)) % 12;
-  return SEASONS[Math.floor(monthsSinceSpring / 3)];
+  return SEASONS[Math.floor(monthsSinceSpring / 3)] as Season;
 }
 
 /** The local hour at which each light begins, for a middle latitude. */
@@ -32,7 +32,7 @@ export function daylightAt(date: Date, season: Season): Daylight {
 /** They take turns by local date. There are eight, so a child who plays only on Sundays meets them all too. */
 export function visitorOn(date: Date): Visitor {
   const day = Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / DAY_MS;
-  return VISITORS[Math.abs(day) % VISITORS.length];
+  return VISITORS[Math.abs(day) % VISITORS.length] as Visitor;
 }
 
 export function todayAt(date: Date, southern: boolean): Today {
