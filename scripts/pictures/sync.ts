@@ -1,4 +1,4 @@
-import { mkdirSync, rmSync } from 'node:fs';
+import { mkdirSync, readFileSync, rmSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
 import { icons as noto } from '@iconify-json/noto';
@@ -27,6 +27,13 @@ function notoSvg(file: string): string | undefined {
   );
 }
 
+/** What Noto lacks is drawn here, as `drawings/<name>.svg`. */
+function svgOf(file: string): string | undefined {
+  const folder = join(__dirname, 'drawings');
+  const own = listAssets(folder).find((name) => name.replace(/\.svg$/, '.webp') === file);
+  return own ? readFileSync(join(folder, own), 'utf8') : notoSvg(file);
+}
+
 function describeUnknown(file: string, importer: string): string {
   const words = basename(file, '.webp').split('-');
   const sharedWords = (name: string): number => words.filter((word) => name.split('-').includes(word)).length;
@@ -38,7 +45,7 @@ function describeUnknown(file: string, importer: string): string {
   return `${importer} imports "${file}", which is not <a Noto name>.webp.${hint}`;
 }
 
-/** Makes `pictureDir` hold exactly the Noto pictures that the code under `sourceDir` imports. */
+/** Makes `pictureDir` hold exactly the pictures that the code under `sourceDir` imports. */
 export async function syncPictures(sourceDir: string, pictureDir: string): Promise<SyncReport> {
   mkdirSync(pictureDir, { recursive: true });
   const imported = findAssetImports(sourceDir, 'pictures');
@@ -47,7 +54,7 @@ export async function syncPictures(sourceDir: string, pictureDir: string): Promi
 
   for (const [file, importer] of imported) {
     if (present.includes(file)) continue;
-    const svg = notoSvg(file);
+    const svg = svgOf(file);
     if (!svg) {
       report.problems.push(describeUnknown(file, importer));
       continue;
@@ -56,8 +63,8 @@ export async function syncPictures(sourceDir: string, pictureDir: string): Promi
     report.rendered.push(file);
   }
 
-  // Only a Noto picture is removed, since only that can be made again.
-  report.removed = present.filter((file) => !imported.has(file) && notoSvg(file));
+  // Only a picture that can be made again is removed.
+  report.removed = present.filter((file) => !imported.has(file) && svgOf(file));
   for (const file of report.removed) rmSync(join(pictureDir, file));
   return report;
 }

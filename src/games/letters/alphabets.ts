@@ -11,22 +11,23 @@ import cow from '@assets/pictures/cow.webp';
 import crescentMoon from '@assets/pictures/crescent-moon.webp';
 import duck from '@assets/pictures/duck.webp';
 import elephant from '@assets/pictures/elephant.webp';
+import ferry from '@assets/pictures/ferry.webp';
 import fish from '@assets/pictures/fish.webp';
 import fox from '@assets/pictures/fox.webp';
 import giraffe from '@assets/pictures/giraffe.webp';
 import grapes from '@assets/pictures/grapes.webp';
 import horse from '@assets/pictures/horse.webp';
 import kite from '@assets/pictures/kite.webp';
+import ladyBeetle from '@assets/pictures/lady-beetle.webp';
 import leafyGreen from '@assets/pictures/leafy-green.webp';
 import lemon from '@assets/pictures/lemon.webp';
 import leopard from '@assets/pictures/leopard.webp';
 import locomotive from '@assets/pictures/locomotive.webp';
-import luggage from '@assets/pictures/luggage.webp';
 import mountain from '@assets/pictures/mountain.webp';
-import musicalNote from '@assets/pictures/musical-note.webp';
 import nestWithEggs from '@assets/pictures/nest-with-eggs.webp';
-import owl from '@assets/pictures/owl.webp';
+import octopus from '@assets/pictures/octopus.webp';
 import penguin from '@assets/pictures/penguin.webp';
+import pomegranate from '@assets/pictures/pomegranate.webp';
 import princess from '@assets/pictures/princess.webp';
 import rabbit from '@assets/pictures/rabbit.webp';
 import redApple from '@assets/pictures/red-apple.webp';
@@ -70,13 +71,13 @@ export const ALPHABETS: Record<Language, readonly Letter[]> = {
     letter('f', 'F', 'f', fish),
     letter('g', 'G', 'g', grapes),
     letter('h', 'H', 'h', horse),
-    letter('i', 'I', 'i', softIceCream),
+    letter('i', 'I', 'i', ladyBeetle),
     letter('j', 'J', 'j', beverageBox),
     letter('k', 'K', 'k', kite),
     letter('l', 'L', 'l', lemon),
     letter('m', 'M', 'm', crescentMoon),
     letter('n', 'N', 'n', nestWithEggs),
-    letter('o', 'O', 'o', owl),
+    letter('o', 'O', 'o', octopus),
     letter('p', 'P', 'p', penguin),
     letter('q', 'Q', 'q', princess),
     letter('r', 'R', 'r', rabbit),
@@ -106,7 +107,7 @@ export const ALPHABETS: Record<Language, readonly Letter[]> = {
     letter('k', 'K', 'k', cat),
     letter('l', 'L', 'l', lemon),
     letter('m', 'M', 'm', banana),
-    letter('n', 'N', 'n', musicalNote),
+    letter('n', 'N', 'n', pomegranate),
     letter('o', 'O', 'o', bus),
     letter('o-umlaut', 'Ö', 'ö', duck),
     letter('p', 'P', 'p', tangerine),
@@ -116,7 +117,7 @@ export const ALPHABETS: Record<Language, readonly Letter[]> = {
     letter('t', 'T', 't', rabbit),
     letter('u', 'U', 'u', airplane),
     letter('u-umlaut', 'Ü', 'ü', grapes),
-    letter('v', 'V', 'v', luggage),
+    letter('v', 'V', 'v', ferry),
     letter('y', 'Y', 'y', star),
     letter('z', 'Z', 'z', giraffe),
   ],
