@@ -1,11 +1,8 @@
-import { CAST, mostTakes } from './cast';
 import type { Cue } from './cues';
 import { digest } from './digest';
-import { readable } from './english';
+import { engineOf } from './engines';
 import type { Library, Rendered } from './library';
-import { leadInOf } from './reading';
-import { isUnderstood } from './recognition';
-import { turkishPhonemes } from './turkish';
+import { isGoodTake } from './recognition';
 
 const ADVICE = {
   missing: 'has no clip. Run `npm run voice`.',
@@ -20,10 +17,8 @@ const ADVICE = {
 type Fault = keyof typeof ADVICE;
 
 /** Changes whenever the first take of a cue would sound different. */
-export function recipeOf({ language, speaker, words }: Cue): string {
-  const reading = language === 'tr' ? turkishPhonemes(words) : readable(words);
-  const leadIn = leadInOf(words, language) ?? '';
-  return digest(JSON.stringify([words, leadIn + reading, CAST[language][speaker]]));
+export function recipeOf(cue: Cue): string {
+  return digest(JSON.stringify(engineOf(cue.language).ingredientsOf(cue)));
 }
 
 function faultOf(name: string, cue: Cue | undefined, library: Library): Fault | undefined {
@@ -60,7 +55,7 @@ export function renderingOf(cue: Cue, library: Library): Rendered | undefined {
 export function nextTake(cue: Cue, library: Library): number | undefined {
   const best = renderingOf(cue, library);
   if (best) {
-    const done = best.takes >= mostTakes(cue.language) || isUnderstood(cue.words, best.heard, cue.language);
+    const done = best.takes >= engineOf(cue.language).takes[cue.language] || isGoodTake(cue, best);
     return done ? undefined : best.takes;
   }
   const fault = faultOf(cue.name, cue, library);

@@ -5,18 +5,23 @@ import { dirname, join, relative } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { describeFaults, findFaults, nextTake, renderingOf } from './audit';
+import { serveBooth } from './booth/server';
+import { TakeStore } from './booth/takeStore';
 import { cuesOf, findLines, type Cue } from './cues';
+import { engineOf } from './engines';
 import { Library } from './library';
 import { startModels } from './models/bridge';
 import { installModels } from './models/install';
+import { recheck } from './recheck';
 import { recordingSheet, takeInRecordings } from './recordings';
 import { renderCues } from './render';
-import { recognitionReport, type Hearing } from './report';
+import { describeMisheard, describeTotals, type HeardCue } from './report';
 import { openStudio } from './studio';
 
 const ROOT = join(__dirname, '..', '..');
+const CLIPS = join(ROOT, 'assets', 'voice');
+const ORIGINALS = join(ROOT, 'recordings');
 const SHEET = join(ROOT, '.cache', 'recording-sheet.csv');
-const FULL_WINDOW_SECONDS = 30;
 
 function countFrom(option: string, text: string): number {
   if (!/^[1-9]\d*$/.test(text)) throw new Error(`--${option} takes a whole number above 0, not "${text}".`);
@@ -40,54 +45,52 @@ async function render(
   ['ffmpeg', 'espeak-ng', 'python3'].forEach(requireProgram);
   installModels();
   const end = Date.now() + minutes * 60_000;
-  const studios = Array.from({ length: threads }, () => openStudio(scratch));
+  const processes = Array.from({ length: threads }, startModels);
   try {
+    for (const engine of new Set(cues.map(({ language }) => engineOf(language))))
+      await Promise.all(processes.map(engine.load));
+    const studios = processes.map((models) => openStudio(models, scratch));
     return await renderCues(cues, library, studios, () => {
       console.log(`${waiting()} to go`);
       return Date.now() < end;
     });
   } finally {
-    studios.forEach((studio) => studio.close());
+    processes.forEach((models) => models.close());
   }
 }
 
-/** A second opinion: an even sample of the shipped clips, heard the slow, standard way. */
-async function recheck(cues: Cue[], library: Library, every: number, threads: number): Promise<Hearing[]> {
-  installModels();
-  const shipped = cues.filter(({ name }) => library.has(name)).sort((a, b) => a.name.localeCompare(b.name));
-  const waiting = shipped.filter((_, index) => index % every === 0);
-  const hearings: Hearing[] = [];
-
-  async function listen(): Promise<void> {
-    const models = startModels();
-    for (let cue = waiting.pop(); cue; cue = waiting.pop()) {
-      const [heard = ''] = await models.hear([library.fileOf(cue.name)], cue.language, FULL_WINDOW_SECONDS);
-      hearings.push({ cue, heard });
-    }
-    models.close();
-  }
-
-  await Promise.all(Array.from({ length: threads }, listen));
-  return hearings;
+async function openBooth(cues: Cue[]): Promise<void> {
+  requireProgram('ffmpeg');
+  const { url } = await serveBooth(cues, new TakeStore(CLIPS, ORIGINALS));
+  console.log(`The recording booth is at ${url}\nOriginals are saved in ${ORIGINALS}. Ctrl+C stops it.`);
 }
 
 async function main(scratch: string): Promise<void> {
-  const { values } = parseArgs({
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
     options: {
       recordings: { type: 'string' },
       recheck: { type: 'string' },
+      retake: { type: 'boolean' },
+      only: { type: 'string', multiple: true, default: [''] },
       minutes: { type: 'string' },
       threads: { type: 'string', default: '2' },
     },
   });
+  const command = positionals.join(' ');
+  if (command && command !== 'booth')
+    throw new Error(`There is no command "${command}". The only one is booth.`);
   const threads = countFrom('threads', values.threads);
   const minutes = values.minutes === undefined ? Infinity : countFrom('minutes', values.minutes);
   const cues = cuesOf(findLines(join(ROOT, 'src')));
-  const library = new Library(join(ROOT, 'assets', 'voice'));
+  const chosen = cues.filter(({ name }) => values.only.some((start) => name.startsWith(start)));
+  if (chosen.length === 0) throw new Error('--only takes the start of a clip name, such as tr/garden.');
+  if (command) return openBooth(chosen);
+  const library = new Library(CLIPS);
 
   if (values.recheck !== undefined) {
-    const hearings = await recheck(cues, library, countFrom('recheck', values.recheck), threads);
-    console.log(recognitionReport(hearings).join('\n'));
+    const hearings = await recheck(chosen, library, countFrom('recheck', values.recheck), threads);
+    console.log([...describeMisheard(hearings), ...describeTotals(hearings)].join('\n'));
     return;
   }
 
@@ -101,14 +104,19 @@ async function main(scratch: string): Promise<void> {
   }
   mkdirSync(dirname(SHEET), { recursive: true });
   writeFileSync(SHEET, recordingSheet(cues, library));
-  errors.push(...(await render(cues, library, scratch, threads, minutes)), ...describeFaults(cues, library));
+  const wanted = values.retake ? chosen : chosen.filter((cue) => nextTake(cue, library) === 0);
+  errors.push(
+    ...(await render(wanted, library, scratch, threads, minutes)),
+    ...describeFaults(cues, library),
+  );
 
-  const hearings = cues.flatMap((cue) => {
-    const rendering = renderingOf(cue, library);
-    return rendering ? [{ cue, heard: rendering.heard }] : [];
-  });
+  const hearingsOf = (some: Cue[]): HeardCue[] =>
+    some.flatMap((cue) => {
+      const rendering = renderingOf(cue, library);
+      return rendering ? [{ cue, ...rendering }] : [];
+    });
   const recorded = cues.filter(({ name }) => library.entryOf(name)?.source === 'recorded').length;
-  console.log(recognitionReport(hearings).join('\n'));
+  console.log([...describeMisheard(hearingsOf(wanted)), ...describeTotals(hearingsOf(cues))].join('\n'));
   console.log(`Recorded by a person: ${recorded} of ${cues.length}. The sheet is ${relative(ROOT, SHEET)}.`);
   if (errors.length > 0) throw new Error(errors.join('\n'));
 }

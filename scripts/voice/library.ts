@@ -23,6 +23,7 @@ const EntryShape = v.variant('source', [
     source: v.literal('rendered'),
     ...shared,
     heard: v.string(),
+    languageOdds: v.optional(v.number()),
     takes: v.number(),
     recipe: v.string(),
   }),

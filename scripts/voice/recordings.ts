@@ -1,16 +1,18 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { basename, extname, join, relative, resolve, sep } from 'node:path';
 
+import { statusOf } from './booth/queue';
 import type { Cue } from './cues';
 import type { Library } from './library';
 import { master } from './master';
 
+const RECORDED = { waiting: 'no', changed: 'with other words', recorded: 'yes' };
+
 /** A spreadsheet of every line, for whoever records them. The byte order mark makes Excel read Turkish. */
 export function recordingSheet(cues: readonly Cue[], library: Library): string {
-  const rows = cues.map(({ name, language, speaker, words }) => {
-    const entry = library.entryOf(name);
-    const recorded = entry?.source !== 'recorded' ? 'no' : entry.words === words ? 'yes' : 'with other words';
-    return [language, speaker, `${name}.wav`, words, recorded];
+  const rows = cues.map((cue) => {
+    const { name, language, speaker, words } = cue;
+    return [language, speaker, `${name}.wav`, words, RECORDED[statusOf(cue, library)]];
   });
   const table = [['language', 'speaker', 'save as', 'words', 'recorded'], ...rows.sort()];
   const text = table.map((row) => row.map((cell) => `"${cell.replaceAll('"', '""')}"`).join());

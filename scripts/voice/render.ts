@@ -3,7 +3,7 @@ import type { Language } from '@/constants/languages';
 import { nextTake, recipeOf, renderingOf } from './audit';
 import type { Cue } from './cues';
 import type { Library } from './library';
-import { errorRate } from './recognition';
+import { badnessOf, type Hearing } from './recognition';
 
 /** Whisper decodes several clips at once for little more than the cost of one. */
 const BATCH_SIZE = 6;
@@ -11,8 +11,7 @@ const BATCH_SIZE = 6;
 export interface Studio {
   /** Renders a finished clip and gives its path. */
   perform(cue: Cue, take: number): Promise<string>;
-  hear(files: readonly string[], language: Language): Promise<string[]>;
-  close(): void;
+  hear(files: readonly string[], language: Language): Promise<Hearing[]>;
 }
 
 interface Job {
@@ -20,25 +19,40 @@ interface Job {
   readonly take: number;
 }
 
-/** Every line gets a clip before any gets a retake. A batch is of one language and of lines alike in length. */
+/** Every line gets a clip before any gets a retake, and the worst are taken again first. */
 function nextBatch(cues: readonly Cue[], library: Library): Job[] {
   const jobs = cues
     .flatMap((cue) => {
       const take = nextTake(cue, library);
-      return take === undefined ? [] : [{ cue, take }];
+      const best = renderingOf(cue, library);
+      return take === undefined ? [] : [{ cue, take, urgency: best ? badnessOf(cue, best) / take : 0 }];
     })
-    .sort((a, b) => a.take - b.take || a.cue.words.length - b.cue.words.length);
+    // Whisper pads a batch to its longest clip, so first takes go by length.
+    .sort(
+      (a, b) =>
+        Math.sign(a.take) - Math.sign(b.take) ||
+        b.urgency - a.urgency ||
+        a.cue.words.length - b.cue.words.length,
+    );
   return jobs.filter(({ cue }) => cue.language === jobs[0]?.cue.language).slice(0, BATCH_SIZE);
 }
 
-function keepBetter({ cue, take }: Job, file: string, heard: string, library: Library): void {
-  const { name, words, language } = cue;
+function keepBetter({ cue, take }: Job, file: string, hearing: Hearing, library: Library): void {
+  const { name, words } = cue;
+  const { heard, languageOdds } = hearing;
   const best = renderingOf(cue, library);
   const takes = take + 1;
-  if (best && errorRate(words, best.heard, language) <= errorRate(words, heard, language)) {
+  if (best && badnessOf(cue, best) <= badnessOf(cue, hearing)) {
     library.note(name, { ...best, takes });
   } else {
-    library.store(name, file, { source: 'rendered', words, heard, takes, recipe: recipeOf(cue) });
+    library.store(name, file, {
+      source: 'rendered',
+      words,
+      heard,
+      languageOdds,
+      takes,
+      recipe: recipeOf(cue),
+    });
   }
 }
 
@@ -55,17 +69,19 @@ export async function renderCues(
   async function renderBatch(batch: readonly Job[], studio: Studio): Promise<void> {
     batch.forEach(({ cue }) => free.delete(cue));
     const made: { job: Job; file: string }[] = [];
-    for (const job of batch) {
-      await studio.perform(job.cue, job.take).then(
-        (file) => made.push({ job, file }),
-        (error: Error) => errors.push(`${job.cue.name} could not be rendered. ${error.message}`),
-      );
-    }
+    await Promise.all(
+      batch.map((job) =>
+        studio.perform(job.cue, job.take).then(
+          (file) => made.push({ job, file }),
+          (error: Error) => errors.push(`${job.cue.name} could not be rendered. ${error.message}`),
+        ),
+      ),
+    );
     if (!made[0]) return;
     const files = made.map(({ file }) => file);
-    const transcripts = await studio.hear(files, made[0].job.cue.language);
+    const hearings = await studio.hear(files, made[0].job.cue.language);
     made.forEach(({ job, file }, index) => {
-      keepBetter(job, file, transcripts[index] ?? '', library);
+      keepBetter(job, file, hearings[index] ?? { heard: '' }, library);
       free.add(job.cue);
     });
   }

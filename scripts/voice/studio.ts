@@ -1,34 +1,23 @@
 import { join } from 'node:path';
 
-import { deliveryOf } from './cast';
 import type { Cue } from './cues';
+import { engineOf } from './engines';
 import { master, SAMPLE_RATE } from './master';
-import { startModels } from './models/bridge';
-import { readingOf } from './reading';
+import type { Models } from './models/bridge';
 import type { Studio } from './render';
 
-/** Whisper's usual 30 s window is nearly all padding here, and costs about nine times as much. */
-const SHORT_WINDOW_SECONDS = 6;
+/** Whisper's usual 30 s window is nearly all padding here, and costs about ten times as much. */
+const QUICK_CHECK = { model: 'whisper', window: 5, beams: 2 };
 
-/** Kokoro and Whisper on one thread, working in the folder `scratch`. */
-export function openStudio(scratch: string): Studio {
-  const models = startModels();
-
+/** The chosen engines and Whisper small, working in the folder `scratch`. */
+export function openStudio(models: Models, scratch: string): Studio {
   async function perform(cue: Cue, take: number): Promise<string> {
-    const delivery = deliveryOf(cue.language, cue.speaker, take);
     const clip = join(scratch, `${cue.name.replace('/', '-')}.m4a`);
     const samples = `${clip}.raw`;
-    await models.speak(readingOf(cue.words, cue.language, delivery.accent), delivery, samples);
-    const source = ['-f', 'f32le', '-ar', String(SAMPLE_RATE), '-i', samples];
-    const effects = [`asetrate=${Math.round(SAMPLE_RATE * delivery.formants)}`];
-    if (delivery.tempo) effects.push(`atempo=${delivery.tempo}`);
-    await master(source, clip, effects);
+    const effects = await engineOf(cue.language).speak(models, cue, take, samples);
+    await master(['-f', 'f32le', '-ar', String(SAMPLE_RATE), '-i', samples], clip, effects);
     return clip;
   }
 
-  return {
-    perform,
-    hear: (files, language) => models.hear(files, language, SHORT_WINDOW_SECONDS),
-    close: models.close,
-  };
+  return { perform, hear: (files, language) => models.ask('listener', { files, language, ...QUICK_CHECK }) };
 }

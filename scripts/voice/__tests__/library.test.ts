@@ -3,8 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { findFaults } from '../audit';
-import { mostTakes } from '../cast';
 import type { Cue } from '../cues';
+import { engineOf } from '../engines';
 import { Library } from '../library';
 import { recordingSheet, takeInRecordings } from '../recordings';
 import { renderCues, type Studio } from '../render';
@@ -36,8 +36,11 @@ function render(cues: Cue[], say = (cue: Cue, _take: number) => cue.words, goOn 
       writeFileSync(file, say(cue, take));
       return file;
     },
-    hear: async (files) => files.map((file) => readFileSync(file, 'utf8')),
-    close() {},
+    hear: async (files) =>
+      files.map((file) => {
+        const heard = readFileSync(file, 'utf8');
+        return { heard, languageOdds: heard.startsWith('¿') ? 0 : 1 };
+      }),
   };
   return renderCues(cues, open(), [studio, studio], goOn);
 }
@@ -77,8 +80,13 @@ test('a misheard line keeps its best take, and is not tried for ever', async () 
   const mumble = (_: Cue, take: number) => (take === 1 ? 'A red bell.' : 'Hmm.');
   await render([ball], mumble);
   await render([ball], mumble);
-  expect(performed).toHaveLength(mostTakes('en'));
+  expect(performed).toHaveLength(engineOf('en').takes.en);
   expect(clipOf(ball)).toBe('A red bell.');
+});
+
+test('a take with the right words is made again if it sounds foreign', async () => {
+  await render([ball], (cue, take) => (take === 0 ? `¿${cue.words}` : cue.words));
+  expect([performed.length, clipOf(ball)]).toEqual([2, ball.words]);
 });
 
 test('a run that is stopped goes on from the next take', async () => {

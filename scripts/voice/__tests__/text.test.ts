@@ -3,11 +3,11 @@ import fc from 'fast-check';
 import { bobi, declareLines, ela } from '@/kit/voice/line';
 
 import { cuesOf } from '../cues';
-import { readable, toKokoroSymbols } from '../english';
-import { readingOf } from '../reading';
+import { readable, toKokoroSymbols } from '../engines/english';
+import { readingOf } from '../engines/reading';
 import { errorRate, isUnderstood } from '../recognition';
-import { recognitionReport } from '../report';
-import { turkishPhonemes } from '../turkish';
+import { describeMisheard, describeTotals } from '../report';
+import { turkishPhonemes } from '../engines/turkish';
 
 const turkishText = fc.string({ unit: fc.constantFrom(...'abcçdefgğhıijklmnoöprsştuüvyzİIÇĞ 3,!') });
 
@@ -41,10 +41,11 @@ describe('scoring a transcript', () => {
 
   test('the report lists misheard lines and a share for each language', () => {
     const cues = cuesOf(Object.values(declareLines('a', { cat: ela('A cat.', 'Kedi.') })));
-    expect(recognitionReport(cues.map((cue) => ({ cue, heard: 'kedi' })))).toEqual([
-      'en/a-cat: "A cat." was heard as "kedi" (100.0%)',
-      'tr: 1 of 1 understood (100.0%)',
-      'en: 0 of 1 understood (0.0%)',
+    const hearings = cues.map((cue) => ({ cue, heard: 'kedi', takenFor: 'tr' }));
+    expect(describeMisheard(hearings)).toEqual(['en/a-cat: "A cat." was heard as "kedi" (100.0%)']);
+    expect(describeTotals(hearings)).toEqual([
+      'tr: 1 of 1 understood, 0.0% of letters wrong, 1 taken for tr',
+      'en: 0 of 1 understood, 100.0% of letters wrong, 0 taken for en',
     ]);
   });
 });

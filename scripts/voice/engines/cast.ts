@@ -49,7 +49,7 @@ interface Variation {
 }
 
 /** Kokoro has no seed, so a misheard line is said again at another pace or with other sounds. */
-const VARIATIONS: Record<Language, readonly Variation[]> = {
+export const VARIATIONS: Record<Language, readonly Variation[]> = {
   tr: [
     { pace: 1 },
     { pace: 1.05, tint: ['ff_siwis', 'ff_siwis', 'ff_siwis'], accent: { ı: 'ɨ', r: 'r', o: 'ɔ' } },
@@ -60,10 +60,6 @@ const VARIATIONS: Record<Language, readonly Variation[]> = {
   ],
   en: [{ pace: 1 }, { pace: 0.92 }, { pace: 1.08 }, { pace: 1.16 }],
 };
-
-export function mostTakes(language: Language): number {
-  return VARIATIONS[language].length;
-}
 
 /** How a speaker says a line in the given take, counted from 0. */
 export function deliveryOf(language: Language, speaker: Speaker, take: number): Delivery {

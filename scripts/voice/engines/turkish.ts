@@ -1,4 +1,4 @@
-import { spellOut } from './words';
+import { spellOut } from '../words';
 
 /** Another reading of a letter, tried when a take is misheard. */
 export type Accent = Readonly<Record<string, string>>;

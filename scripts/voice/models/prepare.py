@@ -1,4 +1,4 @@
-"""Downloads the two models into the given folder, in the form that bridge.py loads."""
+"""Downloads the two models into the given folder, in the form that kokoro.py and listener.py load."""
 
 import shutil
 import sys
