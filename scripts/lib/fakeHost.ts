@@ -92,7 +92,7 @@ export type Media = Record<'picture' | 'video' | 'sound', Buffer>;
 
 /** Puts an item's files on the host, as `<id>/<version>/tr.mp4` and so on, and gives its catalog entry. */
 export function stock(
-  { files }: FakeHost,
+  { files }: Pick<FakeHost, 'files'>,
   media: Media,
   item: Pick<CatalogItem, 'id' | 'kind'> & Partial<CatalogItem>,
 ): CatalogItem {
