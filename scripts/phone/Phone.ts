@@ -26,7 +26,8 @@ export class Phone extends Runtime {
     const view = this.views
       .showing()
       .find(({ props }) => props.testID === name || props.accessibilityLabel === name);
-    if (!view) throw new Error([`${name} is not among ${this.handles().join(', ')}`, ...this.errors].join('\n'));
+    if (!view)
+      throw new Error([`${name} is not among ${this.handles().join(', ')}`, ...this.errors].join('\n'));
     return view;
   }
 
@@ -41,14 +42,21 @@ export class Phone extends Runtime {
     const unsized = this.views.takeUnsized();
     for (const { tag, name, fiber } of unsized) {
       const frame = this.views.boxOf(tag);
-      if (name === 'RNCSafeAreaProvider') this.views.sendEvent(fiber, 'topInsetsChange', { frame, insets: NO_INSETS });
+      if (name === 'RNCSafeAreaProvider')
+        this.views.sendEvent(fiber, 'topInsetsChange', { frame, insets: NO_INSETS });
       else this.views.sendEvent(fiber, 'topLayout', { layout: frame });
     }
     if (ms > first) await this.wait(ms - first);
   }
 
   finger(phase: keyof typeof TOUCH, spot: Spot, id: number = 0): void {
-    const touch = (finger: number, { x, y }: Point): object => ({ id: finger, x, y, absoluteX: x, absoluteY: y });
+    const touch = (finger: number, { x, y }: Point): object => ({
+      id: finger,
+      x,
+      y,
+      absoluteX: x,
+      absoluteY: y,
+    });
     const at = this.locate(spot);
     this.fingers.set(id, at);
     const allTouches = [...this.fingers].map(([finger, point]) => touch(finger, point));

@@ -68,9 +68,13 @@ export class Runtime {
     const nativeModuleProxy = Object.fromEntries(modules.map(([name, own]) => [name, nativeModule(own)]));
 
     // What Hermes lacks, so that a use of it fails here too.
-    vm.runInContext('delete globalThis.console; delete globalThis.WebAssembly; delete Array.prototype.toSorted', global);
+    vm.runInContext(
+      'delete globalThis.console; delete globalThis.WebAssembly; delete Array.prototype.toSorted',
+      global,
+    );
     global.Date = new Proxy(global.Date, {
-      construct: (date, args, subclass) => Reflect.construct(date, args.length ? args : [date.now()], subclass),
+      construct: (date, args, subclass) =>
+        Reflect.construct(date, args.length ? args : [date.now()], subclass),
     });
     global.Date.now = () => startsAt.getTime() + clock.now;
     Object.assign(global, clock.globals(), {

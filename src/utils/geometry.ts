@@ -44,6 +44,18 @@ export function overlaps(a: Box, b: Box): boolean {
   return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
 }
 
+/** The smallest box that holds both. */
+export function boxHolding(a: Box, b: Box): Box {
+  const x = Math.min(a.x, b.x);
+  const y = Math.min(a.y, b.y);
+  return {
+    x,
+    y,
+    width: Math.max(a.x + a.width, b.x + b.width) - x,
+    height: Math.max(a.y + a.height, b.y + b.height) - y,
+  };
+}
+
 /** The largest box of this shape that fits in the area, centred. */
 export function fitInside(shape: Size, area: Box): Box {
   const scale = Math.min(area.width / shape.width, area.height / shape.height);

@@ -28,7 +28,10 @@ export function expoGlobal(device: DeviceState, languageTag: string, others: Rec
     ExponentConstants: { manifest: '{}', executionEnvironment: 'bare' },
     ExpoFontLoader: { getLoadedFonts: () => [] },
     ExpoImage: { Image: unusedClass() },
-    ExpoLocalization: { getLocales: () => [{ languageTag }], getCalendars: () => [{ timeZone: 'Europe/Istanbul' }] },
+    ExpoLocalization: {
+      getLocales: () => [{ languageTag }],
+      getCalendars: () => [{ timeZone: 'Europe/Istanbul' }],
+    },
     ExpoSplashScreen: { hide: () => (device.splashShowing = false) },
     ExpoKeepAwake: {
       activate: async (tag: string) => device.keptAwakeBy.add(tag),
@@ -39,7 +42,10 @@ export function expoGlobal(device: DeviceState, languageTag: string, others: Rec
   };
   return {
     modules: Object.fromEntries(
-      Object.entries(modules).map(([name, own]) => [name, nativeModule(Object.assign(new ExpoEmitter(), own))]),
+      Object.entries(modules).map(([name, own]) => [
+        name,
+        nativeModule(Object.assign(new ExpoEmitter(), own)),
+      ]),
     ),
     EventEmitter: ExpoEmitter,
     NativeModule: unusedClass(),

@@ -53,7 +53,8 @@ export function fileSystemModule(disk: Disk, host: Host, toAppBytes: ToAppBytes)
       const { uri } = this;
       const handle = {
         offset: mode === 'wa' ? contents(uri).length : 0,
-        readBytes: (length: number) => toAppBytes(contents(uri).subarray(handle.offset, handle.offset + length)),
+        readBytes: (length: number) =>
+          toAppBytes(contents(uri).subarray(handle.offset, handle.offset + length)),
         writeBytes(bytes: Uint8Array) {
           disk.set(uri, Buffer.concat([contents(uri).subarray(0, handle.offset), bytes]));
           handle.offset += bytes.length;

@@ -41,7 +41,12 @@ export function audioModule(clock: Clock, log: MediaLog): object {
     setPlaybackRate(): void {}
     remove(): void {}
   }
-  return { AudioPlayer, AudioRecorder: unusedClass(), AudioPlaylist: unusedClass(), AudioStream: unusedClass() };
+  return {
+    AudioPlayer,
+    AudioRecorder: unusedClass(),
+    AudioPlaylist: unusedClass(),
+    AudioStream: unusedClass(),
+  };
 }
 
 export function videoModule(clock: Clock, log: MediaLog, exists: (uri: string) => boolean): object {

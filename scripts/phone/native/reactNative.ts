@@ -36,7 +36,11 @@ function iosModules(screen: Size): Record<string, object> {
 }
 
 /** React Native's own modules. An unlisted one is missing, as on a phone that lacks it. */
-export function coreModules(platform: Platform, screen: Size, onError: Reply<unknown>): Record<string, object> {
+export function coreModules(
+  platform: Platform,
+  screen: Size,
+  onError: Reply<unknown>,
+): Record<string, object> {
   return {
     ...(platform === 'android' ? androidModules(screen) : iosModules(screen)),
     AppState: withConstants({ initialAppState: 'active' }),
@@ -45,7 +49,9 @@ export function coreModules(platform: Platform, screen: Size, onError: Reply<unk
     I18nManager: withConstants({ isRTL: false }),
     StatusBarManager: withConstants({ HEIGHT: 0 }),
     ExceptionsManager: { reportException: ({ message }: { message: string }) => onError(message) },
-    NativeMicrotasksCxx: { queueMicrotask: (run: () => void) => void Promise.resolve().then(run).catch(onError) },
+    NativeMicrotasksCxx: {
+      queueMicrotask: (run: () => void) => void Promise.resolve().then(run).catch(onError),
+    },
     NativeReactNativeFeatureFlagsCxx: {},
     NativeIdleCallbacksCxx: {},
     [platform === 'ios' ? 'NativeAnimatedTurboModule' : 'NativeAnimatedModule']: {},
@@ -64,7 +70,12 @@ export function communityModules(screen: Size, records: Map<string, string>): Re
   return {
     RNCAsyncStorage: {
       multiGet: (keys: string[], reply: (error: null, found: unknown) => void) =>
-        later(() => reply(null, Array.from(keys, (key) => [key, records.get(key) ?? null]))),
+        later(() =>
+          reply(
+            null,
+            Array.from(keys, (key) => [key, records.get(key) ?? null]),
+          ),
+        ),
       multiSet(pairs: [string, string][], reply: Reply<null>) {
         for (const [key, value] of pairs) records.set(key, value);
         later(() => reply(null));
@@ -75,7 +86,11 @@ export function communityModules(screen: Size, records: Map<string, string>): Re
       },
     },
     RNCNetInfo: {
-      getCurrentState: async () => ({ type: 'wifi', isConnected: true, details: { isConnectionExpensive: false } }),
+      getCurrentState: async () => ({
+        type: 'wifi',
+        isConnected: true,
+        details: { isConnectionExpensive: false },
+      }),
     },
     RNCSafeAreaContext: withConstants({
       initialWindowMetrics: { insets: NO_INSETS, frame: { x: 0, y: 0, ...screen } },

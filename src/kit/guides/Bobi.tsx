@@ -5,7 +5,12 @@ import { Guide, type GuideProps } from './Guide';
 import { BOBI_SHAPE, type BobiPose } from './poses';
 import { type Extras, restingBounds } from './rig';
 
-const BOBI = { speaker: 'bobi', bounds: restingBounds(BOBI_SHAPE), pace: 1.17 } as const;
+const BOBI = {
+  speaker: 'bobi',
+  bounds: restingBounds(BOBI_SHAPE),
+  pace: 1.17,
+  postures: BOBI_POSTURES,
+} as const;
 
 type BobiProps = GuideProps & Extras & { readonly pose?: BobiPose };
 

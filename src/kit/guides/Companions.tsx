@@ -13,6 +13,7 @@ import { Ela } from './Ela';
 import { lines } from './lines';
 import { bubbleBoxIn, pairBoxes } from './pairLayout';
 import type { BobiPose, ElaPose } from './poses';
+import type { Extras } from './rig';
 import { Squash } from './Squash';
 import { useGuideStrings } from './strings';
 import { usePose } from './usePose';
@@ -77,6 +78,8 @@ export type CompanionsProps = {
   readonly ela?: ElaPose;
   readonly bobi?: BobiPose;
   readonly scarf?: string;
+  readonly elaExtras?: Extras;
+  readonly bobiExtras?: Extras;
   readonly still?: boolean;
   /** Shown in a speech bubble: above the pair inside `box`, or in `bubbleBox`. */
   readonly wanted?: Wanted | null;
@@ -86,7 +89,7 @@ export type CompanionsProps = {
 };
 
 export function Companions(props: CompanionsProps): ReactElement {
-  const { box, ela, bobi, scarf, still, wanted, bubbleBox, onTap } = props;
+  const { box, ela, bobi, scarf, elaExtras, bobiExtras, still, wanted, bubbleBox, onTap } = props;
   const t = useGuideStrings();
   const speaker = useSpeaker();
   const [elaAnswer, answerAsEla] = useAnswers(ELA_ANSWERS);
@@ -98,10 +101,10 @@ export function Companions(props: CompanionsProps): ReactElement {
   return (
     <>
       <GuideButton box={boxes.bobi} label={t('bobi')} testID="guide-dog" onTap={onTap ?? answerAsBobi}>
-        {(within) => <Bobi box={within} pose={bobiPose} scarf={scarf} still={still} />}
+        {(within) => <Bobi box={within} pose={bobiPose} scarf={scarf} still={still} {...bobiExtras} />}
       </GuideButton>
       <GuideButton box={boxes.ela} label={t('ela')} testID="guide-girl" onTap={onTap ?? answerAsEla}>
-        {(within) => <Ela box={within} pose={elaPose} still={still} />}
+        {(within) => <Ela box={within} pose={elaPose} still={still} {...elaExtras} />}
       </GuideButton>
       {wanted && <Bubble key={wanted.id} box={bubbleBox ?? bubbleBoxIn(box)} wanted={wanted} />}
     </>

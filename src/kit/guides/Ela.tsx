@@ -5,7 +5,7 @@ import { Guide, type GuideProps } from './Guide';
 import { ELA_SHAPE, type ElaPose } from './poses';
 import { type Extras, restingBounds } from './rig';
 
-const ELA = { speaker: 'ela', bounds: restingBounds(ELA_SHAPE), pace: 1 } as const;
+const ELA = { speaker: 'ela', bounds: restingBounds(ELA_SHAPE), pace: 1, postures: ELA_POSTURES } as const;
 
 type ElaProps = GuideProps & Extras & { readonly pose?: ElaPose };
 

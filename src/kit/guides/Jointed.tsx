@@ -1,116 +1,63 @@
-import { memo, type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
+import isEqual from 'fast-deep-equal';
+import { createContext, memo, type ReactElement, type ReactNode, use, useMemo, useState } from 'react';
 
 import type { Point } from '@/utils/geometry';
 
-import type { Move, Stance } from '../motion/moves';
+import type { Stance } from '../motion/moves';
 import { Joint, Part } from '../motion/puppet';
-import {
-  type Bone,
-  type Extras,
-  isBone,
-  type RigPart,
-  partsOf,
-  placed,
-  type Posture,
-  type Stances,
-} from './rig';
+import { AHEAD } from './gaze';
+import { isJoint, type JointLayer, jointNames, type Layer, layersOf } from './layers';
+import { type Extras, partsOf, type Posture } from './rig';
 
 const ORIGIN = { x: 0, y: 0 };
 const POSE_MS = 340;
 const GAZE_MS = 180;
 
-/** Bones of these names move by themselves. */
-const LIFE: Readonly<Record<string, Move>> = {
-  breath: { frames: [{}, { scaleY: 1.018, scaleX: 1.006 }, {}], ms: 3600, loop: true },
-  blink: { frames: [{}, { at: 0.94 }, { at: 0.965, scaleY: 0.1 }, {}], ms: 4300, loop: true },
-  speech: { frames: [{}, { scaleY: 0.3 }, { scaleY: 0.85 }, { scaleY: 0.4 }, {}], ms: 760, loop: true },
-};
+/** Where the guide looks, as the drawing sees it. A context, so that only the eyes render for it. */
+export const Gaze = createContext<Point>(AHEAD);
 
-type LimbProps = {
-  readonly bone: Bone;
-  readonly stances: Stances;
-  readonly ms: number;
-  readonly pace: number;
-};
-
-const Drawn = memo(Part);
-
-function draw(parts: readonly RigPart[], motion: Omit<LimbProps, 'bone'>): ReactNode {
-  let drawings = 0;
-  return parts.map((part) =>
-    isBone(part) ? <Limb key={part.name} bone={part} {...motion} /> : <Drawn key={drawings++} art={part} />,
-  );
+function looking(stance: Stance, gaze: Point): Stance {
+  return { ...stance, x: (stance.x ?? 0) + 7 * gaze.x, y: (stance.y ?? 0) + 4 * gaze.y };
 }
 
-function Limb({ bone, ...motion }: LimbProps): ReactElement {
-  const { stances, ms, pace } = motion;
-  const move = useMemo(() => {
-    const life = LIFE[bone.name];
-    return life && { ...life, ms: life.ms * pace, frames: life.frames.map((frame) => placed(bone, frame)) };
-  }, [bone, pace]);
+function Limb({ name, to, move, layers }: JointLayer): ReactElement {
+  const eyes = name === 'gaze';
+  const children = useMemo(() => draw(layers), [layers]);
   return (
-    <Joint
-      pivot={ORIGIN}
-      to={placed(bone, stances[bone.name])}
-      ms={bone.name === 'gaze' ? GAZE_MS : ms}
-      move={move}
-    >
-      {draw(bone.parts, motion)}
+    <Joint pivot={ORIGIN} to={eyes ? looking(to, use(Gaze)) : to} ms={eyes ? GAZE_MS : POSE_MS} move={move}>
+      {children}
     </Joint>
   );
 }
 
-/** Counts the swings of a posture, from zero as it is taken. Easing each from the last means none ever jumps. */
-function useSwings(posture: Posture, swinging: boolean): number {
-  const [count, setCount] = useState({ posture, swings: 0 });
-  if (count.posture !== posture) setCount({ posture, swings: 0 });
-  useEffect(() => {
-    const { swing } = count.posture;
-    if (!swing || !swinging) return;
-    const next = { ...count, swings: count.swings + 1 };
-    const timer = setTimeout(() => setCount(next), count.swings === 0 ? POSE_MS : swing.ms);
-    return () => clearTimeout(timer);
-  }, [count, swinging]);
-  return count.swings;
+// A new posture renders only the limbs that it changes.
+const MemoLimb = memo(Limb, isEqual);
+const MemoPart = memo(Part, isEqual);
+
+function draw(layers: readonly Layer[]): ReactNode {
+  let drawings = 0;
+  return layers.map((layer) =>
+    isJoint(layer) ? <MemoLimb key={layer.name} {...layer} /> : <MemoPart key={drawings++} art={layer} />,
+  );
 }
 
-function looking(stances: Stances, gaze: Point): Stances {
-  if (gaze.x === 0 && gaze.y === 0) return stances;
-  const head: Stance = { ...stances.head, rotate: (stances.head?.rotate ?? 0) + 3 * gaze.x };
-  return { ...stances, head, gaze: { x: 7 * gaze.x, y: 4 * gaze.y } };
-}
-
-type JointedProps = Extras & {
+type JointedProps = {
   readonly posture: Posture;
+  readonly extras: Extras;
   readonly speaking: boolean;
-  readonly swinging: boolean;
-  readonly gaze: Point;
-  /** -1 where the drawing is mirrored. */
-  readonly flip: number;
-  /** Stretches breaths and blinks, so that the two guides are never in step. */
+  /** All of this guide's postures. */
+  readonly postures: Readonly<Record<string, Posture>>;
   readonly pace: number;
 };
 
-export function Jointed({
-  posture,
-  scarf,
-  carrying,
-  speaking,
-  swinging,
-  gaze,
-  flip,
-  pace,
-}: JointedProps): ReactNode {
-  const parts = useMemo(
-    () => partsOf(posture, { scarf, carrying }, speaking),
-    [posture, scarf, carrying, speaking],
+/** A guide's limbs. They ease between postures of one frame, and breathe, blink, speak and swing with no render. */
+export function Jointed({ posture, extras, speaking, postures, pace }: JointedProps): ReactNode {
+  const [firstPosture, setFirstPosture] = useState<Posture | null>(posture);
+  if (firstPosture && firstPosture !== posture) setFirstPosture(null);
+  const swingDelayMs = firstPosture === posture ? 0 : POSE_MS;
+  const joints = useMemo(() => jointNames(postures, posture.frame), [postures, posture.frame]);
+  return useMemo(
+    () => draw(layersOf(partsOf(posture, extras, speaking), posture, joints, { pace, swingDelayMs })),
+    [posture, extras, speaking, joints, pace, swingDelayMs],
   );
-  const swings = useSwings(posture, swinging);
-  const { swing } = posture;
-  const stances = swings % 2 === 1 ? { ...posture.stances, ...swing?.stances } : posture.stances;
-  return draw(parts, {
-    stances: looking(stances, { x: gaze.x * flip, y: gaze.y }),
-    ms: swing && swings > 0 ? swing.ms : POSE_MS,
-    pace,
-  });
 }

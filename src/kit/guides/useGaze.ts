@@ -1,17 +1,20 @@
-import { type RefObject, startTransition, useEffect, useState } from 'react';
+import { type RefObject, startTransition, use, useEffect, useState } from 'react';
 import type { View } from 'react-native';
 
 import { distance, type Point } from '@/utils/geometry';
 
+import { IsShowingNow } from '../screen/showing';
 import { useLater } from '../screen/useLater';
 import { touches } from '../touch/touches';
 import { AHEAD, gazeToward } from './gaze';
+import type { Facing } from './poses';
 
 const LINGER_MS = 900;
 
 /** Follows the finger that moved last, and comes back to the front a moment after it lifts. */
-export function useGaze(view: RefObject<View | null>, watching: boolean): Point {
+export function useGaze(view: RefObject<View | null>, watching: boolean, facing: Facing): Point {
   const [gaze, setGaze] = useState(AHEAD);
+  const isShowingNow = use(IsShowingNow);
   const later = useLater();
   useEffect(() => {
     if (!watching) return;
@@ -24,14 +27,17 @@ export function useGaze(view: RefObject<View | null>, watching: boolean): Point 
     };
     const stop = touches.watch(({ phase, finger }) => {
       if (phase === 'up' || phase === 'cancel') return later.after(LINGER_MS, () => look(AHEAD));
+      if (!isShowingNow()) return;
       later.cancel();
       if (phase === 'down' || !box) box = view.current?.getBoundingClientRect();
-      if (box?.width) look(gazeToward(finger.at, box));
+      if (!box?.width) return;
+      const { x, y } = gazeToward(finger.at, box);
+      look({ x: facing === 'left' ? -x : x, y });
     });
     return () => {
       stop();
       look(AHEAD);
     };
-  }, [view, watching, later]);
+  }, [view, watching, facing, isShowingNow, later]);
   return gaze;
 }

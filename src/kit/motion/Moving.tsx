@@ -50,7 +50,7 @@ function animationStyle(move: Move, calm: boolean, unit: number): object | null 
       animationDelay: move.delayMs ?? 0,
       animationTimingFunction: move.easing ?? 'ease-in-out',
       animationIterationCount: move.loop ? 'infinite' : 1,
-      animationFillMode: 'both',
+      animationFillMode: move.waitsInStance ? 'forwards' : 'both',
     }
   );
 }

@@ -18,6 +18,8 @@ export type Move = {
   readonly frames: readonly Frame[];
   readonly ms: number;
   readonly delayMs?: number;
+  /** During the delay the view keeps its `to` stance, and not the first frame. */
+  readonly waitsInStance?: boolean;
   readonly easing?: Easing;
   readonly loop?: boolean;
   /** Played in place of `frames` under reduce motion. Left out, only the frames' fading is kept. */

@@ -20,28 +20,30 @@ type PuppetProps = {
   readonly box: Box;
   /** The part of the drawings' own space that `box` shows. Parts may reach outside it. */
   readonly bounds: Box;
+  readonly mirrored?: boolean;
   readonly children: ReactNode;
 };
 
 /** A jointed drawing: `Part`s and `Joint`s inside it are all measured in the drawings' own units. */
-export function Puppet({ box, bounds, children }: PuppetProps): ReactElement {
+export function Puppet({ box, bounds, mirrored, children }: PuppetProps): ReactElement {
   const fitted = fitInside(bounds, box);
   const unit = fitted.width / bounds.width;
   const space = useMemo(() => ({ bounds, unit }), [bounds, unit]);
   return (
-    <View style={[placeAt(fitted), styles.untouchable]}>
+    <View style={[placeAt(fitted), styles.untouchable, mirrored && styles.mirrored]}>
       <PuppetSpace value={space}>{children}</PuppetSpace>
     </View>
   );
 }
 
 /** Draws the art where its own bounds put it. */
-export function Part({ art }: { readonly art: Art }): ReactElement {
+export function Part({ art, testID }: { readonly art: Art; readonly testID?: string }): ReactElement {
   const space = use(PuppetSpace);
   const { width, height } = art.box;
   return (
     <Drawing
       art={art}
+      testID={testID}
       box={{ ...toPoints(art.box, space), width: width * space.unit, height: height * space.unit }}
     />
   );
@@ -52,4 +54,7 @@ export function Joint({ pivot, ...motion }: Omit<MovingProps, 'box' | 'unit'>): 
   return <Moving {...motion} unit={space.unit} pivot={pivot && toPoints(pivot, space)} />;
 }
 
-const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  untouchable: { pointerEvents: 'none' },
+  mirrored: { transform: [{ scaleX: -1 }] },
+});
