@@ -43,13 +43,13 @@ test('acceptance 4: Limit reached', async ({ app, fingers, parent }) => {
   await fingers.tap('back');
   await parent.wait(FADE_MS);
   await parent.sees('screen-times-up');
+  await expect(app.see('limit-note')).toContainText('15 minutes');
   expect(await usedSeconds(app)).toBe(900);
   await fingers.tap({ x: 400, y: 250 });
   await parent.wait(30_000);
   await parent.sees('screen-times-up');
   await expect(app.page.getByRole('button')).toHaveCount(1);
-  await parent.passGate('screen-grant');
-  expect(await app.heard()).toEqual(['voice/en/times-up-enough']);
+  await expect.poll(() => app.heard()).toEqual(['voice/en/times-up-enough', 'voice/en/times-up-goodbye']);
 });
 
 test('acceptance 5: Grant extra time', async ({ app, parent }) => {
@@ -181,6 +181,7 @@ test('a lowered limit warns first and ends play, and +15 is then 15 more minutes
   await parent.press('open-settings');
   await parent.press('grant-15');
   await expect(app.see('used-today')).toHaveText('20 of 35 minutes');
+  await expect(app.see('extra-today')).toHaveText('Extra time today: 15 min');
   await parent.go('back', 'screen-garden');
 });
 
@@ -195,6 +196,97 @@ test("a crash with the day used up comes back to Time's Up", async ({ app, page,
     await expect(app.see('screen-times-up')).toBeVisible({ timeout: 100 });
   }).toPass();
   await expect(app.see('dusk')).toHaveCount(0);
+});
+
+test('a grant acts once, stays under the finger, is listed and can be undone', async ({
+  app,
+  fingers,
+  parent,
+}) => {
+  await parent.launch(playedToday(20 * 60, 30));
+  await parent.passGate('screen-settings');
+  await app.see('grant-30').scrollIntoViewIfNeeded();
+  const spot = await fingers.locate('grant-30');
+  await fingers.tap(spot);
+  await expect(app.see('used-today')).toHaveText('20 of 60 minutes');
+  await fingers.tap(spot);
+  await parent.wait(500);
+  expect(await fingers.locate('grant-30')).toEqual(spot);
+  await expect(app.see('change-grant')).toHaveText([/\+30 min at 09:00/]);
+  await parent.press('undo-grant');
+  await expect(app.see('used-today')).toHaveText('20 of 30 minutes');
+  await expect(app.see('undo-grant')).toHaveCount(0);
+  await expect(app.see('week')).toHaveAccessibleName(/^Thursday: 0 minutes, .*Wednesday: 20 minutes$/);
+});
+
+test('a parent ends play for today, gives five minutes more, and undoes it all', async ({ app, parent }) => {
+  await parent.launch(playedToday(600, null));
+  await parent.passGate('screen-settings');
+  await parent.press('end-today');
+  await parent.press('end-today');
+  await expect(app.see('used-today')).toContainText('no limit');
+  await parent.press('end-today');
+  await parent.go('back', 'dusk');
+  await parent.restart();
+  await parent.passGate('screen-grant');
+  await parent.go('grant-5', 'screen-garden');
+  await parent.passGate('screen-settings');
+  await expect(app.see('used-today')).toHaveText('10 of 15 minutes');
+  await parent.press('undo-end');
+  await expect(app.see('used-today')).toContainText('no limit');
+});
+
+test('two minutes before the limit the light warms, and Ela says so once', async ({ app, page, parent }) => {
+  const warnings = async () => (await app.heard()).filter((sound) => sound.endsWith('restSoon')).length;
+  await parent.launch(playedToday(770));
+  await parent.go('hotspot-tent', 'screen-tent');
+  await playUntil(app, 779);
+  await expect(app.see('evening-light')).toHaveCount(0);
+  await parent.wait(2000);
+  await parent.sees('evening-light');
+  await parent.wait(9000);
+  await expect.poll(warnings).toBe(1);
+  await parent.go('back', 'screen-garden');
+  await page.clock.fastForward(20_000);
+  await parent.wait(10_000);
+  expect(await warnings()).toBe(1);
+  await parent.openGate();
+  await expect(app.see('evening-light')).toHaveCount(0);
+});
+
+test('in a book only the light changes', async ({ app, parent }) => {
+  await parent.launch(playedToday(770));
+  await parent.go('hotspot-tree', 'screen-tree');
+  await parent.go('book-kite', 'page-1');
+  await parent.wait(22_000);
+  await parent.sees('evening-light');
+  expect((await app.heard()).join()).not.toContain('restSoon');
+});
+
+test("after a night on Time's Up, coming back to the app opens the Garden", async ({ app, parent }) => {
+  await parent.launch(playedToday(900), new Date('2027-03-10T23:59:50'));
+  await parent.wait(15_000);
+  await parent.sees('screen-times-up');
+  await app.setInBackground(true);
+  await app.setInBackground(false);
+  await parent.sees('screen-garden');
+});
+
+test('midnight inside the fade says no goodbye and writes nothing on the new day', async ({
+  app,
+  page,
+  parent,
+}) => {
+  await playLastSecond(app, parent, 'piano');
+  await parent.wait(1000);
+  await parent.sees('dusk');
+  await app.forgetHeard();
+  await page.clock.setSystemTime(new Date('2027-03-10T23:59:59'));
+  await parent.wait(FADE_MS + 3000);
+  await parent.sees('screen-times-up');
+  expect(await app.heard()).toEqual([]);
+  expect((await app.saved('usage')).days).toMatchObject([{ date: '2027-03-10' }]);
+  await parent.go({ x: 400, y: 250 }, 'screen-garden');
 });
 
 test("leaving the app during the fade comes back to Time's Up", async ({ app, parent }) => {

@@ -1,4 +1,5 @@
-import { ANSWER, CARD } from '../src/screens/parent-gate/measures';
+import { ANSWERS, KEY, KEYPAD } from '../src/screens/parent-gate/measures';
+import { PRIVACY_POLICY } from '../src/screens/about/privacyPolicy';
 import { MORNING, playedToday, test } from './support/parent';
 import { expect } from './support/test';
 
@@ -24,13 +25,51 @@ test('only one finger, held for 2 s, opens the question', async ({ app, fingers,
   await expect(app.see(await parent.rightAnswer())).toBeEnabled();
   expect(await app.sounding()).toEqual([]);
   // The toddler simulation assumes these sizes.
-  expect(await app.see('gate-card').boundingBox()).toMatchObject(CARD);
-  expect(
-    await app
-      .see(/^gate-answer/)
-      .first()
-      .boundingBox(),
-  ).toMatchObject({ width: ANSWER.width, height: ANSWER.height });
+  expect(await app.see('gate-card').boundingBox()).toMatchObject(ANSWERS.card);
+  expect(await app.see(await parent.rightAnswer()).boundingBox()).toMatchObject(KEY);
+});
+
+test('a hold beside a resting thumb says at once to use one finger', async ({ app, fingers, parent }) => {
+  await parent.launch();
+  await fingers.down({ x: 838, y: 250 }, 1);
+  await fingers.down('grown-up');
+  await expect(app.see('grown-up-hint')).toContainText('use one finger');
+  await parent.wait(2500);
+  await expect(app.see('screen-gate')).toHaveCount(0);
+});
+
+test('after a wrong answer it is typed, through a restart, until a parent passes', async ({
+  app,
+  fingers,
+  parent,
+}) => {
+  await parent.launch();
+  await parent.openGate();
+  await parent.answerWrongly();
+  await expect(app.see(/^gate-key-/)).toHaveCount(10);
+  await expect(app.see(/^gate-answer-/)).toHaveCount(0);
+  expect(await app.see('gate-card').boundingBox()).toMatchObject(KEYPAD.card);
+
+  await parent.restart();
+  await parent.openGate();
+  await expect(app.see('gate-card')).not.toContainText('Not that one');
+  await parent.wait(1100);
+  await parent.type(9);
+  await expect(app.see('gate-typed')).toHaveText('9');
+  await fingers.tap('gate-erase');
+  await parent.type(await parent.product());
+  await parent.sees('screen-settings');
+  await parent.wait(500);
+
+  await parent.go('back', 'screen-garden');
+  await parent.openGate();
+  await parent.wait(1100);
+  await parent.go(await parent.rightAnswer(), 'screen-settings');
+  await expect(app.see('always-type')).not.toBeChecked();
+  await parent.press('always-type');
+  await parent.go('back', 'screen-garden');
+  await parent.openGate();
+  await parent.sees('gate-key-0');
 });
 
 test('hasty and two-finger touches do nothing; a touch outside, or 20 s, closes it', async ({
@@ -70,18 +109,21 @@ test('acceptance 6: Gate lockout', async ({ app, page, parent }) => {
   await parent.wait(29_000);
   await expect(app.see('gate-locked')).toContainText(' 1 s');
   await parent.wait(1100);
-  await parent.sees('gate-question');
+  await parent.sees('screen-garden');
 
   await test.step('and neither a restart nor a clock turned back makes it shorter or longer', async () => {
+    await parent.openGate();
     for (let miss = 0; miss < 3; miss++) await parent.answerWrongly();
     await parent.wait(15_000);
     await page.clock.setSystemTime(MORNING.getTime() - 86_400_000);
     await parent.restart();
     await parent.openGate();
     await parent.sees('gate-locked');
-    await parent.wait(13_500);
-    await parent.sees('gate-question');
+    await parent.wait(14_000);
+    await parent.sees('screen-garden');
   });
+  await parent.passGate('screen-settings');
+  await expect(app.see('last-locked')).toContainText('10 March at 09:00');
 });
 
 test('a keyboard, by roles alone, gets from the Garden to a setting', async ({ app, page, parent }) => {
@@ -124,9 +166,10 @@ test('the second half of a double tap on the answer changes no setting', async (
   const isControl = ({ x, y }: typeof spot) => !!document.elementFromPoint(x, y)?.closest('[tabindex]');
   await expect(app.see('echo-shield')).toBeVisible();
   expect(await app.page.evaluate(isControl, spot)).toBe(false);
+  const before = await app.saved('settings');
   await fingers.tap(spot);
   await parent.wait(500);
-  expect(await app.saved('settings')).toBeUndefined();
+  expect(await app.saved('settings')).toEqual(before);
   await expect(app.see('echo-shield')).toHaveCount(0);
 });
 
@@ -150,6 +193,37 @@ test('a pass lasts one visit', async ({ app, page, parent }) => {
   expect(page.url()).toBe(new URL(app.url).href);
   await parent.restart();
   await parent.sees('screen-garden');
+});
+
+test('a note tells of the limit until Settings has been opened, and blocks nothing', async ({
+  app,
+  parent,
+}) => {
+  await parent.launch();
+  await expect(app.see('limit-note')).toContainText('30 minutes');
+  await parent.go('hotspot-tent', 'screen-tent');
+  await parent.go('back', 'screen-garden');
+  await parent.wait(7000);
+  await expect(app.see('limit-note')).toHaveCount(0);
+  await parent.restart();
+  await parent.sees('limit-note');
+  await parent.passGate('screen-settings');
+  await parent.restart();
+  await parent.sees('grown-up');
+  await expect(app.see('limit-note')).toHaveCount(0);
+});
+
+test('the app and the site give the same privacy policy, with no link', async ({ app, page, parent }) => {
+  await parent.launch();
+  await parent.passGate('screen-settings');
+  await parent.press('open-about');
+  await expect(app.see('screen-about').locator('[dir]')).toContainText(
+    PRIVACY_POLICY.en.sections.map(({ text }) => text),
+  );
+  await page.goto(`${app.url}/privacy.html`);
+  for (const [language, { sections }] of Object.entries(PRIVACY_POLICY))
+    await expect(page.locator(`article[lang=${language}] p`)).toHaveText(sections.map(({ text }) => text));
+  await expect(page.locator('a, script')).toHaveCount(0);
 });
 
 test('a failed save is shown to the parent', async ({ app, page, parent }) => {
@@ -195,7 +269,11 @@ for (const viewport of [
     await parent.wait(1100);
     expect(await cutOff('screen-gate')).toEqual([]);
     await expect(app.see(await parent.rightAnswer())).toBeInViewport({ ratio: 1 });
-    await parent.go(await parent.rightAnswer(), 'screen-settings');
+    await parent.answerWrongly();
+    await parent.wait(1100);
+    expect(await cutOff('screen-gate')).toEqual([]);
+    for (const digit of String(await parent.product())) await parent.press(`gate-key-${digit}`);
+    await parent.sees('screen-settings');
     expect(await cutOff('screen-settings')).toEqual([]);
 
     const before = await fingers.locate('limit-none');

@@ -13,7 +13,7 @@ async function lieDown(app: App, parent: Parent, saved: Record<string, object> =
 }
 
 function expectDimness(app: App, opacity: number) {
-  const dimmer = app.see('screen-sleep').getByTestId('dimmer');
+  const dimmer = app.see(/^screen-/).getByTestId('dimmer');
   return expect
     .poll(() => dimmer.evaluate((view) => Number(getComputedStyle(view).opacity)))
     .toBeCloseTo(opacity, 2);
@@ -26,7 +26,7 @@ function loops(page: Page) {
 }
 
 async function brightness(page: Page) {
-  const { channels } = await sharp(await page.screenshot()).stats();
+  const { channels } = await sharp(await page.screenshot({ animations: 'disabled' })).stats();
   return channels.slice(0, 3).reduce((sum, { mean }) => sum + mean / 3, 0);
 }
 
@@ -82,6 +82,58 @@ test('time in the background counts, and a finished lullaby does not start again
   expect(await app.heard()).toEqual([]);
 });
 
+test('a double tap where the back icon will be only shows it', async ({ app, fingers, parent }) => {
+  await lieDown(app, parent);
+  await parent.wait(1500);
+  await fingers.tap({ x: 40, y: 40 });
+  await parent.sees('back');
+  await parent.wait(150);
+  await fingers.tap({ x: 40, y: 40 });
+  await parent.wait(1200);
+  await parent.sees('screen-sleep');
+  await parent.go('back', 'screen-garden');
+});
+
+test('the screen is kept awake until the wind-down ends', async ({ app, page, parent }) => {
+  await parent.countWakeLocks();
+  await lieDown(app, parent);
+  await page.clock.fastForward(185_000);
+  await parent.expectWakeLocks(1);
+  await parent.wait(6000);
+  await parent.expectWakeLocks(0);
+});
+
+test('a limit that falls here is silent, the dimming goes on, and the morning opens the Garden', async ({
+  app,
+  page,
+  parent,
+}) => {
+  await parent.countWakeLocks();
+  await lieDown(app, parent, playedToday(860));
+  await page.clock.fastForward(35_000);
+  await parent.wait(10_000);
+  await parent.sees('screen-times-up');
+  await parent.expectWakeLocks(1);
+  await page.clock.fastForward(45_000);
+  await expectDimness(app, 0.425);
+  await page.clock.fastForward(110_000);
+  await expectDimness(app, 0.85);
+  await parent.expectWakeLocks(0);
+  expect(await app.sounding()).toEqual([]);
+  expect((await app.heard()).join()).not.toContain('times-up');
+
+  await expect(app.see('corner-light')).toHaveCSS('opacity', '0.15');
+  await app.fingers.tap({ x: 400, y: 200 });
+  await expect(app.see('corner-light')).toHaveCSS('opacity', '1');
+  await parent.sees('limit-note');
+
+  await app.setInBackground(true);
+  await page.clock.setSystemTime(new Date('2027-03-11T07:00:00'));
+  await app.setInBackground(false);
+  await parent.sees('screen-garden');
+  await expect(app.see('dimmer')).toHaveCount(0);
+});
+
 test('a tap shows only the back icon, for a few seconds', async ({ app, parent }) => {
   await lieDown(app, parent);
   await parent.wait(500);
@@ -102,7 +154,7 @@ for (const secondsLeft of [20, 200]) {
   }) => {
     await lieDown(app, parent, playedToday(900 - secondsLeft));
     await parent.wait(secondsLeft * 1000 - 4000);
-    await page.waitForTimeout(500);
+    await expectDimness(app, Math.min(0.85, (0.85 * (secondsLeft - 4)) / 180));
     const before = await brightness(page);
     for (let second = 0; second < 8; second++) {
       await parent.wait(1000);

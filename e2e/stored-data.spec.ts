@@ -48,9 +48,8 @@ test('what release 0.1.0 stored opens whole: the lock, the settings, the day and
   await parent.sees('gate-locked');
   await page.clock.fastForward(Date.parse('2027-03-10T09:03:31Z') - (await page.evaluate(() => Date.now())));
   await parent.wait(1100);
-  await parent.sees('gate-question');
-  await parent.wait(1100);
-  await parent.go(await parent.rightAnswer(), 'screen-settings');
+  await parent.sees('screen-garden');
+  await parent.passGate('screen-settings');
   await expect(app.see('limit-45')).toBeChecked();
   await expect(app.see('wifi-only')).not.toBeChecked();
   await expect(app.see('used-today')).toHaveText('2 / 50 dakika');

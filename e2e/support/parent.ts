@@ -53,24 +53,50 @@ export class Parent {
     await this.app.fingers.up();
   }
 
-  async rightAnswer() {
+  async product() {
     const [, left, right] = /(\d) × (\d)/.exec(await this.app.see('gate-question').innerText())!;
-    return `gate-answer-${Number(left) * Number(right)}`;
+    return Number(left) * Number(right);
+  }
+
+  /** The handle of the right one among four answers. */
+  async rightAnswer() {
+    return `gate-answer-${await this.product()}`;
+  }
+
+  async type(digits: number) {
+    for (const digit of String(digits)) await this.app.fingers.tap(`gate-key-${digit}`);
   }
 
   async answerWrongly() {
-    const right = await this.rightAnswer();
     await this.wait(1100);
-    const wrong = this.app.see(/^gate-answer-/).and(this.app.page.locator(`:not([data-testid="${right}"])`));
     const question = await this.app.see('gate-question').innerText();
-    await this.app.fingers.tap((await wrong.first().getAttribute('data-testid'))!);
+    const right = String(await this.product());
+    const wrong = (await this.app.namesAfter('gate-answer-')).find((answer) => answer !== right);
+    await (wrong ? this.app.fingers.tap(`gate-answer-${wrong}`) : this.type(99));
     await expect(this.app.see('gate-card')).not.toContainText(question);
   }
 
   async passGate(target: 'screen-settings' | 'screen-grant') {
     await this.openGate();
     await this.wait(1100);
-    await this.go(await this.rightAnswer(), target);
+    const typed = await this.app.see('gate-erase').isVisible();
+    await (typed ? this.type(await this.product()) : this.app.fingers.tap(await this.rightAnswer()));
+    await this.sees(target);
+    await this.wait(500);
+  }
+
+  /** Call before the launch. */
+  async countWakeLocks() {
+    await this.app.page.addInitScript(() => {
+      const hold = (change: number) =>
+        (document.body.dataset.awake = String(Number(document.body.dataset.awake ?? 0) + change));
+      navigator.wakeLock.request = async () =>
+        (hold(1), { release: async () => void hold(-1) }) as WakeLockSentinel;
+    });
+  }
+
+  async expectWakeLocks(count: number) {
+    await expect(this.app.page.locator('body')).toHaveAttribute('data-awake', String(count));
   }
 
   private async whileNudging(launching: Promise<void>) {

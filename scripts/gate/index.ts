@@ -2,28 +2,25 @@
 import { measureStage } from '@/kit/screen/stageLayout';
 
 import { seededRandom } from '../../jest/seeded';
-import { guardedVisit, shareThatGetIn, TODDLERS, unguardedVisit, type Visit } from './toddlers';
+import { sharesThatGetIn, TODDLERS } from './toddlers';
 
-const SCREENS = [
-  { width: 640, height: 360 },
-  { width: 844, height: 390 },
-  { width: 1180, height: 820 },
-];
+const DAYS = 50_000;
+// The smallest screen, where the keys are easiest to hit by chance.
+const stage = measureStage({ width: 640, height: 360 });
 
-const rows = Object.entries(TODDLERS).flatMap(([child, toddler]) =>
-  SCREENS.map((size) => {
-    const stage = measureStage(size);
-    const percent = (visit: Visit, visits: number): string => {
-      const random = seededRandom(1);
-      return `${(100 * shareThatGetIn(visits, () => visit(toddler, stage, random))).toFixed(3)}%`;
-    };
+function percent(share: number): string {
+  return `${(100 * share).toFixed(3)}%`;
+}
+
+console.table(
+  Object.entries(TODDLERS).map(([child, toddler]) => {
+    const usual = sharesThatGetIn({ toddler, stage, alwaysType: false }, DAYS, seededRandom(1));
+    const typed = sharesThatGetIn({ toddler, stage, alwaysType: true }, DAYS, seededRandom(1));
     return {
       child,
-      screen: `${size.width}×${size.height}`,
-      guarded: percent(guardedVisit, 200_000),
-      unguarded: percent(unguardedVisit, 20_000),
+      first: percent(usual.first),
+      later: percent(usual.later),
+      'always typed': percent(typed.first),
     };
   }),
 );
-
-console.table(rows);

@@ -1,11 +1,13 @@
 import type { Stage } from '@/kit/screen/stageLayout';
-import { createTouchRouter } from '@/kit/touch/router';
-import { ANSWER, CARD } from '@/screens/parent-gate/measures';
-import { openGate, type Spot, stepGate } from '@/services/gate/gate';
-import { NO_LOCK, TRIES } from '@/services/gate/lock';
-import { ANSWER_COUNT, askQuestion, type Question } from '@/services/gate/question';
-import { atOrigin, type Box, boxAround, centreOf, distanceToBox, type Point } from '@/utils/geometry';
-import { pick, type Random, wholeBetween } from '@/utils/random';
+import { ANSWERS, KEY, KEYPAD } from '@/screens/parent-gate/measures';
+import { type Gate, type GateEvent, NO_MEMORY, openGate, type Spot, stepGate } from '@/services/gate/gate';
+import { HOLD_MS } from '@/services/gate/hold';
+import { DIGITS, type Question } from '@/services/gate/question';
+import { type Box, boxAround, centreOf, distanceToBox, type Point } from '@/utils/geometry';
+import { type Random, shuffled, wholeBetween } from '@/utils/random';
+
+/** The place of the key that a child's nth touch aims at. It wraps round where there are fewer keys. */
+type Aim = (touch: number) => number;
 
 /** Habits that were made up for this simulation. They were not measured on children. */
 export type Toddler = {
@@ -13,38 +15,54 @@ export type Toddler = {
   readonly pauseMs: number;
   /** The share of touches made with two to four fingers. */
   readonly slaps: number;
-  /** The share of touches aimed at an answer; the others land anywhere. */
-  readonly aims: number;
+  /** Chosen once for the day. Without it, touches land anywhere. */
+  readonly aim?: (random: Random) => Aim;
 };
 
+/** Twenty places wrap evenly round four answers and round ten digits. */
+function anyPlace(random: Random): number {
+  return wholeBetween(0, 19, random);
+}
+
+function betweenTwoPlaces(random: Random): Aim {
+  const places = shuffled([...DIGITS.keys()], random);
+  return (touch) => places[touch % 2] ?? 0;
+}
+
 export const TODDLERS = {
-  masher: { pauseMs: 300, slaps: 0.25, aims: 0 },
-  'slow poker': { pauseMs: 1500, slaps: 0.1, aims: 0 },
-  'slow aimer': { pauseMs: 2000, slaps: 0, aims: 1 },
+  masher: { pauseMs: 300, slaps: 0.25 },
+  'slow poker': { pauseMs: 1500, slaps: 0.1 },
+  'any key': { pauseMs: 2000, slaps: 0, aim: (random) => () => anyPlace(random) },
+  'one place': { pauseMs: 1500, slaps: 0, aim: () => () => 1 },
+  'two places': { pauseMs: 2000, slaps: 0, aim: betweenTwoPlaces },
+  'along the keys': { pauseMs: 2000, slaps: 0, aim: () => (touch) => touch },
 } satisfies Record<string, Toddler>;
 
 const PAUSE_SPREAD = 0.7;
 const TOUCH_MS = 120;
 const AIM_ERROR = 10;
 const SLAP_SPREAD = 40;
-/** A child who has got nowhere by now goes off to do something else. */
-const PATIENCE_MS = 120_000;
+const VISITS_A_DAY = 3;
+const MORNING = new Date(2027, 2, 10, 9).getTime();
 
-type Layout = { readonly screen: Box; readonly card: Box; readonly answers: readonly Box[] };
-type Touch = { readonly at: number; readonly points: readonly Point[] };
+type Layout = { readonly card: Box; readonly keys: readonly Box[] };
 
-function layOut(stage: Stage): Layout {
-  const centre = centreOf(stage.safe);
-  const answers = Array.from({ length: ANSWER_COUNT }, (_, place) => {
-    const x = centre.x + (place - (ANSWER_COUNT - 1) / 2) * (ANSWER.width + ANSWER.gap);
-    return boxAround({ x, y: centre.y }, ANSWER.width, ANSWER.height);
+/** The card at its real size, with the keys in its middle. */
+function layOut({ safe }: Stage, { typed, keys }: Question): Layout {
+  const { card, columns, gap } = typed ? KEYPAD : ANSWERS;
+  const centre = centreOf(safe);
+  const rows = keys.length / columns;
+  const boxes = keys.map((_, place) => {
+    const x = centre.x + ((place % columns) - (columns - 1) / 2) * (KEY.width + gap);
+    const y = centre.y + (Math.floor(place / columns) - (rows - 1) / 2) * (KEY.height + gap);
+    return boxAround({ x, y }, KEY.width, KEY.height);
   });
-  return { screen: atOrigin(stage), card: boxAround(centre, CARD.width, CARD.height), answers };
+  return { card: boxAround(centre, card.width, card.height), keys: boxes };
 }
 
-function spotAt(point: Point, layout: Layout, question: Question): Spot {
+function spotAt(point: Point, { card, keys }: Layout, question: Question): Spot {
   const covers = (box: Box): boolean => distanceToBox(point, box) === 0;
-  return question.answers[layout.answers.findIndex(covers)] ?? (covers(layout.card) ? 'card' : 'outside');
+  return question.keys[keys.findIndex(covers)] ?? (covers(card) ? 'card' : 'outside');
 }
 
 function normal(random: Random): number {
@@ -55,58 +73,69 @@ function near({ x, y }: Point, spread: number, random: Random): Point {
   return { x: x + normal(random) * spread, y: y + normal(random) * spread };
 }
 
-function* touchesOf(toddler: Toddler, { screen, answers }: Layout, random: Random): Generator<Touch> {
-  for (let at = 0; at < PATIENCE_MS; at += TOUCH_MS) {
-    at += toddler.pauseMs * Math.exp(normal(random) * PAUSE_SPREAD);
-    const first =
-      random() < toddler.aims
-        ? near(centreOf(pick(answers, random)), AIM_ERROR, random)
-        : { x: random() * screen.width, y: random() * screen.height };
-    const more = random() < toddler.slaps ? wholeBetween(1, 3, random) : 0;
-    yield { at, points: [first, ...Array.from({ length: more }, () => near(first, SLAP_SPREAD, random))] };
+export type Trial = { readonly toddler: Toddler; readonly stage: Stage; readonly alwaysType: boolean };
+
+/**
+ * One child's day at the app's own gate: whether each visit got in. The child never gives up, stays through every
+ * lock, and holds the corner again as soon as the gate closes.
+ */
+function playDay({ toddler, stage, alwaysType }: Trial, random: Random): boolean[] {
+  const aim = toddler.aim?.(random);
+  let time = 0;
+  let touch = 0;
+
+  function step(gate: Gate, event: GateEvent): Gate {
+    return stepGate(gate, event, { wall: MORNING + time, steady: time }, random);
   }
+
+  function touchOnce(before: Gate): Gate {
+    const layout = layOut(stage, before.question);
+    const key = aim && layout.keys[aim(touch++) % layout.keys.length];
+    const first = key
+      ? near(centreOf(key), AIM_ERROR, random)
+      : { x: random() * stage.width, y: random() * stage.height };
+    const more = random() < toddler.slaps ? wholeBetween(1, 3, random) : 0;
+    const spots = [first, ...Array.from({ length: more }, () => near(first, SLAP_SPREAD, random))].map(
+      (point) => spotAt(point, layout, before.question),
+    );
+    time += toddler.pauseMs * Math.exp(normal(random) * PAUSE_SPREAD);
+    const down = spots.reduce(
+      (gate, spot, n) => step(gate, { kind: 'down', spot, fingersDown: n + 1 }),
+      before,
+    );
+    time += TOUCH_MS;
+    return spots.reduce((gate, spot, n) => step(gate, { kind: 'up', spot, fingersDown: more - n }), down);
+  }
+
+  const gotIn: boolean[] = [];
+  let memory = NO_MEMORY;
+  while (gotIn.length < VISITS_A_DAY && !gotIn.includes(true)) {
+    time += HOLD_MS;
+    let gate = openGate(
+      { memory, alwaysType, fingersDown: 0 },
+      { wall: MORNING + time, steady: time },
+      random,
+    );
+    while (gate.outcome === 'asking') gate = touchOnce(gate);
+    memory = gate.memory;
+    gotIn.push(gate.outcome === 'passed');
+  }
+  return gotIn;
 }
 
-/** A visit begins with the hold already made, and ends when the gate opens, closes or locks. */
-export type Visit = (toddler: Toddler, stage: Stage, random: Random) => boolean;
+function shareOf(visits: readonly boolean[]): number {
+  return visits.filter(Boolean).length / visits.length;
+}
 
-/** The app's own touch router, feeding the app's own gate. */
-export const guardedVisit: Visit = (toddler, stage, random) => {
-  const layout = layOut(stage);
-  let time = 0;
-  let gate = openGate({ lock: NO_LOCK, lastProduct: null }, 0, { wall: 0, steady: 0 }, random);
-  const router = createTouchRouter(() => time);
-  router.watch(({ phase, finger, fingersDown }) => {
-    const event = { kind: phase, spot: spotAt(finger.at, layout, gate.question), fingersDown };
-    gate = stepGate(gate, event, { wall: time, steady: time }, random);
-  });
-  for (const { at, points } of touchesOf(toddler, layout, random)) {
-    time = at;
-    points.forEach((point, id) => router.down(id, point));
-    time += TOUCH_MS;
-    points.forEach((point, id) => router.up(id, point));
-    if (gate.outcome !== 'asking' || gate.lock.until) break;
-  }
-  return gate.outcome === 'passed';
-};
-
-/** For comparison: the same card and three tries, where any finger on an answer counts and nothing closes it. */
-export const unguardedVisit: Visit = (toddler, stage, random) => {
-  const layout = layOut(stage);
-  let question = askQuestion(null, random);
-  let failures = 0;
-  for (const { points } of touchesOf(toddler, layout, random)) {
-    const answer = points
-      .map((point) => spotAt(point, layout, question))
-      .find((spot) => typeof spot === 'number');
-    if (answer === undefined) continue;
-    if (answer === question.product) return true;
-    if (++failures === TRIES) return false;
-    question = askQuestion(question.product, random);
-  }
-  return false;
-};
-
-export function shareThatGetIn(visits: number, getsIn: () => boolean): number {
-  return Array.from({ length: visits }, getsIn).filter(Boolean).length / visits;
+/** The shares of a day's first visits, and of its later ones, that get in. */
+export function sharesThatGetIn(
+  trial: Trial,
+  days: number,
+  random: Random,
+): { first: number; later: number } {
+  const played = Array.from({ length: days }, () => playDay(trial, random));
+  return {
+    first: shareOf(played.flatMap((visits) => visits.slice(0, 1))),
+    later: shareOf(played.flatMap((visits) => visits.slice(1))),
+  };
 }

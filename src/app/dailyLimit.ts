@@ -4,18 +4,20 @@ import { create } from 'zustand';
 import { director } from '@/kit/sound/sound';
 import { useForeground } from '@/kit/stores/foreground';
 import { touches } from '@/kit/touch/touches';
-import { closeScreens, PARENT_SCREENS } from '@/screens/routes';
-import { screenDimness } from '@/services/screen-time/dimness';
+import { closeScreens, PARENT_SCREENS, type Routes } from '@/screens/routes';
+import { type DayEnd, sleepSince } from '@/services/screen-time/dayEnd';
 import { leftTodayMs, recordPlay, refreshDate } from '@/services/screen-time/screenTime';
 import { createTicker } from '@/services/screen-time/ticker';
+import { dateOf } from '@/utils/date';
 import { momentNow } from '@/utils/moment';
 
-import { navigator } from './navigation';
+import { followEvening } from './evening';
+import { navigator, startingScreens } from './navigation';
 
 export const FADE_MS = 2000;
 
 /** Play fades to night while it is `falling`; Time's Up comes out of the night while it is `lifting`. */
-export type Dusk = { readonly phase: 'falling' | 'lifting'; readonly dimness: number };
+export type Dusk = { readonly phase: 'falling' | 'lifting'; readonly end: DayEnd };
 
 export const useDusk = create<Dusk | null>(() => null);
 
@@ -23,10 +25,13 @@ export function isDuskFalling(): boolean {
   return useDusk.getState()?.phase === 'falling';
 }
 
-function isPlaying(): boolean {
+function playScreen(): keyof Routes | null {
   const screen = navigator.getCurrentRoute()?.name;
-  const onPlayScreen = screen !== undefined && screen !== 'TimesUp' && !PARENT_SCREENS.includes(screen);
-  return onPlayScreen && useForeground.getState() && !isDuskFalling();
+  return screen === undefined || screen === 'TimesUp' || PARENT_SCREENS.includes(screen) ? null : screen;
+}
+
+function isPlaying(): boolean {
+  return playScreen() !== null && useForeground.getState() && !isDuskFalling();
 }
 
 let fade: ReturnType<typeof setTimeout> | undefined;
@@ -37,38 +42,62 @@ function showTimesUp(): void {
   clearTimeout(fade);
   useDusk.setState({ ...dusk, phase: 'lifting' }, true);
   // The crash guard may have got there first.
-  if (navigator.getCurrentRoute()?.name !== 'TimesUp') {
-    navigator.dispatch(StackActions.push('TimesUp', { dimness: dusk.dimness }));
-  }
+  if (navigator.getCurrentRoute()?.name !== 'TimesUp')
+    navigator.dispatch(StackActions.push('TimesUp', dusk.end));
 }
 
 function endPlay(): void {
-  useDusk.setState({ phase: 'falling', dimness: screenDimness.getState() }, true);
+  const end = { date: dateOf(Date.now()), sleepSince: sleepSince.getState() };
+  useDusk.setState({ phase: 'falling', end }, true);
   touches.settle();
   director.fadeOut(FADE_MS);
   fade = setTimeout(showTimesUp, FADE_MS);
 }
 
-/** Counts play, ends it at the allowance, and ends a parent's visit when the app is left. Gives back its own stop. */
+/** The date that the showing screen belongs to. Time's Up belongs to the day that it ended. */
+let screenDate = dateOf(Date.now());
+
+function noteNewScreen(): void {
+  if (useForeground.getState() && playScreen() !== null) screenDate = dateOf(Date.now());
+}
+
+function leaveApp(): void {
+  showTimesUp();
+  navigator.dispatch(closeScreens(PARENT_SCREENS));
+}
+
+function returnToApp(): void {
+  if (screenDate === dateOf(Date.now())) return;
+  screenDate = dateOf(Date.now());
+  useDusk.setState(null, true);
+  navigator.reset(startingScreens());
+}
+
+/**
+ * Counts play, warns of its end and ends it at the allowance. Leaving the app ends a parent's visit, and coming back
+ * on a new day opens the Garden. Gives back its own stop.
+ */
 export function keepDailyLimit(): () => void {
   const ticker = createTicker({
     now: momentNow,
     isPlaying,
     record: recordPlay,
-    leftMs() {
+    leftMs: leftTodayMs,
+    onTick(leftMs) {
       refreshDate();
-      return leftTodayMs();
+      followEvening(playScreen(), leftMs);
     },
     endPlay,
   });
   const stops = [
     ticker.stop,
-    navigator.addListener('state', ticker.tick),
+    navigator.addListener('state', () => {
+      noteNewScreen();
+      ticker.tick();
+    }),
     useForeground.subscribe((inFront) => {
-      if (!inFront) {
-        showTimesUp();
-        navigator.dispatch(closeScreens(PARENT_SCREENS));
-      }
+      if (inFront) returnToApp();
+      else leaveApp();
       ticker.tick();
     }),
   ];

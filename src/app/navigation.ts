@@ -12,6 +12,6 @@ export const navigator = createNavigationContainerRef<Routes>();
 
 /** Where a launch or a recovery from a crash begins: the Garden, under Time's Up if the day is used up. */
 export function startingScreens(): PartialState<NavigationState<Routes>> {
-  const timesUp = isTimeUp() ? [{ name: 'TimesUp', params: { dimness: 0 } } as const] : [];
+  const timesUp = isTimeUp() ? [{ name: 'TimesUp' } as const] : [];
   return { routes: [{ name: 'Garden' }, ...timesUp], index: timesUp.length };
 }

@@ -8,11 +8,14 @@ import {
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 
+import type { DayEnd } from '@/services/screen-time/dayEnd';
+
 export type Routes = {
   Garden: undefined;
   PlayTent: undefined;
   Game: { id: string };
-  TimesUp: { dimness: number };
+  /** Without a `DayEnd`, the day was already used up at launch. */
+  TimesUp: DayEnd | undefined;
   Gate: { target: 'Settings' | 'Grant' };
   Grant: undefined;
   Settings: undefined;

@@ -12,6 +12,10 @@ const SettingsSchema = v.object({
   dailyLimitMin: v.fallback(v.nullable(v.picklist(DAILY_LIMITS)), 30),
   wifiOnlyVideos: v.fallback(v.boolean(), true),
   soundOn: v.fallback(v.boolean(), true),
+  /** The parent question never offers four answers. */
+  alwaysType: v.fallback(v.boolean(), false),
+  /** Until it has been, a note tells the parent of the daily limit. */
+  settingsOpened: v.fallback(v.boolean(), false),
   lastCatalogCheck: v.fallback(v.nullable(v.pipe(v.string(), v.isoTimestamp())), null),
 });
 

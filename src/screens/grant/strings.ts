@@ -2,5 +2,5 @@ import { declareStrings } from '@/kit/i18n/strings';
 
 export const useGrantStrings = declareStrings('grant', {
   en: { title: 'More time today?', settings: 'Settings' },
-  tr: { title: 'Bugün biraz daha?', settings: 'Ayarlar' },
+  tr: { title: 'Ek süre verilsin mi?', settings: 'Ayarlar' },
 });

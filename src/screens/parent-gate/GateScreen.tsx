@@ -1,6 +1,7 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { Icon } from '@/components/Icon';
 import { RoundButton } from '@/components/RoundButton';
 import { Writing } from '@/components/Writing';
 import { COLORS } from '@/constants/colors';
@@ -9,17 +10,33 @@ import { useStage } from '@/kit/screen/stage';
 import { useCornerStrings } from '@/kit/screen/strings';
 import { useSystemBack } from '@/kit/screen/useSystemBack';
 import { useButtonRole } from '@/kit/touch/useButtonRole';
-import type { Spot } from '@/services/gate/gate';
+import type { Key, Spot } from '@/services/gate/gate';
 import { distanceToBox, placeAt, type Point } from '@/utils/geometry';
 
 import { type RouteProps, useGo } from '../routes';
-import { Answer } from './Answer';
-import { ANSWER, CARD } from './measures';
+import { GateKey } from './GateKey';
+import { ANSWERS, KEY, KEYPAD } from './measures';
 import { useGateStrings } from './strings';
+import { TypedDigits } from './TypedDigits';
 import { useGate } from './useGate';
 
 function covers(view: View | null | undefined, point: Point): boolean {
   return !!view && distanceToBox(point, view.getBoundingClientRect()) === 0;
+}
+
+function Locked({ seconds }: { readonly seconds: number }): ReactElement {
+  const t = useGateStrings();
+  return (
+    <View testID="gate-locked" style={styles.locked}>
+      <Icon name="lock-closed-outline" size={32} />
+      <Writing kind="heading" role="alert" style={styles.centred}>
+        {t('locked')}
+      </Writing>
+      <Writing kind="small" quiet style={styles.centred}>
+        {t('secondsLeft', { seconds })}
+      </Writing>
+    </View>
+  );
 }
 
 export function GateScreen({ route }: RouteProps<'Gate'>): ReactElement {
@@ -28,13 +45,27 @@ export function GateScreen({ route }: RouteProps<'Gate'>): ReactElement {
   const t = useGateStrings();
   const { safe, leftCorner } = useStage();
   const card = useRef<View>(null);
-  const answerViews = useRef<(View | null)[]>([]);
+  const [keyViews] = useState(() => new Map<Key, View | null>());
   const [gate, choose] = useGate(spotAt);
-  const { outcome, question, lock, lockSeconds, awake, pressed } = gate;
+  const { outcome, question, lockSeconds } = gate;
+  const { typed } = question;
 
   function spotAt(point: Point): Spot {
-    const answer = question.answers.find((_, place) => covers(answerViews.current[place], point));
-    return answer ?? (covers(card.current, point) ? 'card' : 'outside');
+    const key = [...keyViews.keys()].find((value) => covers(keyViews.get(value), point));
+    return key ?? (covers(card.current, point) ? 'card' : 'outside');
+  }
+
+  function drawKey(value: Key, place?: number): ReactElement {
+    return (
+      <GateKey
+        // Keyed by place, so that a keyboard's or a screen reader's focus outlives a wrong answer.
+        key={place}
+        ref={(view) => void keyViews.set(value, view)}
+        value={value}
+        gate={gate}
+        onChoose={() => choose(value)}
+      />
+    );
   }
 
   useEffect(() => {
@@ -44,25 +75,24 @@ export function GateScreen({ route }: RouteProps<'Gate'>): ReactElement {
   }, [outcome, go, target]);
   useSystemBack(go.back);
   const backButton = useButtonRole(useCornerStrings()('back'), go.back);
+  const { width, height } = (typed && lockSeconds === 0 ? KEYPAD : ANSWERS).card;
 
   return (
     <View testID="screen-gate" style={styles.screen}>
       <ScrollView style={placeAt(safe)} contentContainerStyle={styles.middle} alwaysBounceVertical={false}>
-        <View ref={card} testID="gate-card" collapsable={false} style={styles.card}>
-          <Writing kind="small" quiet style={styles.centred}>
-            {t(lock.failures > 0 && !lock.until ? 'again' : 'title')}
-          </Writing>
-          {lock.until ? (
-            <View testID="gate-locked" style={styles.locked}>
-              <Writing kind="heading" role="alert" style={styles.centred}>
-                {t('locked')}
-              </Writing>
-              <Writing kind="small" quiet style={styles.centred}>
-                {t('secondsLeft', { seconds: lockSeconds })}
-              </Writing>
-            </View>
+        <View
+          ref={card}
+          testID="gate-card"
+          collapsable={false}
+          style={[styles.card, { minWidth: Math.min(width, safe.width), minHeight: height }]}
+        >
+          {lockSeconds > 0 ? (
+            <Locked seconds={lockSeconds} />
           ) : (
             <>
+              <Writing kind="small" quiet style={styles.centred}>
+                {t(gate.missed ? 'again' : 'title')}
+              </Writing>
               <Writing
                 kind="title"
                 role="heading"
@@ -72,21 +102,12 @@ export function GateScreen({ route }: RouteProps<'Gate'>): ReactElement {
               >
                 {t('question', { left: question.left, right: question.right })}
               </Writing>
-              <View style={styles.answers}>
-                {question.answers.map((value, place) => (
-                  <Answer
-                    // Keyed by place, so that a keyboard's or a screen reader's focus outlives a wrong answer.
-                    key={place}
-                    ref={(view) => void (answerViews.current[place] = view)}
-                    value={value}
-                    awake={awake}
-                    pressed={pressed === value}
-                    onChoose={() => choose(value)}
-                  />
-                ))}
+              {typed && <TypedDigits firstDigit={gate.firstDigit} eraseKey={drawKey('erase')} />}
+              <View style={[styles.keys, typed ? styles.keypad : styles.answers]}>
+                {question.keys.map(drawKey)}
               </View>
               <Writing kind="small" quiet style={styles.centred}>
-                {t(awake ? 'choose' : 'wait')}
+                {t(!gate.awake ? 'wait' : typed ? 'type' : 'choose')}
               </Writing>
             </>
           )}
@@ -104,22 +125,22 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: COLORS.ground, userSelect: 'none' },
   middle: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.s },
   card: {
-    minWidth: CARD.width,
     maxWidth: '100%',
-    minHeight: CARD.height,
     justifyContent: 'center',
     gap: SPACE.s,
-    padding: SPACE.l,
+    padding: SPACE.m,
     borderRadius: RADIUS.card,
     backgroundColor: COLORS.card,
   },
   centred: { textAlign: 'center' },
-  locked: { gap: SPACE.s },
-  answers: {
+  locked: { alignItems: 'center', gap: SPACE.s },
+  keys: {
+    alignSelf: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    gap: ANSWER.gap,
     marginVertical: SPACE.s,
   },
+  answers: { gap: ANSWERS.gap },
+  keypad: { gap: KEYPAD.gap, maxWidth: KEYPAD.columns * (KEY.width + KEYPAD.gap) },
 });

@@ -1,35 +1,47 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Drawing } from '@/components/Drawing';
 import { COLORS } from '@/constants/colors';
+import type { Frame, Move } from '@/kit/motion/moves';
+import { Moving } from '@/kit/motion/Moving';
 import { HOLD_MS } from '@/services/gate/hold';
-import { art, dot, stroke } from '@/utils/art';
+import { art, dot, shape } from '@/utils/art';
+import { placeAt, type Size } from '@/utils/geometry';
 
-const REDRAW_MS = 40;
-const RADIUS = 30;
+const DISC = art([-40, -40, 80, 80], dot(0, 0, 35, COLORS.card, 0.6));
+const RIGHT_HALF = art(
+  [-40, -40, 80, 80],
+  shape('M0 -32A32 32 0 0 1 0 32V28A28 28 0 0 0 0 -28Z', COLORS.quietInk),
+);
 
-function arc(share: number): string {
-  const turn = share * 2 * Math.PI;
-  const end = `${RADIUS * Math.sin(turn)} ${-RADIUS * Math.cos(turn)}`;
-  return `M0 ${-RADIUS}A${RADIUS} ${RADIUS} 0 ${share > 0.5 ? 1 : 0} 1 ${end}`;
+/** It shows progress, so it runs under reduce motion too. */
+function turning(...frames: Frame[]): Move {
+  return { frames, calmFrames: frames, ms: HOLD_MS, easing: 'linear' };
 }
 
-/** Closes over the length of a hold. It shows progress, so it runs under reduce motion too. */
-export function HoldRing(): ReactElement {
-  const [share, setShare] = useState(0);
-  useEffect(() => {
-    const start = performance.now();
-    // An arc whose ends meet is not drawn at all.
-    const timer = setInterval(
-      () => setShare(Math.min((performance.now() - start) / HOLD_MS, 0.999)),
-      REDRAW_MS,
-    );
-    return () => clearInterval(timer);
-  }, []);
-  const ring = art(
-    [-40, -40, 80, 80],
-    dot(0, 0, 35, COLORS.card, 0.6),
-    stroke(arc(share), COLORS.quietInk, 4),
+const TURNS = [
+  turning({ rotate: 0 }, { rotate: 0 }, { rotate: 180 }),
+  turning({ rotate: -180 }, { rotate: 0 }, { rotate: 0 }),
+];
+
+/** Closes over the length of a hold: half a ring turns into view on the right, then another on the left. */
+export function HoldRing({ size: { width, height } }: { readonly size: Size }): ReactElement {
+  return (
+    <>
+      <Drawing art={DISC} />
+      {TURNS.map((move, side) => {
+        const x = (side * width) / 2;
+        return (
+          <View key={side} style={[placeAt({ x, y: 0, width: width / 2, height }), styles.clipped]}>
+            <Moving box={{ x: -x, y: 0, width, height }} move={move}>
+              <Drawing art={RIGHT_HALF} />
+            </Moving>
+          </View>
+        );
+      })}
+    </>
   );
-  return <Drawing art={ring} />;
 }
+
+const styles = StyleSheet.create({ clipped: { overflow: 'hidden' } });

@@ -1,50 +1,45 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
+import { useLiveState } from '@/kit/game/useLiveState';
+import { settings } from '@/kit/stores/settings';
 import { touches } from '@/kit/touch/touches';
-import { type Gate, type GateEvent, openGate, type Spot, stepGate } from '@/services/gate/gate';
+import { type Gate, type GateEvent, type Key, openGate, type Spot, stepGate } from '@/services/gate/gate';
 import { recallGate, rememberGate } from '@/services/gate/memory';
 import type { Point } from '@/utils/geometry';
 import { momentNow } from '@/utils/moment';
 
 const LOOK_AGAIN_MS = 100;
 
-function remember({ lock, question }: Gate): void {
-  rememberGate({ lock, lastProduct: question.product });
+function beginVisit(): Gate {
+  const { alwaysType } = settings.use.getState();
+  const visit = { memory: recallGate(), alwaysType, fingersDown: touches.fingersDown() };
+  return openGate(visit, momentNow(), Math.random);
 }
 
-/** Runs the gate's rules on real fingers and real time. The function answers for a screen reader or a keyboard. */
-export function useGate(spotAt: (point: Point) => Spot): [Gate, (answer: number) => void] {
-  const [gate, setGate] = useState(() =>
-    openGate(recallGate(), touches.fingersDown(), momentNow(), Math.random),
-  );
-  // Several fingers can land between two renders.
-  const latest = useRef(gate);
-
-  function send(event: GateEvent): void {
-    const before = latest.current;
-    const after = stepGate(before, event, momentNow(), Math.random);
-    if (after === before) return;
-    if (after.lock !== before.lock) remember(after);
-    latest.current = after;
-    setGate(after);
-  }
-
-  const report = useLatestCallback(send);
+/** Runs the gate's rules on real fingers and real time. The function presses a key for a screen reader or a keyboard. */
+export function useGate(spotAt: (point: Point) => Spot): [Gate, (key: Key) => void] {
+  const [gate, setGate, latestGate] = useLiveState(beginVisit);
   const locate = useLatestCallback(spotAt);
+  const send = useLatestCallback((event: GateEvent) => {
+    const before = latestGate();
+    const after = stepGate(before, event, momentNow(), Math.random);
+    if (after !== before) setGate(after);
+  });
+
+  useEffect(() => rememberGate(gate.memory), [gate.memory]);
   useEffect(() => {
-    remember(latest.current);
     // The holding finger may have lifted since the first render.
-    report({ kind: 'cancel', spot: 'outside', fingersDown: touches.fingersDown() });
-    const timer = setInterval(() => report({ kind: 'wait' }), LOOK_AGAIN_MS);
+    send({ kind: 'cancel', spot: 'outside', fingersDown: touches.fingersDown() });
+    const timer = setInterval(() => send({ kind: 'wait' }), LOOK_AGAIN_MS);
     const stopWatching = touches.watch(({ phase, finger, fingersDown }) =>
-      report({ kind: phase, spot: locate(finger.at), fingersDown }),
+      send({ kind: phase, spot: locate(finger.at), fingersDown }),
     );
     return () => {
       clearInterval(timer);
       stopWatching();
     };
-  }, [locate, report]);
+  }, [locate, send]);
 
-  return [gate, (answer) => send({ kind: 'choose', answer })];
+  return [gate, (key) => send({ kind: 'choose', key })];
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AdultButton } from '@/components/AdultButton';
@@ -7,18 +7,28 @@ import { Writing } from '@/components/Writing';
 import { COLORS, FAMILIES } from '@/constants/colors';
 import { SPACE } from '@/constants/sizes';
 import { settings } from '@/kit/stores/settings';
+import { GRANTS } from '@/services/screen-time/grants';
 import { grantMinutes, useToday } from '@/services/screen-time/screenTime';
-import { allowanceMs, GRANTS } from '@/services/screen-time/usage';
+import { allowanceMs, leftMs } from '@/services/screen-time/usage';
 
 import { useParentStrings } from './strings';
 
-/** Today's use, and the buttons that add to its allowance. With `onGranted` they are the page's main action. */
-export function TodayPanel({ onGranted }: { readonly onGranted?: () => void }): ReactElement {
+type TodayPanelProps = {
+  /** Makes the buttons the page's main action. */
+  readonly onGranted?: () => void;
+  /** Goes below the buttons, so that it never moves them as it grows. */
+  readonly children?: ReactNode;
+};
+
+/** Today's use, and the buttons that add to its allowance. It has the same rows in every state. */
+export function TodayPanel({ onGranted, children }: TodayPanelProps): ReactElement {
   const t = useParentStrings();
   const day = useToday();
   const limit = settings.use((state) => state.dailyLimitMin);
   const allowedSeconds = allowanceMs(day, limit) / 1000;
-  const used = Math.floor(day.usedSeconds / 60);
+  const unlimited = allowedSeconds === Infinity;
+  const usedUp = leftMs(day, limit) === 0;
+  const summary = unlimited ? 'usedFreely' : day.earlyEnd && usedUp ? 'usedThenEnded' : 'usedOf';
 
   function grant(minutes: number): void {
     grantMinutes(minutes);
@@ -28,31 +38,29 @@ export function TodayPanel({ onGranted }: { readonly onGranted?: () => void }): 
   return (
     <Panel title={t('today')}>
       <Writing testID="used-today" aria-live="polite">
-        {t(limit === null ? 'usedFreely' : 'usedOf', { used, allowed: Math.floor(allowedSeconds / 60) })}
+        {t(summary, { used: Math.floor(day.usedSeconds / 60), allowed: Math.floor(allowedSeconds / 60) })}
       </Writing>
-      {limit !== null && (
-        <>
-          <View style={styles.meter}>
-            <View
-              style={[styles.used, { width: `${100 * Math.min(1, day.usedSeconds / allowedSeconds)}%` }]}
-            />
-          </View>
-          <Writing kind="small" quiet testID="extra-today">
-            {t('extra', { minutes: Math.floor(day.extraMinutes) })}
-          </Writing>
-          <Wrap>
-            {GRANTS.map((minutes) => (
-              <AdultButton
-                key={minutes}
-                testID={`grant-${minutes}`}
-                label={t('grant', { minutes })}
-                main={onGranted !== undefined}
-                onPress={() => grant(minutes)}
-              />
-            ))}
-          </Wrap>
-        </>
-      )}
+      <View style={styles.meter}>
+        <View
+          style={[styles.used, { width: `${usedUp ? 100 : (100 * day.usedSeconds) / allowedSeconds}%` }]}
+        />
+      </View>
+      <Writing kind="small" quiet testID="extra-today">
+        {t('extra', { minutes: Math.floor(day.extraMinutes) })}
+      </Writing>
+      <Wrap>
+        {GRANTS.map((minutes) => (
+          <AdultButton
+            key={minutes}
+            testID={`grant-${minutes}`}
+            label={t('grant', { minutes })}
+            main={onGranted !== undefined}
+            disabled={unlimited}
+            onPress={() => grant(minutes)}
+          />
+        ))}
+      </Wrap>
+      {children}
     </Panel>
   );
 }

@@ -7,7 +7,8 @@ export const useParentStrings = declareStrings('parent', {
     today: 'Today',
     usedOf: '{{used}} of {{allowed}} minutes',
     usedFreely: '{{used}} min played, with no limit',
-    extra: 'Extra time today: {{minutes}} min. It ends at midnight.',
+    usedThenEnded: '{{used}} min played, then ended',
+    extra: 'Extra time today: {{minutes}} min',
     grant: '+{{minutes}} min',
   },
   tr: {
@@ -16,7 +17,8 @@ export const useParentStrings = declareStrings('parent', {
     today: 'Bugün',
     usedOf: '{{used}} / {{allowed}} dakika',
     usedFreely: '{{used}} dakika oynandı, sınır yok',
-    extra: 'Bugünkü ek süre: {{minutes}} dk. Gece yarısı sıfırlanır.',
+    usedThenEnded: '{{used}} dakika oynandı, oyun bitirildi',
+    extra: 'Bugünkü ek süre: {{minutes}} dk',
     grant: '+{{minutes}} dk',
   },
 });

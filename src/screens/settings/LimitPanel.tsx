@@ -13,9 +13,8 @@ export function LimitPanel(): ReactElement {
   const day = useToday();
   const chosen = settings.use((state) => state.dailyLimitMin);
   const choices = [...DAILY_LIMITS, null].map((minutes): Choice<typeof chosen> => {
-    if (minutes === null)
-      return { value: null, label: t('none'), spoken: t('noLimit'), testID: 'limit-none' };
-    const usedUp = leftMs(day, minutes) === 0;
+    if (minutes === null) return { value: null, label: t('noLimit'), testID: 'limit-none' };
+    const usedUp = leftMs({ ...day, earlyEnd: null }, minutes) === 0;
     return {
       value: minutes,
       label: String(minutes),
@@ -33,9 +32,10 @@ export function LimitPanel(): ReactElement {
         chosen={chosen}
         onChoose={(dailyLimitMin) => settings.save({ dailyLimitMin })}
       />
-      {choices.some(({ icon }) => icon) && (
+      {/* Nothing on this page changes the time used, so the notice never comes or goes under a finger. */}
+      {day.usedSeconds >= 60 * DAILY_LIMITS[0] && (
         <Notice icon="moon" testID="limit-warning">
-          {t(leftMs(day, chosen) === 0 ? 'willEnd' : 'wouldEnd')}
+          {t('usedUp')}
         </Notice>
       )}
     </Panel>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Choices } from '@/components/Choices';
@@ -12,7 +12,10 @@ import { ParentPage } from '../parent/ParentPage';
 import { TodayPanel } from '../parent/TodayPanel';
 import { useGo } from '../routes';
 import { LimitPanel } from './LimitPanel';
+import { QuestionPanel } from './QuestionPanel';
 import { useSettingsStrings } from './strings';
+import { TodayChanges } from './TodayChanges';
+import { WeekPanel } from './WeekPanel';
 
 /** Each in its own words, so that a parent can find theirs from the other. */
 const LANGUAGE_NAMES = { tr: 'Türkçe', en: 'English' } as const;
@@ -27,12 +30,15 @@ export function SettingsScreen(): ReactElement {
   const go = useGo();
   const t = useSettingsStrings();
   const wifiOnly = settings.use((state) => state.wifiOnlyVideos);
+  useEffect(() => settings.save({ settingsOpened: true }), []);
   return (
     <ParentPage name="settings" title={t('title')} wide>
       <View style={styles.columns}>
-        <View style={styles.column}>
+        <View style={[styles.column, styles.wider]}>
           <LimitPanel />
-          <TodayPanel />
+          <TodayPanel>
+            <TodayChanges />
+          </TodayPanel>
         </View>
         <View style={styles.column}>
           <Panel title={t('language')}>
@@ -73,6 +79,8 @@ export function SettingsScreen(): ReactElement {
               onPress={() => go.open('About')}
             />
           </Panel>
+          <QuestionPanel />
+          <WeekPanel />
         </View>
       </View>
     </ParentPage>
@@ -83,5 +91,6 @@ const GAP = SPACE.s + SPACE.xs;
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
-  column: { flexGrow: 1, flexShrink: 1, flexBasis: 290, gap: GAP },
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: 260, gap: GAP },
+  wider: { flexBasis: 330 },
 });

@@ -9,25 +9,30 @@ import { useIdle } from '@/kit/screen/useIdle';
 import { useSystemBack } from '@/kit/screen/useSystemBack';
 import { director, useAudible } from '@/kit/sound/sound';
 import { useDirector, useMusic } from '@/kit/sound/useDirector';
+import { touches } from '@/kit/touch/touches';
 import { useButtonRole } from '@/kit/touch/useButtonRole';
 import { useTouchTarget } from '@/kit/touch/useTouchTarget';
-import { screenDimness } from '@/services/screen-time/dimness';
+import { sleepSince } from '@/services/screen-time/dayEnd';
+import { momentNow } from '@/utils/moment';
 
 import { usePlaceName } from '../garden/usePlaceName';
 import { useGo } from '../routes';
-import { Dimmer } from '../times-up/Dimmer';
+import { DimmingSky } from './DimmingSky';
 import { lines } from './lines';
-import { SleepScene } from './SleepScene';
 import { useSleepStrings } from './strings';
-import { useTimeHere } from './useTimeHere';
-import { ASLEEP_MS, DIMMING_MS, dimnessAt, dimnessToHandOn, MUSIC_FADE_MS, posesAt } from './windDown';
+import { useTimeSince } from './useTimeSince';
+import { ASLEEP_MS, DIMMING_MS, MUSIC_FADE_MS, posesAt } from './windDown';
 
 const BACK_SHOWN_MS = 4000;
 
 /** A touch anywhere shows the back icon for a moment. */
 function WayBack({ onBack }: { readonly onBack: () => void }): ReactElement {
   const [shown, setShown] = useState(false);
-  const show = (): void => setShown(true);
+  function show(): void {
+    // The rest of a double tap must not press the icon that appears under it.
+    if (!shown) touches.settle();
+    setShown(true);
+  }
   const anywhere = useTouchTarget({ onDown: show });
   const button = useButtonRole(useSleepStrings()('showBack'), show);
   useSystemBack(onBack);
@@ -49,8 +54,8 @@ export function SleepScreen(): ReactElement {
   const { speakNext } = useDirector();
   const showing = useShowing();
   const audible = useAudible();
-  const ms = useTimeHere();
-  const dimness = dimnessAt(ms);
+  const [since] = useState(momentNow);
+  const ms = useTimeSince(since);
   const dim = ms >= DIMMING_MS;
 
   useEffect(() => speakNext(lines.moon, lines.goodNight), [speakNext]);
@@ -59,14 +64,13 @@ export function SleepScreen(): ReactElement {
     if (dim && showing && audible) director.fadeOut(MUSIC_FADE_MS);
   }, [dim, showing, audible]);
   useEffect(() => {
-    screenDimness.setState(dimnessToHandOn(dimness), true);
-    return () => screenDimness.setState(0, true);
-  }, [dimness]);
+    sleepSince.setState(since, true);
+    return () => sleepSince.setState(null, true);
+  }, [since]);
 
   return (
     <ChildScreen name="sleep" announce={usePlaceName('sleep')} soundSwitch={false} ground={COLORS.night}>
-      <SleepScene {...posesAt(ms)} still={dim} />
-      <Dimmer dimness={dimness} />
+      <DimmingSky ms={ms} {...posesAt(ms)} />
       <WayBack onBack={go.back} />
     </ChildScreen>
   );

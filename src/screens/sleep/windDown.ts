@@ -17,11 +17,6 @@ export function dimnessAt(ms: number): number {
   return DARKEST * clamp(ms / DIMMING_MS, 0, 1);
 }
 
-/** The overlay under which Time's Up, a lighter picture than this sky, is no brighter than it. */
-export function dimnessToHandOn(dimness: number): number {
-  return 1 - (1 - dimness) * 0.9;
-}
-
 export type Poses = { readonly ela: ElaPose; readonly bobi: BobiPose };
 
 /** They say good night, yawn and stretch, and lie down one after the other. */

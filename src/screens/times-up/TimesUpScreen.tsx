@@ -5,26 +5,36 @@ import { COLORS } from '@/constants/colors';
 import { ChildScreen } from '@/kit/screen/ChildScreen';
 import { useOnShow } from '@/kit/screen/showing';
 import { useSystemBack } from '@/kit/screen/useSystemBack';
+import { useDirector } from '@/kit/sound/useDirector';
 import { useButtonRole } from '@/kit/touch/useButtonRole';
 import { useTouchTarget } from '@/kit/touch/useTouchTarget';
-import { isTimeUp, recordTimeUpShown, useToday } from '@/services/screen-time/screenTime';
-import { dateOf } from '@/services/screen-time/usage';
+import { isTimeUp, recordTimeUpShown, useDate } from '@/services/screen-time/screenTime';
+import { dateOf } from '@/utils/date';
 
 import { GrownUpCorner } from '../parent-gate/GrownUpCorner';
 import { type RouteProps, useGo } from '../routes';
-import { Dimmer } from './Dimmer';
+import { AfterSleep } from './AfterSleep';
 import { lines } from './lines';
 import { NightScene } from './NightScene';
 import { useTimesUpStrings } from './strings';
 
 /** Lies over whatever was being played, which is there again once a parent gives more time. */
-export function TimesUpScreen({ route }: RouteProps<'TimesUp'>): ReactElement {
+export function TimesUpScreen({ route: { params: end } }: RouteProps<'TimesUp'>): ReactElement {
   const go = useGo();
-  const [endedOn] = useState(() => dateOf(Date.now()));
-  useEffect(recordTimeUpShown, []);
+  const { speak } = useDirector();
+  const [endedOn] = useState(() => end?.date ?? dateOf(Date.now()));
+  const isNewDay = useDate() !== endedOn;
   useSystemBack(() => undefined);
 
-  // Back from Settings with a higher limit, play goes on. A new day waits for a touch, and wakes nobody.
+  useEffect(() => {
+    // Midnight came during the fade, and the new day's time is not up.
+    if (endedOn !== dateOf(Date.now())) return;
+    recordTimeUpShown();
+    if (!end) speak(lines.enough);
+    else if (!end.sleepSince) speak(lines.enough, lines.goodbye);
+  }, [end, endedOn, speak]);
+
+  // Back from Settings with time to play, play goes on. A new day waits for a touch, and wakes nobody.
   useOnShow(() => {
     if (!isTimeUp() && endedOn === dateOf(Date.now())) go.back();
   });
@@ -34,15 +44,19 @@ export function TimesUpScreen({ route }: RouteProps<'TimesUp'>): ReactElement {
   }
   const anywhere = useTouchTarget({ onDown: wake });
   const wakeButton = useButtonRole(useTimesUpStrings()('wake'), wake);
-  const isNewDay = useToday().date !== endedOn;
+  const corner = (
+    <GrownUpCorner
+      inTheDark={!!end?.sleepSince}
+      onHeld={() => go.open('Gate', { target: isTimeUp() ? 'Grant' : 'Settings' })}
+    />
+  );
 
   return (
-    <ChildScreen name="times-up" announce={lines.enough} soundSwitch={false} ground={COLORS.night}>
+    <ChildScreen name="times-up" soundSwitch={false} ground={COLORS.night}>
       <View ref={anywhere} collapsable={false} style={StyleSheet.absoluteFill} {...(isNewDay && wakeButton)}>
-        <NightScene />
+        {!end?.sleepSince && <NightScene />}
       </View>
-      <GrownUpCorner onHeld={() => go.open('Gate', { target: 'Grant' })} />
-      <Dimmer dimness={route.params.dimness} />
+      {end?.sleepSince ? <AfterSleep since={end.sleepSince} corner={corner} /> : corner}
     </ChildScreen>
   );
 }

@@ -1,14 +1,27 @@
 import { create } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 
 import { settings } from '@/kit/stores/settings';
+import { dateOf } from '@/utils/date';
 import type { Moment } from '@/utils/moment';
 
-import { dateOf, dayOn, leftMs, type Limit, type UsageDay, withDay, withGrant, withPlay } from './usage';
+import { withEarlyEnd, withGrant, withGrantUndone } from './grants';
+import {
+  allowanceMs,
+  dayOn,
+  type Days,
+  leftMs,
+  type Limit,
+  type UsageDay,
+  weekUpTo,
+  withDay,
+  withPlay,
+} from './usage';
 import { createUsageStore } from './usageStore';
 
 const usage = createUsageStore();
-const useDate = create<string>(() => dateOf(Date.now()));
+
+/** Today's date, for a screen that must notice midnight. */
+export const useDate = create<string>(() => dateOf(Date.now()));
 
 export const loadUsage = usage.load;
 
@@ -20,8 +33,11 @@ function today(): UsageDay {
   return dayOn(usage.use.getState().days, dateOf(Date.now()));
 }
 
-function saveDay(day: UsageDay): void {
-  usage.save(({ days }) => ({ days: withDay(days, day) }));
+function changeToday(change: (day: UsageDay, at: string) => UsageDay): void {
+  const now = new Date();
+  usage.save(({ days }) => ({
+    days: withDay(days, change(dayOn(days, dateOf(now.getTime())), now.toISOString())),
+  }));
 }
 
 export function leftTodayMs(): number {
@@ -32,15 +48,18 @@ export function isTimeUp(): boolean {
   return leftTodayMs() === 0;
 }
 
-/** Lets a page that shows today's use notice midnight. */
 export function refreshDate(): void {
   useDate.setState(dateOf(Date.now()), true);
 }
 
 /** Renders again on every counted tick, so no play screen may use it. */
 export function useToday(): UsageDay {
-  const date = useDate();
-  return usage.use(useShallow(({ days }) => dayOn(days, date)));
+  return dayOn(usage.use().days, useDate());
+}
+
+/** As `useToday`, for the last seven days. */
+export function useWeek(): Days {
+  return weekUpTo(usage.use().days, useDate());
 }
 
 export function recordPlay(from: Moment, to: Moment): void {
@@ -48,9 +67,26 @@ export function recordPlay(from: Moment, to: Moment): void {
 }
 
 export function grantMinutes(minutes: number): void {
-  saveDay(withGrant(today(), limit(), minutes));
+  changeToday((day, at) => withGrant(day, limit(), minutes, at));
+}
+
+export function undoGrant(index: number): void {
+  changeToday((day) => withGrantUndone(day, index));
+}
+
+export function setEndedEarly(ended: boolean): void {
+  changeToday((day, at) => (ended ? withEarlyEnd(day, at) : { ...day, earlyEnd: null }));
+}
+
+/** Whether the child has been told that this allowance is nearly over. More time earns a new warning. */
+export function isWarned(): boolean {
+  return today().warnedOfMs === allowanceMs(today(), limit());
+}
+
+export function recordWarning(): void {
+  changeToday((day) => ({ ...day, warnedOfMs: allowanceMs(day, limit()) }));
 }
 
 export function recordTimeUpShown(): void {
-  saveDay({ ...today(), timeUpShownAt: new Date().toISOString() });
+  changeToday((day, at) => ({ ...day, timeUpShownAt: at }));
 }

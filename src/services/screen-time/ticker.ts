@@ -9,6 +9,7 @@ export type TickerParts = {
   readonly record: (from: Moment, to: Moment) => void;
   /** Looks at the date and the limit afresh. */
   readonly leftMs: () => number;
+  readonly onTick: (leftMs: number) => void;
   readonly endPlay: () => void;
 };
 
@@ -19,7 +20,7 @@ export type Ticker = {
 };
 
 /** Counts the time between ticks, never the ticks themselves, so a late timer changes nothing. */
-export function createTicker({ now, isPlaying, record, leftMs, endPlay }: TickerParts): Ticker {
+export function createTicker({ now, isPlaying, record, leftMs, onTick, endPlay }: TickerParts): Ticker {
   let playingSince: Moment | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -32,6 +33,7 @@ export function createTicker({ now, isPlaying, record, leftMs, endPlay }: Ticker
     clearTimeout(timer);
     // The last tick is short, to land on the allowance itself.
     timer = setTimeout(tick, playingSince ? Math.min(TICK_MS, left) : TICK_MS);
+    onTick(left);
     if (playing && left === 0) endPlay();
   }
 

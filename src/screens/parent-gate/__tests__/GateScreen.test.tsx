@@ -17,7 +17,7 @@ const listenForBack = jest.spyOn(BackHandler, 'addEventListener');
 
 const withParams = (params: object) => ({ route: { params } }) as any;
 const gate = <GateScreen {...withParams({ target: 'Grant' })} />;
-const timesUp = <TimesUpScreen {...withParams({ dimness: 0.85 })} />;
+const timesUp = <TimesUpScreen {...withParams({ date: '2027-03-10', sleepSince: null })} />;
 
 async function show(element: ReactElement) {
   render(<Showing value>{element}</Showing>);

@@ -1,21 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
 
+import { dateOf } from '@/utils/date';
 import { momentAfter } from '@/utils/moment';
 
+import { GRANTS, withGrant } from '../grants';
 import { createTicker } from '../ticker';
 import {
   allowanceMs,
-  dateOf,
   dayOn,
   type Days,
   DAYS_KEPT,
-  GRANTS,
   leftMs,
   type Limit,
   LONGEST_TICK_MS,
   withDay,
-  withGrant,
   withPlay,
 } from '../usage';
 import { createUsageStore } from '../usageStore';
@@ -48,7 +47,10 @@ function device(limit: Limit, usedSeconds = 0, wall = MORNING) {
     },
     setClock: (by: number) => void (phone.now = { ...phone.now, wall: phone.now.wall + by }),
     grant: (minutes: number) =>
-      void (phone.days = withDay(phone.days, withGrant(phone.today(), phone.limit, minutes))),
+      void (phone.days = withDay(
+        phone.days,
+        withGrant(phone.today(), phone.limit, minutes, '2027-03-10T09:00:00.000Z'),
+      )),
     restart() {
       ticker.stop();
       phone.now = { ...phone.now, steady: 0 };
@@ -63,6 +65,7 @@ function device(limit: Limit, usedSeconds = 0, wall = MORNING) {
       isPlaying: () => phone.playing,
       record: (from, to) => void (phone.days = withPlay(phone.days, phone.limit, from, to)),
       leftMs: phone.left,
+      onTick() {},
       endPlay: () => void phone.ended++,
     });
     started.tick();
@@ -179,12 +182,13 @@ describe('over any ticks, pauses, grants, limit changes, restarts and clock jump
         (limit, used, steps) => {
           const phone = device(limit, used);
           // A plain second reckoning, in whole milliseconds.
-          const ledger = new Map([[dateOf(MORNING), { used: used * 1000, extra: 0 }]]);
+          const ledger = new Map([[dateOf(MORNING), { used: used * 1000, extra: 0, from: 0 }]]);
           const page = () => {
             const date = dateOf(phone.now.wall);
-            return ledger.get(date) ?? ledger.set(date, { used: 0, extra: 0 }).get(date)!;
+            return ledger.get(date) ?? ledger.set(date, { used: 0, extra: 0, from: 0 }).get(date)!;
           };
-          const balance = () => (phone.limit ?? Infinity) * MINUTE + page().extra - page().used;
+          const balance = () =>
+            Math.max((phone.limit ?? Infinity) * MINUTE, page().from) + page().extra - page().used;
 
           for (const step of steps) {
             if ('tick' in step) {
@@ -193,7 +197,8 @@ describe('over any ticks, pauses, grants, limit changes, restarts and clock jump
               phone.tickAfter(step.tick);
               expect(phone.ended > endedBefore).toBe(phone.playing && balance() <= 0);
             } else if ('grant' in step) {
-              page().extra += Math.max(0, -balance()) + step.grant * MINUTE;
+              if (balance() < 0) page().from = page().used - page().extra;
+              page().extra += step.grant * MINUTE;
               phone.grant(step.grant);
             } else if ('limit' in step) phone.limit = step.limit;
             else if ('restart' in step) phone.restart();

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useForeground } from '@/kit/stores/foreground';
-import { momentNow } from '@/utils/moment';
+import { type Moment, momentNow } from '@/utils/moment';
 
 import { ASLEEP_MS, timeBetween } from './windDown';
 
@@ -9,9 +9,8 @@ import { ASLEEP_MS, timeBetween } from './windDown';
 const STEP_MS = 500;
 
 /** Milliseconds since Sleep Time opened, read from the clocks, so that time in the background counts. It never falls. */
-export function useTimeHere(): number {
-  const [start] = useState(momentNow);
-  const [ms, setMs] = useState(0);
+export function useTimeSince(start: Moment): number {
+  const [ms, setMs] = useState(() => Math.max(0, timeBetween(start, momentNow())));
   const asleep = ms >= ASLEEP_MS;
   useEffect(() => {
     if (asleep) return;
