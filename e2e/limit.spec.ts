@@ -186,15 +186,20 @@ test('a lowered limit warns first and ends play, and +15 is then 15 more minutes
 });
 
 test("a crash with the day used up comes back to Time's Up", async ({ app, page, parent }) => {
-  await page.route(/AboutScreen/, (route) => route.abort());
   await parent.launch(playedToday(900));
   await parent.passGate('screen-grant');
   await parent.press('open-settings');
+  // About joins its credits into lines as it is drawn.
+  await page.evaluate(() => {
+    const { join } = Array.prototype;
+    // eslint-disable-next-line no-extend-native
+    Array.prototype.join = function (separator) {
+      if (typeof this[0] === 'string' && this[0].endsWith(' · Apache-2.0')) throw new Error('A crash');
+      return join.call(this, separator);
+    };
+  });
   await parent.press('open-about');
-  await expect(async () => {
-    await parent.wait(200);
-    await expect(app.see('screen-times-up')).toBeVisible({ timeout: 100 });
-  }).toPass();
+  await parent.sees('screen-times-up');
   await expect(app.see('dusk')).toHaveCount(0);
 });
 
