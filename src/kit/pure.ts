@@ -18,6 +18,7 @@ export * from './guides/portraits';
 export * from './guides/poses';
 export * from './motion/moves';
 export * from './screen/stageLayout';
+export type { GameProgress } from './stores/progress';
 export * from './touch/nearest';
 export * from './visitors/names';
 export * from './visitors/visitorArt';

@@ -1,7 +1,7 @@
 import { declareLines, ela, type Line } from '@/kit/pure';
 
 import { type Colour, PALETTES } from './colours';
-import { type Item, ITEMS } from './rules';
+import { type Item, ITEMS } from './items';
 
 type Wording = (en: string, tr: string) => ReturnType<typeof ela>;
 

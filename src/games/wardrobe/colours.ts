@@ -1,4 +1,4 @@
-import type { Item } from './rules';
+import type { Item } from './items';
 
 export type Colour =
   'red' | 'orange' | 'yellow' | 'green' | 'blue' | 'purple' | 'pink' | 'brown' | 'white' | 'black';

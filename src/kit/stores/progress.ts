@@ -4,6 +4,9 @@ import { createSavedStore } from './savedStore';
 
 const text = v.fallback(v.string(), '');
 
+const piece = v.fallback(v.nullable(v.object({ item: text, colour: text, pattern: text })), null);
+const dollOutfit = v.fallback(v.nullable(v.object({ clothes: piece, shoes: piece, glasses: piece })), null);
+
 const GameProgressSchema = v.object({
   lastLevel: v.fallback(v.nullable(v.string()), null),
   /** For each drawing, the colour of each region that has one. */
@@ -11,7 +14,11 @@ const GameProgressSchema = v.object({
     v.nullable(v.record(v.string(), v.fallback(v.record(v.string(), text), {}))),
     null,
   ),
+  /** The items on the doll who is being dressed. */
   outfit: v.fallback(v.nullable(v.object({ clothes: text, shoes: text, glasses: text })), null),
+  doll: v.fallback(v.nullable(v.string()), null),
+  /** For each doll, what it wears, with colours and patterns. */
+  dollOutfits: v.fallback(v.nullable(v.record(v.string(), dollOutfit)), null),
 });
 
 /** What a game remembers. No field can hold a score. */

@@ -5,7 +5,6 @@ export const { green: GREEN, orange: ORANGE, purple: PURPLE, blue: BLUE, pink: P
 export const RED = { base: '#E8544B', deep: '#C93F3A', tint: '#FCE5E1' } as const;
 export const YELLOW = { base: '#FAD03F', deep: '#E9B226', tint: '#FFF3C4' } as const;
 export const BROWN = { base: '#8F5B38', deep: '#6E4227', tint: '#C9996B' } as const;
-export const SKIN = { base: '#D39C70', deep: '#BA8055' } as const;
 export const WHITE = '#FFFFFF';
 export const CREAM = '#FFF8EA';
 export const SOOT = '#3A3238';
@@ -20,6 +19,7 @@ export function stitches(path: string, colour: string, width: number = 1.5): str
 
 /** A shape in one colour with a pattern that stops at its edge. The id must be unique within a drawing. */
 export function patterned(id: string, path: string, fill: string, ...pattern: string[]): string {
+  if (!pattern.some(Boolean)) return shape(path, fill);
   const clip = `<clipPath id="${id}"><path d="${path}"/></clipPath>`;
   return `${shape(path, fill)}${clip}<g clip-path="url(#${id})">${pattern.join('')}</g>`;
 }

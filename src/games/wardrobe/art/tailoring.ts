@@ -1,9 +1,9 @@
-import { mirrored, places, type Point, repeat, shape, slab, stroke } from '@/kit/pure';
+import { mirrored, places, type Point, repeat, shape, slab } from '@/kit/pure';
+
+import { type Cloth, printDown } from './prints';
 
 /** Cut into the pieces that move apart, listed from back to front. One sleeve and one leg serve both sides. */
 export type Garment = {
-  /** Bobi's scarf takes this. */
-  readonly colour: string;
   readonly wings?: string;
   readonly hood?: string;
   readonly leg: string;
@@ -16,10 +16,12 @@ export function top(hem: number, flare: number): string {
   return `M-15 165Q0 178 15 165L34 171Q42 175 40 196L${flare} ${hem - 6}Q${flare + 1} ${hem} ${flare - 6} ${hem + 2}Q0 ${hem + 11} ${6 - flare} ${hem + 2}Q${-flare - 1} ${hem} ${-flare} ${hem - 6}L-40 196Q-42 175-34 171Z`;
 }
 
-export function sleeve(fill: string, seam: string, length: number): string {
+/** Shaded on the side that lies against the body. */
+export function sleeve(cloth: Cloth, length: number): string {
   return (
-    shape(`M-13 0A13 13 0 0 1 13 0L15 ${length}H-15Z`, fill) +
-    stroke(`M-13.2 12L-14.4 ${length - 2}`, seam, 1.6)
+    shape(`M-14 0A14 14 0 0 1 14 0L15 ${length}H-15Z`, cloth.base) +
+    printDown(cloth, 8, length - 8, [14, 15]) +
+    shape(`M-14 0H2Q-6 20-10 ${length}H-15Z`, cloth.deep, 0.75)
   );
 }
 
@@ -45,6 +47,10 @@ export function stripes(count: number, top: number, step: number, width: number,
 /** Narrow enough at the ankle to go inside any boot. */
 export function trouserLeg(fill: string): string {
   return shape('M-21-140H19L15-42H-15L-21-110Z', fill);
+}
+
+export function printedLeg(cloth: Cloth): string {
+  return trouserLeg(cloth.base) + printDown(cloth, -112, -58, [18, 15.5]);
 }
 
 export function roundCollar(fill: string): string {
