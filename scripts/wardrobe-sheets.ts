@@ -13,10 +13,16 @@ import { type Art, COLORS, type Size, svgDocument } from '@/kit/pure';
 
 const folder = process.argv[2] ?? 'build/wardrobe-sheets';
 
-async function sheet(name: string, { width, height }: Size, rows: readonly (readonly Art[])[]): Promise<void> {
+async function sheet(
+  name: string,
+  { width, height }: Size,
+  rows: readonly (readonly Art[])[],
+): Promise<void> {
   const cells = rows.flatMap((row, down) =>
     row.map((one, across) => ({
-      input: Buffer.from(svgDocument(one).replace('<svg', `<svg width="${width - 8}" height="${height - 8}"`)),
+      input: Buffer.from(
+        svgDocument(one).replace('<svg', `<svg width="${width - 8}" height="${height - 8}"`),
+      ),
       left: across * width + 4,
       top: down * height + 4,
     })),
@@ -43,7 +49,9 @@ async function drawSheets(): Promise<void> {
     { width: 156, height: 170 },
     ITEMS.clothes.flatMap((item) =>
       [PALETTES[item].slice(0, 2), PALETTES[item].slice(2)].map((colours) =>
-        colours.flatMap((colour) => PATTERNS.map((pattern) => shelved({ item, colour, pattern }, 'mina').picture)),
+        colours.flatMap((colour) =>
+          PATTERNS.map((pattern) => shelved({ item, colour, pattern }, 'mina').picture),
+        ),
       ),
     ),
   );

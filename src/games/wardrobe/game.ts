@@ -1,13 +1,12 @@
-import dress from '@assets/pictures/dress.webp';
-
 import type { Game } from '@/kit';
 
+import { TILE } from './art/tile';
 import { Wardrobe } from './Wardrobe';
 import { nameLines } from './nameLines';
 
 export const wardrobe: Game = {
   id: 'wardrobe',
-  picture: dress,
+  picture: TILE,
   family: 'pink',
   name: nameLines.name,
   getComponent: () => Wardrobe,

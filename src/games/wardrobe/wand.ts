@@ -1,13 +1,17 @@
-import { createDeck, pick, type Random } from '@/kit/pure';
+import { type Box, createDeck, distanceToBox, pick, type Point, type Random } from '@/kit/pure';
 
 import { goTogether, PALETTES, PATTERNS } from './colours';
 import { type Category, type Item, ITEMS } from './items';
 import { type Outfit, outfitOf } from './outfit';
 
-export const SWEEP_MS = 1200;
+export const SWEEP_MS = 1300;
 
 /** When the sweep passes each piece, on its way from head to toe. */
-export const SWEEP_PASSES_MS: Readonly<Record<Category, number>> = { glasses: 240, clothes: 540, shoes: 900 };
+export const SWEEP_PASSES_MS: Readonly<Record<Category, number>> = {
+  glasses: 220,
+  clothes: 640,
+  shoes: 1060,
+};
 
 /**
  * Nothing is rare: it goes through a whole category, and all the patterns, before it repeats one. It never picks
@@ -38,5 +42,24 @@ export function createWand(random: Random): (worn: Outfit) => Outfit {
       const matching = PALETTES[item].filter((colour) => goTogether(colour, main));
       return { item, colour: pick(matching, random), pattern: 'plain' };
     });
+  };
+}
+
+/** A trembling hand must go this far outside a thing before it has left it. */
+const LEAVING_MARGIN = 6;
+/** Rubbed on one thing without leaving, the wand works again after this long. */
+export const RUBBING_MS = 2500;
+
+/** Follows a carried wand, and gives the thing that it has just come to, if any. The first of `things` wins. */
+export function createTouchTracker<Thing extends { readonly box: Box }>(
+  things: readonly Thing[],
+): (at: Point, now: number) => Thing | undefined {
+  let last: { thing: Thing; at: number } | undefined;
+  return (at, now) => {
+    const stays = last && distanceToBox(at, last.thing.box) <= LEAVING_MARGIN ? last : undefined;
+    if (stays && now - stays.at < RUBBING_MS) return undefined;
+    const thing = things.find(({ box }) => distanceToBox(at, box) === 0);
+    last = thing && { thing, at: now };
+    return thing;
   };
 }

@@ -2,19 +2,7 @@ import { dot, dots, group, mirrored, oval, repeat, shape, slab, softShape, strok
 
 import { DYES } from './dyes';
 import { type Cloth, cut, printDown, trimOf } from './prints';
-import {
-  BLUE,
-  bow,
-  CREAM,
-  heart,
-  ORANGE,
-  patterned,
-  RED,
-  scatter,
-  SOOT,
-  WHITE,
-  YELLOW,
-} from './sewing';
+import { BLUE, bow, CREAM, heart, ORANGE, patterned, RED, scatter, SOOT, WHITE, YELLOW } from './sewing';
 import { cuff, curve, type Garment, sleeve, top, trouserLeg } from './tailoring';
 
 function skirt(hem: number, flare: number): string {
@@ -45,7 +33,9 @@ export function partyDress(cloth: Cloth): Garment {
       heart(0, 35, 6, deep),
     ].join(''),
     sleeve:
-      oval(3, 7, 19, 20, light) + stroke('M3 0q0 9 1 18M12 0q3 9 0 18', base, 1.6) + slab(-13, 22, 28, 7, 3.5, deep),
+      oval(3, 7, 19, 20, light) +
+      stroke('M3 0q0 9 1 18M12 0q3 9 0 18', base, 1.6) +
+      slab(-13, 22, 28, 7, 3.5, deep),
   };
 }
 
@@ -89,13 +79,16 @@ function wing(cloth: Cloth, turn: number, length: number, breadth: number): stri
     `translate(8 208) rotate(${turn})`,
     oval(0, length, breadth + 2, length + 2, pale ? '#7FC2E6' : cloth.deep),
     oval(0, length, breadth - 1, length - 1, pale ? '#DDF1FC' : cloth.base),
-    cloth.pattern === 'plain' ? veins : printDown(cloth, length * 0.7, length * 1.75, [breadth - 3, breadth - 10]),
+    cloth.pattern === 'plain'
+      ? veins
+      : printDown(cloth, length * 0.7, length * 1.75, [breadth - 3, breadth - 10]),
   );
 }
 
 /** Always yellow and black: the cloth goes on the wings, and its colour on the trimmings too. */
 export function beeCostume(cloth: Cloth): Garment {
-  const pear = 'M-15 165Q0 178 15 165L32 171Q40 176 39 198C44 222 52 240 51 260C50 290 26 302 0 302S-50 290-51 260C-52 240-44 222-39 198Q-40 176-32 171Z';
+  const pear =
+    'M-15 165Q0 178 15 165L32 171Q40 176 39 198C44 222 52 240 51 260C50 290 26 302 0 302S-50 290-51 260C-52 240-44 222-39 198Q-40 176-32 171Z';
   const bands = repeat(3, (index) => `M-62 ${197 + index * 33}Q0 ${219 + index * 33} 62 ${197 + index * 33}`);
   const ruff = cloth.base === DYES.yellow.base ? CREAM : cloth.base;
   return {
@@ -103,10 +96,15 @@ export function beeCostume(cloth: Cloth): Garment {
     leg:
       slab(-13, -134, 26, 102, 4, SOOT) +
       repeat(2, (index) => slab(-13, -80 + index * 20, 26, 8, 0, cloth.base)),
-    body: patterned('bee', pear, YELLOW.base, stroke(bands, SOOT, 15)) + dots(curve(7, 10, 182, 1.3), 8.5, ruff),
+    body:
+      patterned('bee', pear, YELLOW.base, stroke(bands, SOOT, 15)) + dots(curve(7, 10, 182, 1.3), 8.5, ruff),
     hat:
       stroke('M-58 70Q0 22 58 70', SOOT, 6) +
-      mirrored(stroke('M20 48Q20 26 35 21', SOOT, 4), dot(38, 20, 10, cloth.base), dot(35, 17, 2.6, cloth.light)),
+      mirrored(
+        stroke('M20 48Q20 26 35 21', SOOT, 4),
+        dot(38, 20, 10, cloth.base),
+        dot(35, 17, 2.6, cloth.light),
+      ),
     sleeve: sleeve({ ...DYES.yellow, pattern: 'plain' }, 26) + cuff(SOOT, 22, 8),
   };
 }

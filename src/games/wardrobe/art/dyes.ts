@@ -24,3 +24,8 @@ export const DYES: Readonly<Record<Colour, Dye>> = {
   white: { base: '#FFFFFF', deep: '#BFCFDC', light: '#E4EDF4', print: '#8FD3EE', trim: 'green' },
   black: { base: '#3A3238', deep: '#2B252A', light: '#7B7079', print: PALE, trim: 'yellow' },
 };
+
+/** Bobi's scarf matches the doll's clothes, but a white one would be lost on his fur. */
+export function scarfFor(colour: Colour): string {
+  return DYES[colour === 'white' ? 'blue' : colour].base;
+}

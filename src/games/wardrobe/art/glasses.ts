@@ -7,7 +7,9 @@ import { at, ring, SOOT, WHITE } from './sewing';
 
 /** A lens is drawn around 0, 0, where the eye is. Its darker rim keeps it clear on any skin. */
 function lens(outline: string, dye: Dye, width: number, glass: string = WHITE, tint: number = 0.1): string {
-  return shape(outline, glass, tint) + stroke(outline, dye.deep, width) + stroke(outline, dye.base, width - 2.6);
+  return (
+    shape(outline, glass, tint) + stroke(outline, dye.deep, width) + stroke(outline, dye.base, width - 2.6)
+  );
 }
 
 function pair({ deep }: Dye, side: string): string {

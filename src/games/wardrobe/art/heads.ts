@@ -8,7 +8,7 @@ type Wool = { readonly base: string; readonly deep: string; readonly light: stri
 
 export const SKINS: Readonly<Record<DollId, Skin>> = {
   mina: { base: '#D39C70', deep: '#BA8055', cheek: '#EE8374' },
-  ali: { base: '#F8D5B6', deep: '#E3B28C', cheek: '#F7A394' },
+  ali: { base: '#F3C8A0', deep: '#DDA77A', cheek: '#F49A88' },
   duru: { base: '#9C6542', deep: '#7F4E30', cheek: '#D4685C' },
 };
 
@@ -64,8 +64,16 @@ function croppedHead(skin: Skin): string {
     face(skin),
     stroke('M-2 44q-2-8-10-10M2 44q2-9 9-11', CHESTNUT.base, 5),
     shape(mop, CHESTNUT.base),
-    stroke('M0 46Q-14 58-14 74M4 47Q14 58 12 72M10 46Q32 56 34 74M-6 46Q-30 56-34 76M22 46Q52 56 57 90M-20 47Q-54 58-58 90', CHESTNUT.deep, 1.8),
-    stroke('M0 58q1 8-1 16M20 58q4 7 4 16M-20 60q-4 7-4 16M40 62q5 8 5 16M-41 64q-4 7-4 15', CHESTNUT.light, 2.2),
+    stroke(
+      'M0 46Q-14 58-14 74M4 47Q14 58 12 72M10 46Q32 56 34 74M-6 46Q-30 56-34 76M22 46Q52 56 57 90M-20 47Q-54 58-58 90',
+      CHESTNUT.deep,
+      1.8,
+    ),
+    stroke(
+      'M0 58q1 8-1 16M20 58q4 7 4 16M-20 60q-4 7-4 16M40 62q5 8 5 16M-41 64q-4 7-4 15',
+      CHESTNUT.light,
+      2.2,
+    ),
     mirrored(stroke('M18 96q7-4 14 0', CHESTNUT.base, 2.6)),
   ].join('');
 }
@@ -73,7 +81,8 @@ function croppedHead(skin: Skin): string {
 function curlyHead(skin: Skin): string {
   const halo = ringAround({ x: 0, y: 99 }, 16, 56).filter(({ y }) => y < 140);
   const fringe = [-52, 88, -41, 73, -22, 65, 0, 62, 22, 65, 41, 73, 52, 88];
-  const curl = (x: number, y: number): string => `M${Math.round(x) - 5} ${Math.round(y) + 2}a5.5 5.5 0 1 1 7 4`;
+  const curl = (x: number, y: number): string =>
+    `M${Math.round(x) - 5} ${Math.round(y) + 2}a5.5 5.5 0 1 1 7 4`;
   return [
     dots(
       halo.map(({ x, y }) => ({ x: x * 1.08, y })),

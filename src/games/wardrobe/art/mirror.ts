@@ -24,7 +24,11 @@ export function mirrorArt(id: OutingId, size: Size): Art {
   const glass = inset(bounds, FRAME);
   const things = toys.map((toy, index) => {
     const patient = toy.seatsBobi ? group('translate(0 -12) scale(.7)', bobiArt('sit').markup) : '';
-    return group(`translate(${index ? 76 : -70} 70) scale(.72)`, stepOf(toy, toy.inMirror ?? 0).look, patient);
+    return group(
+      `translate(${index ? 76 : -70} 70) scale(.72)`,
+      stepOf(toy, toy.inMirror ?? 0).look,
+      patient,
+    );
   });
   const glint = `M${glass.x} ${glass.y + 190}l190-190h44l-234 234ZM${glass.x} ${glass.y + 250}l250-250h12l-262 262Z`;
   const inGlass = [

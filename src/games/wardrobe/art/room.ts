@@ -4,6 +4,10 @@ import {
   type Box,
   centreOf,
   dot,
+  fitInside,
+  mirrored,
+  softShape,
+  type Stage,
   group,
   inset,
   oval,
@@ -11,14 +15,14 @@ import {
   shape,
   type Size,
   slab,
-  star,
   stroke,
 } from '@/kit/pure';
 
-import { archOf, type Layout } from '../layout';
-import { BLUE, CREAM, flower, PINK, PURPLE, twinkle, WHITE, YELLOW } from './sewing';
+import type { Layout } from '../layout';
+import { bright } from './scenery';
+import { at, CREAM, WHITE, YELLOW } from './sewing';
 
-export const WOOD = { base: '#C8935F', deep: '#A9744A', inside: '#FDECCE', shaded: '#E5C391' } as const;
+const WOOD = { base: '#C8935F', deep: '#A9744A', inside: '#FDECCE', shaded: '#E5C391' } as const;
 
 const WALL = '#FDEFEF';
 
@@ -55,43 +59,60 @@ function wallAndFloor({ width, height }: Size, floorY: number, unit: number): st
   ].join('');
 }
 
-function rugAndMirror({ mirror, doll }: Layout): string {
-  const { x } = centreOf(doll);
-  const y = doll.y + doll.height * 0.955;
-  const depth = doll.height * 0.072;
-  const reach = mirror.width * 0.56;
-  const arch = archOf(mirror);
-  return [
-    panel(mirror, arch, YELLOW.deep),
-    panel({ ...mirror, y: mirror.y + arch, height: mirror.height - arch }, arch * 0.2, YELLOW.deep),
-    panel(inset(mirror, 2), arch - 2, '#F8D56B'),
-    panel(
-      inset({ ...mirror, y: mirror.y + arch, height: mirror.height - arch }, 2),
-      arch * 0.2 - 2,
-      '#F8D56B',
-    ),
-    oval(x, y, reach, depth, '#8CCBE8'),
-    oval(x, y, reach * 0.86, depth * 0.8, BLUE.tint),
-    oval(x, y, reach * 0.76, depth * 0.66, '#B5DFF2'),
-    oval(x, y + depth * 0.3, doll.width * 0.4, depth * 0.32, '#8CCBE8'),
-  ].join('');
+/** A woven mat with a fringe, which narrows away from the eye. */
+function rug({ doll }: Layout): string {
+  const mat = 'M-88-27H88L104 15H-104Z';
+  const fringe = repeat(8, (index) => `M${89 + index * 2.2} ${-25 + index * 5.6}h9`);
+  const scale = doll.width / 228;
+  return group(
+    `translate(${centreOf(doll).x} ${doll.y + doll.height * 0.975}) scale(${scale})`,
+    mirrored(stroke(fringe, CREAM, 3)),
+    softShape(mat, '#EE8F7E', 4),
+    mirrored(shape('M76-29h5L96 17h-6Z', CREAM), shape('M66-29h5L84 17h-6Z', YELLOW.base)),
+    oval(0, 2, 58, 8, '#C9604F', 0.35),
+  );
 }
 
-function cabinet({ cabinet: box, cubbies }: Layout, unit: number): string {
+/** Fills the wall that a tall screen leaves over the cabinet. */
+function washingLine({ cabinet, tabs }: Layout, stage: Stage): string {
+  const top = stage.rightCorner.y + stage.rightCorner.height * 0.5;
+  if (stage.portrait || tabs.clothes.y - top < 56 * stage.unit) return '';
+  const sock = (index: number): string =>
+    at(
+      (index - 2) * 44,
+      21 - (index - 2) ** 2 * 2.3,
+      stroke('M0 6V26l10 5', bright(index), 14),
+      slab(-8, -1, 16, 8, 2, WHITE),
+      stroke('M0-6V3', WOOD.base, 3.4),
+    );
+  const width = stage.rightCorner.x - cabinet.x;
+  return group(
+    `translate(${cabinet.x + width / 2} ${top}) scale(${width / 290})`,
+    stroke('M-130 0Q0 40 130 0', WOOD.base, 2),
+    mirrored(dot(130, 0, 4, WOOD.deep)),
+    repeat(5, sock),
+  );
+}
+
+function hollow(cubby: Box, shade: string, fill: string): string {
+  const niche = nicheOf(cubby);
+  const top = niche.height * 0.05;
+  return (
+    panel(niche, nicheRadius(cubby), shade) +
+    panel({ ...niche, y: niche.y + top, height: niche.height - top }, nicheRadius(cubby), fill)
+  );
+}
+
+function cabinet({ cabinet: box, cubbies, shelf, wand }: Layout, unit: number): string {
   const foot = (x: number): string =>
     slab(x - 14 * unit, box.y + box.height - 8, 28 * unit, 8 + 7 * Math.sqrt(unit), 5 * unit, WOOD.deep);
   return [
     foot(box.x + 34 * unit),
     foot(box.x + box.width - 34 * unit),
     panel(box, 16 * unit, WOOD.base),
-    ...cubbies.map((cubby) => {
-      const niche = nicheOf(cubby);
-      const shade = niche.height * 0.05;
-      return (
-        panel(niche, nicheRadius(cubby), '#E8CB9E') +
-        panel({ ...niche, y: niche.y + shade, height: niche.height - shade }, nicheRadius(cubby), WOOD.inside)
-      );
-    }),
+    ...cubbies.map((cubby) => hollow(cubby, '#E8CB9E', WOOD.inside)),
+    hollow(shelf, '#B5D9CF', '#DDF1EA'),
+    hollow(wand, '#54419F', '#6B56C2'),
   ].join('');
 }
 
@@ -104,49 +125,45 @@ export function nicheRadius(cubby: Box): number {
   return Math.min(cubby.width, cubby.height) * 0.16;
 }
 
-function wandRest({ wand }: Layout): string {
-  const { x, y } = centreOf(wand);
-  return (
-    dot(x, y + wand.width * 0.03, wand.width * 0.47, '#DCCFF8') +
-    dot(x, y, wand.width * 0.47, WHITE) +
-    dot(x, y, wand.width * 0.42, PURPLE.tint)
-  );
-}
-
 /** All that stands still, as one drawing the size of the screen. */
-export function roomArt(stage: Size & { readonly unit: number }, layout: Layout): Art {
+export function roomArt(stage: Stage, layout: Layout): Art {
   return art(
     [0, 0, stage.width, stage.height],
     wallAndFloor(stage, layout.floorY, stage.unit),
-    rugAndMirror(layout),
+    washingLine(layout, stage),
+    rug(layout),
     cabinet(layout, stage.unit),
-    wandRest(layout),
   );
 }
 
-export const WAND = art(
-  [-50, -50, 100, 100],
-  stroke('M-4 4q-16-2-20 8t-10 4', PINK.base, 3),
-  stroke('M-2 6q4 12-1 18t3 12', BLUE.base, 3),
-  stroke('M4-4L-23 30', PURPLE.deep, 8),
-  stroke('M-12 13l4 4M-18 20l4 4', PURPLE.tint, 2.4),
-  group(
-    'rotate(22 9 -11)',
-    star(9, -9, 23, YELLOW.deep),
-    star(9, -11, 22, YELLOW.base),
-    star(9, -11, 10, YELLOW.tint),
-  ),
-  twinkle(-24, -18, 6, PINK.base),
-  twinkle(26, 21, 5, BLUE.base),
-);
-
-export const SPARKLES = art(
-  [-50, -30, 100, 60],
-  star(0, 0, 11, YELLOW.base),
-  twinkle(-26, 10, 11, YELLOW.tint),
-  twinkle(27, -9, 10, YELLOW.base),
-  flower(-38, -16, 6, PINK.base),
-  twinkle(36, 17, 7, PURPLE.base),
-  dot(-14, -20, 3, YELLOW.base),
-  dot(14, 21, 3, PINK.base),
-);
+/** The open tab stands tall and light, and the others sit lower, behind the cabinet's top. */
+export function tabArt({ width, height }: Size, picture: Art, open: boolean): Art {
+  const rim = height * 0.07;
+  const top = open ? 0 : height * 0.14;
+  const face = (margin: number, fill: string): string => {
+    const [left, right, y, turn] = [
+      rim / 2 + margin,
+      width - rim / 2 - margin,
+      top + margin,
+      rim * 4.5 - margin,
+    ];
+    return shape(
+      `M${left} ${height}V${y + turn}q0 ${-turn} ${turn} ${-turn}H${right - turn}q${turn} 0 ${turn} ${turn}V${height}Z`,
+      fill,
+    );
+  };
+  const place = fitInside(
+    picture.box,
+    inset({ x: 0, y: top + rim / 2, width, height: height - top }, rim * 2.2, rim * 1.5),
+  );
+  const scale = place.width / picture.box.width;
+  return art(
+    [0, 0, width, height],
+    face(0, open ? WOOD.base : WOOD.deep),
+    face(rim, open ? WOOD.inside : WOOD.shaded),
+    group(
+      `translate(${place.x - picture.box.x * scale} ${place.y - picture.box.y * scale}) scale(${scale})`,
+      picture.markup,
+    ),
+  );
+}

@@ -1,4 +1,17 @@
-import { type Box, circlePath, dot, dots, group, oval, repeat, ringAround, shape, slab, softShape, stroke } from '@/kit/pure';
+import {
+  type Box,
+  circlePath,
+  dot,
+  dots,
+  group,
+  oval,
+  repeat,
+  ringAround,
+  shape,
+  slab,
+  softShape,
+  stroke,
+} from '@/kit/pure';
 
 import { at, BLUE, BROWN, GREEN, ORANGE, PINK, SOOT, WHITE, YELLOW } from './sewing';
 
@@ -31,7 +44,11 @@ export function floor(wood: string, seam: string, skirting: string = WHITE): str
 }
 
 /** Spread evenly over the area, with no rows to be seen. */
-export function strewn(count: number, area: Box, draw: (x: number, y: number, index: number) => string): string {
+export function strewn(
+  count: number,
+  area: Box,
+  draw: (x: number, y: number, index: number) => string,
+): string {
   return repeat(count, (index) =>
     draw(
       Math.round(area.x + ((index * 0.618) % 1) * area.width),
@@ -66,14 +83,26 @@ export function cloud(x: number, y: number, size: number, fill: string): string 
 }
 
 export function clouds(fill: string): string {
-  return cloud(10, -215, 1.1, fill) + cloud(190, -300, 1.3, fill) + cloud(-420, -110, 1, fill) + cloud(440, -120, 0.9, fill);
+  return (
+    cloud(10, -215, 1.1, fill) +
+    cloud(190, -370, 1.3, fill) +
+    cloud(-420, -110, 1, fill) +
+    cloud(440, -120, 0.9, fill)
+  );
 }
 
 /** Two eyes and a smile, about 24 wide. */
 export function smile(x: number, y: number, size: number): string {
   return group(
     `translate(${x} ${y}) scale(${size})`,
-    dots([{ x: -8, y: -3 }, { x: 8, y: -3 }], 2.2, SOOT),
+    dots(
+      [
+        { x: -8, y: -3 },
+        { x: 8, y: -3 },
+      ],
+      2.2,
+      SOOT,
+    ),
     oval(-14, 3, 3.6, 2.6, '#F47C6E', 0.6),
     oval(14, 3, 3.6, 2.6, '#F47C6E', 0.6),
     stroke('M-4 3q4 4 8 0', SOOT, 1.6),
@@ -126,7 +155,12 @@ export const WEATHER_REPEAT = 240;
 
 export function weatherOver({ x, y, width, height }: Box, weather: 'rain' | 'snow'): string {
   const path = repeat(Math.ceil(height / WEATHER_REPEAT), (band) => {
-    const area = { x: x + 8, y: y + 8 + band * WEATHER_REPEAT, width: width - 16, height: WEATHER_REPEAT - 16 };
+    const area = {
+      x: x + 8,
+      y: y + 8 + band * WEATHER_REPEAT,
+      width: width - 16,
+      height: WEATHER_REPEAT - 16,
+    };
     return strewn(Math.round(width / 30), area, (across, down, index) =>
       weather === 'rain' ? dropPath(across, down) : circlePath(across, down, 3 + (index % 3)),
     );

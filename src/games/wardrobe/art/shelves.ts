@@ -58,7 +58,11 @@ function onShelf(piece: Piece<'shoes'>): Shelved {
   const [aside, above] = height > 50 ? [38, 18] : [18, 44];
   const width = aside + (piece.item === 'flippers' ? 78 : 64);
   return {
-    picture: art([-21, -height - above - 2, width, height + above + 14], at(aside, -above, standing), standing),
+    picture: art(
+      [-21, -height - above - 2, width, height + above + 14],
+      at(aside, -above, standing),
+      standing,
+    ),
     inFlight: art([-78, 318, 156, 90], mirrored(onLeg(shoe))),
   };
 }

@@ -1,30 +1,27 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useMemo } from 'react';
 
 import {
   atOrigin,
   type Box,
   boxAround,
-  COLORS,
   Draggable,
   Drawing,
-  FAMILIES,
   fitInside,
   inset,
-  placeAt,
   placeDroppedOn,
   type Point,
   useDirector,
 } from '@/kit';
 
-import { nicheOf, nicheRadius } from '../art/room';
-import { SHELVED } from '../art/shelves';
-import { itemLines } from '../lines';
-import type { Item } from '../rules';
+import { shelved } from '../art/shelves';
+import type { DollId, Piece } from '../outfit';
+import { nameOf } from '../remarks';
+import { ChosenRing } from './ChosenRing';
 
 type CubbyProps = {
   readonly box: Box;
-  readonly item: Item;
+  readonly piece: Piece;
+  readonly doll: DollId;
   readonly worn: boolean;
   /** A drop on or near this puts the item on. */
   readonly target: Box;
@@ -32,45 +29,31 @@ type CubbyProps = {
   readonly onChoose: (from: Box) => void;
 };
 
-export function Cubby({ box, item, worn, target, onChoose }: CubbyProps): ReactElement {
+export function Cubby({ box, piece, doll, worn, target, onChoose }: CubbyProps): ReactElement {
   const { effect } = useDirector();
-  const side = Math.min(box.width, box.height);
-  const picture = fitInside(SHELVED[item].picture.box, inset(atOrigin(box), side * 0.075));
-  const ring = worn ? side * 0.05 : 0;
+  const { item, colour, pattern } = piece;
+  const drawn = useMemo(
+    () => shelved({ item, colour, pattern }, doll).picture,
+    [item, colour, pattern, doll],
+  );
+  const picture = fitInside(drawn.box, inset(atOrigin(box), Math.min(box.width, box.height) * 0.08));
   const drop = (at: Point): boolean => {
     const near = placeDroppedOn(at, [target]) === 0;
     if (near) onChoose(boxAround(at, picture.width, picture.height));
     return near;
   };
-  const base = (held: boolean): ReactElement => (
-    <>
-      {(worn || held) && (
-        <View
-          style={{
-            ...placeAt(inset(nicheOf(atOrigin(box)), -ring)),
-            borderRadius: nicheRadius(box) + ring,
-            // A border, since Android before 9 draws no box shadow.
-            borderWidth: ring,
-            borderColor: FAMILIES.purple.deep,
-            backgroundColor: COLORS.card,
-          }}
-        />
-      )}
-      <Drawing art={SHELVED[item].stand} box={picture} />
-    </>
-  );
   return (
     <Draggable
       box={box}
-      label={itemLines[item]}
+      label={nameOf(piece)}
       testID={`item-${item}`}
       selected={worn}
-      base={base}
+      base={() => worn && <ChosenRing size={box} />}
       onDown={() => effect('pickUp')}
       onDrop={drop}
       onTap={() => onChoose({ ...picture, x: box.x + picture.x, y: box.y + picture.y })}
     >
-      <Drawing art={SHELVED[item].picture} box={picture} />
+      <Drawing art={drawn} box={picture} />
     </Draggable>
   );
 }

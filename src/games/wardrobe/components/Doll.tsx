@@ -1,83 +1,144 @@
-import type { ReactElement } from 'react';
+import { createElement, type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CrossFade, type Art, type Box, Joint, Part, Puppet, useReduceMotion } from '@/kit';
+import {
+  art,
+  atOrigin,
+  type Box,
+  CrossFade,
+  Drawing,
+  group,
+  Moving,
+  placeAt,
+  type Point,
+  type Size,
+  useReduceMotion,
+} from '@/kit';
 
 import { DOLL_BOUNDS, EYE_LEVEL, HIP, NECK, SHOULDER } from '../art/body';
-import { DOLL, piecesOf } from '../art/pieces';
-import { BLINK, type Reaction } from '../reactions';
-import { CATEGORIES, type Worn } from '../rules';
+import { layersOf } from '../art/doll';
+import { eyes } from '../art/heads';
+import { onDoll } from '../layout';
+import type { DollId, Outfit } from '../outfit';
+import { BLINK, type DollJoint, type Reaction } from '../reactions';
 
-const CHANGE_MS = 220;
+const CHANGE_MS = 260;
 const CALM_CHANGE_MS = 700;
 const TURN_MS = 380;
 const REST = {};
-const EYES = { x: 0, y: EYE_LEVEL };
-const LEFT_SHOULDER = { ...SHOULDER, x: -SHOULDER.x };
 
-function Garment({ art: { box, markup } }: { readonly art: Art }): ReactElement {
+const BOUNDS = {
+  back: { x: -112, y: 14, width: 224, height: 270 },
+  leg: { x: -4, y: 250, width: 62, height: 146 },
+  shoe: { x: -4, y: 318, width: 86, height: 90 },
+  arm: { x: 12, y: 164, width: 92, height: 112 },
+  body: { x: -82, y: 146, width: 164, height: 178 },
+  head: { x: -100, y: 4, width: 200, height: 198 },
+  eyes: { x: -40, y: 100, width: 80, height: 26 },
+  glasses: { x: -68, y: 82, width: 136, height: 62 },
+} as const satisfies Record<string, Box>;
+
+const PIVOTS: Readonly<Record<DollJoint, Point>> = {
+  head: NECK,
+  eyes: { x: 0, y: EYE_LEVEL },
+  leftArm: { ...SHOULDER, x: -SHOULDER.x },
+  rightArm: SHOULDER,
+  leftLeg: { ...HIP, x: -HIP.x },
+  rightLeg: HIP,
+};
+
+type LayerProps = {
+  readonly doll: Box;
+  readonly bounds: Box;
+  readonly markup: string;
+  /** Draws its mirror image, on the left. */
+  readonly left?: boolean;
+  /** Each names the drawing itself, and never one that is fading away. */
+  readonly handles?: readonly string[];
+};
+
+function Layer({ doll, bounds, markup, left, handles = [] }: LayerProps): ReactElement {
+  const { y, width, height } = bounds;
+  const x = left ? -bounds.x - width : bounds.x;
+  const box = onDoll(doll, { x, y, width, height });
+  const draw = (shown: string): ReactElement => {
+    const [own, ...around] = shown === markup ? handles : [];
+    const drawn = art([x, y, width, height], left ? group('scale(-1 1)', shown) : shown);
+    if (handles.length <= 1) return <Drawing art={drawn} box={box} testID={own} />;
+    return (
+      <View testID={around[0]} style={placeAt(box)}>
+        <View testID={around[1]} style={StyleSheet.absoluteFill}>
+          <Drawing art={drawn} testID={own} />
+        </View>
+      </View>
+    );
+  };
   return (
     <CrossFade value={markup} ms={useReduceMotion() ? CALM_CHANGE_MS : CHANGE_MS}>
-      {(shown) => (shown ? <Part art={{ box, markup: shown }} /> : null)}
+      {(shown) => (shown ? draw(shown) : null)}
     </CrossFade>
   );
 }
 
 type DollProps = {
-  readonly box: Box;
-  readonly worn: Worn;
+  /** Of the same shape as `DOLL_BOUNDS`. The doll fills its parent, which is this size. */
+  readonly size: Size;
+  readonly doll: DollId;
+  readonly outfit: Outfit;
   readonly pressed: boolean;
   readonly reaction?: Reaction;
 };
 
-/** Layered from back to front: boots go over trouser legs, a hood behind her hair, and sleeves on her arms. */
-export function Doll({ box, worn, pressed, reaction = {} }: DollProps): ReactElement {
-  const pieces = piecesOf(worn);
-  const leg = (side: 'left' | 'right'): ReactElement => (
-    <>
-      <Part art={DOLL.legs[side]} />
-      <Garment art={pieces.trousers[side]} />
-      <Garment art={pieces.shoes[side]} />
-    </>
+/** Boots go over trouser legs, arms come from behind the body, and a hood lies behind the hair. */
+export function Doll({ size, doll, outfit, pressed, reaction = {} }: DollProps): ReactElement {
+  const layers = useMemo(() => layersOf(doll, outfit), [doll, outfit]);
+  const { clothes, shoes, glasses } = outfit;
+  const box = atOrigin(size);
+  const look = reaction.eyes ?? (pressed ? 'smiling' : 'open');
+  const blinks = look === 'open' && !reaction.hold?.eyes;
+  const { x, y, width, height } = BOUNDS.eyes;
+
+  const layer = (name: keyof typeof layers, handles?: string[], left?: boolean): ReactElement => (
+    <Layer doll={box} bounds={BOUNDS[name]} markup={layers[name]} handles={handles} left={left} />
   );
-  const arm = (side: 'left' | 'right'): ReactElement => (
-    <>
-      <Part art={DOLL.arms[side]} />
-      <Garment art={pieces.sleeves[side]} />
-    </>
-  );
+  const joint = (name: DollJoint, ...children: ReactNode[]): ReactElement =>
+    createElement(
+      Moving,
+      {
+        unit: size.height / DOLL_BOUNDS.height,
+        pivot: onDoll(box, { ...PIVOTS[name], width: 0, height: 0 }),
+        to: reaction.hold?.[name] ?? REST,
+        move: name === 'eyes' && blinks ? BLINK : reaction.moves?.[name],
+        ms: TURN_MS,
+      },
+      ...children,
+    );
 
   return (
-    <Puppet box={box} bounds={DOLL_BOUNDS}>
-      <Garment art={pieces.wings} />
-      <Joint pivot={NECK} to={reaction.head ?? REST} ms={TURN_MS}>
-        <Garment art={pieces.hood} />
-      </Joint>
-      {leg('left')}
-      <Joint pivot={HIP} move={reaction.foot}>
-        {leg('right')}
-      </Joint>
-      <Part art={DOLL.trunk} />
-      <Garment art={pieces.body} />
-      <Joint pivot={NECK} to={reaction.head ?? REST} ms={TURN_MS}>
-        <Part art={DOLL.face} />
-        <Joint pivot={EYES} to={reaction.eyes ?? REST} move={reaction.eyes ? undefined : BLINK}>
-          <Part art={pressed ? DOLL.smilingEyes : DOLL.eyes} />
-        </Joint>
-        <Garment art={pieces.hat} />
-        <Garment art={pieces.glasses} />
-      </Joint>
-      <Joint pivot={LEFT_SHOULDER} to={reaction.leftArm ?? REST} ms={TURN_MS}>
-        {arm('left')}
-      </Joint>
-      <Joint pivot={SHOULDER} to={reaction.rightArm ?? REST} ms={TURN_MS}>
-        <Joint pivot={SHOULDER} move={reaction.hand}>
-          {arm('right')}
-        </Joint>
-      </Joint>
-      {CATEGORIES.map((category) => (
-        <View key={category} testID={`worn-${category}-${worn[category]}`} style={StyleSheet.absoluteFill} />
-      ))}
-    </Puppet>
+    <>
+      {layer('back')}
+      {joint('leftLeg', layer('leg', [], true), layer('shoe', [`colour-shoes-${shoes.colour}`], true))}
+      {joint('rightLeg', layer('leg'), layer('shoe', [`worn-shoes-${shoes.item}`]))}
+      {joint('leftArm', layer('arm', [], true))}
+      {joint('rightArm', layer('arm'))}
+      {layer('body', [
+        `worn-clothes-${clothes.item}`,
+        `colour-clothes-${clothes.colour}`,
+        `pattern-${clothes.pattern}`,
+      ])}
+      {joint(
+        'head',
+        layer('head', [`head-${doll}`]),
+        joint(
+          'eyes',
+          <Drawing
+            art={art([x, y, width, height], eyes(doll, look))}
+            box={onDoll(box, BOUNDS.eyes)}
+            testID={glasses.item === 'no-glasses' ? 'worn-glasses-no-glasses' : undefined}
+          />,
+        ),
+        layer('glasses', [`worn-glasses-${glasses.item}`, `colour-glasses-${glasses.colour}`]),
+      )}
+    </>
   );
 }

@@ -1,39 +1,42 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useMemo } from 'react';
 
-import { CrossFade, atOrigin, type Box, boxAround, centreOf, Joint, Part, placeAt, Puppet } from '@/kit';
+import { atOrigin, type Box, centreOf, CrossFade, Drawing, type Size, Tappable, useDirector } from '@/kit';
 
-import { MIRROR_VIEWS, VIEW_BOUNDS } from '../art/mirrorViews';
-import { archOf, glassOf } from '../layout';
-import type { Item } from '../rules';
+import { mirrorArt } from '../art/mirror';
+import type { OutingId } from '../outings';
+import { useStrings } from '../strings';
+import { Twinkle } from './Sparkles';
 
 const CHANGE_MS = 900;
 
-type MirrorProps = { readonly box: Box; readonly clothes: Item<'clothes'> };
-
-/** Shows where the clothes belong. */
-export function Mirror({ box, clothes }: MirrorProps): ReactElement {
-  const glass = glassOf(box);
-  const arch = archOf(box) - (glass.x - box.x);
-  const view = boxAround(
-    centreOf(atOrigin(glass)),
-    (glass.height * VIEW_BOUNDS.width) / VIEW_BOUNDS.height,
-    glass.height,
-  );
-  return (
-    <View style={[placeAt(glass), styles.glass, { borderTopLeftRadius: arch, borderTopRightRadius: arch }]}>
-      <CrossFade value={clothes} ms={CHANGE_MS} opaque>
-        {(item) => (
-          <Puppet box={view} bounds={VIEW_BOUNDS}>
-            <Part art={MIRROR_VIEWS[item].still} />
-            <Joint testID={`mirror-${item}`} move={MIRROR_VIEWS[item].drift}>
-              <Part art={MIRROR_VIEWS[item].drifting} />
-            </Joint>
-          </Puppet>
-        )}
-      </CrossFade>
-    </View>
-  );
+function Glass({
+  id,
+  size,
+  testID,
+}: {
+  readonly id: OutingId;
+  readonly size: Size;
+  readonly testID?: string;
+}): ReactElement {
+  return <Drawing art={useMemo(() => mirrorArt(id, size), [id, size])} testID={testID} />;
 }
 
-const styles = StyleSheet.create({ glass: { overflow: 'hidden', borderRadius: 8, pointerEvents: 'none' } });
+type MirrorProps = {
+  readonly box: Box;
+  readonly outing: OutingId;
+  readonly beckoning: boolean;
+  readonly onTap: () => void;
+};
+
+export function Mirror({ box, outing, beckoning, onTap }: MirrorProps): ReactElement {
+  const t = useStrings();
+  const { effect } = useDirector();
+  return (
+    <Tappable box={box} label={t('mirror')} testID="mirror" onDown={() => effect('tap')} onTap={onTap}>
+      <CrossFade value={outing} ms={CHANGE_MS} opaque>
+        {(id) => <Glass id={id} size={box} testID={id === outing ? `mirror-${id}` : undefined} />}
+      </CrossFade>
+      {beckoning && <Twinkle at={centreOf(atOrigin(box))} width={box.width * 0.9} loop />}
+    </Tappable>
+  );
+}

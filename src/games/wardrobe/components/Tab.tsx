@@ -1,11 +1,10 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useMemo } from 'react';
 
-import { atOrigin, type Box, Drawing, inset, placeAt, Tappable, useDirector } from '@/kit';
+import { atOrigin, type Box, Drawing, Tappable, useDirector } from '@/kit';
 
-import { TAB_PICTURES } from '../art/shelves';
-import { WOOD } from '../art/room';
-import type { Category } from '../rules';
+import { tabArt } from '../art/room';
+import { tabPicture } from '../art/shelves';
+import type { Category } from '../items';
 import { useStrings } from '../strings';
 
 type TabProps = {
@@ -15,11 +14,10 @@ type TabProps = {
   readonly onOpen: () => void;
 };
 
-/** The open tab stands tall and light, and the others sit lower, behind the wardrobe's top. */
 export function Tab({ box, category, open, onOpen }: TabProps): ReactElement {
   const t = useStrings();
   const { effect } = useDirector();
-  const rim = box.height * 0.07;
+  const drawn = useMemo(() => tabArt(box, tabPicture(category), open), [box, category, open]);
   return (
     <Tappable
       box={box}
@@ -30,27 +28,8 @@ export function Tab({ box, category, open, onOpen }: TabProps): ReactElement {
       onTap={onOpen}
     >
       {(pressed) => {
-        const sunk = box.height * ((open ? 0 : 0.14) + (pressed ? 0.06 : 0));
-        const face = inset({ ...atOrigin(box), y: sunk, height: box.height - sunk }, rim / 2, 0);
-        return (
-          <>
-            <View
-              style={{
-                ...placeAt(face),
-                borderTopLeftRadius: rim * 4.5,
-                borderTopRightRadius: rim * 4.5,
-                borderWidth: rim,
-                borderBottomWidth: 0,
-                borderColor: open ? WOOD.base : WOOD.deep,
-                backgroundColor: open ? WOOD.inside : WOOD.shaded,
-              }}
-            />
-            <Drawing
-              art={TAB_PICTURES[category]}
-              box={inset({ ...face, y: face.y + rim / 2 }, rim * 1.8, rim * 1.3)}
-            />
-          </>
-        );
+        const sunk = pressed ? box.height * 0.08 : 0;
+        return <Drawing art={drawn} box={{ ...atOrigin(box), y: sunk, height: box.height - sunk }} />;
       }}
     </Tappable>
   );

@@ -32,8 +32,22 @@ function tower(x: number, width: number, height: number, fill: string): string {
 
 const KEEP = tower(0, 76, 84, SAND.base) + shape('M-14-8V-32a14 14 0 0 1 28 0V-8Z', '#B0863C');
 const TOWERS = mirrored(tower(56, 36, 104, '#DDB15E'), slab(51, -78, 10, 16, 5, '#B0863C'));
-const TURRET = tower(0, 42, 132, '#DDB15E') + slab(-5, -112, 10, 16, 5, '#B0863C') + stroke('M0-128v-52', BROWN.base, 3) + softShape('M2-180l30 11l-30 11Z', RED.base, 3);
-const SHELLS = scatter([-56, -34, 56, -34], (x, y) => star(x, y, 8, PINK.base)) + dots([{ x: -20, y: -60 }, { x: 0, y: -62 }, { x: 20, y: -60 }], 4, WHITE);
+const TURRET =
+  tower(0, 42, 132, '#DDB15E') +
+  slab(-5, -112, 10, 16, 5, '#B0863C') +
+  stroke('M0-128v-52', BROWN.base, 3) +
+  softShape('M2-180l30 11l-30 11Z', RED.base, 3);
+const SHELLS =
+  scatter([-56, -34, 56, -34], (x, y) => star(x, y, 8, PINK.base)) +
+  dots(
+    [
+      { x: -20, y: -60 },
+      { x: 0, y: -62 },
+      { x: 20, y: -60 },
+    ],
+    4,
+    WHITE,
+  );
 
 const PARASOL = group(
   'rotate(6)',
@@ -71,7 +85,12 @@ const BOAT = at(
 );
 
 export function beach(): Outing {
-  const building = { effect: 'scrub', act: 'pat', flourish: specks(-130, SAND.base, 50) } as const;
+  const building = {
+    effect: 'rake',
+    act: 'pat',
+    flourish: specks(-130, SAND.base, 50),
+    bobi: 'dig',
+  } as const;
   const shade = oval(0, 0, 88, 14, '#EDD28F') + PARASOL;
   const shore = `M-800 10${'q50-18 100 0t100 0'.repeat(8)}V900H-800Z`;
   const waves = repeat(22, (index) => `M${index * 53 - 560} ${-54 + ((index * 7) % 4) * 13}q7-6 14 0t14 0`);
@@ -85,9 +104,14 @@ export function beach(): Outing {
       BOAT,
       shape(shore, WHITE),
       at(0, 11, shape(shore, '#F9E5B0')),
-      stroke(strewn(90, GROUND, (x, y) => `M${x} ${y + 10}h.1`), '#E9CD8A', 4.5),
+      stroke(
+        strewn(90, GROUND, (x, y) => `M${x} ${y + 10}h.1`),
+        '#E9CD8A',
+        4.5,
+      ),
       scatter([-150, 44, 180, 190, -120, 310, 430, 90], (x, y) => star(x, y, 11, '#F6A08F')),
     ].join(''),
+    elaWears: 'summer',
     overhead: sun(0, 0),
     toys: [
       {
@@ -98,7 +122,14 @@ export function beach(): Outing {
           { ...building, look: HEAP + BUCKET, line: lines.sand },
           { ...building, look: HEAP + KEEP, line: lines.sand },
           { ...building, look: HEAP + TOWERS + KEEP, line: lines.towers },
-          { look: HEAP + TURRET + TOWERS + KEEP + SHELLS, line: lines.castle, effect: 'twinkle', act: 'cheer', flourish: sparkles(-100), ela: 'clap' },
+          {
+            look: HEAP + TURRET + TOWERS + KEEP + SHELLS,
+            line: lines.castle,
+            effect: 'twinkle',
+            act: 'cheer',
+            flourish: sparkles(-100),
+            ela: 'clap',
+          },
         ],
       },
       {
@@ -112,7 +143,12 @@ export function beach(): Outing {
             line: lines.crab,
             effect: 'bubbles',
             act: 'wave',
-            flourish: rising(scatter([-50, -100, -10, -122, 30, -98], (x, y) => dot(x, y, 10, BLUE.base, 0.5) + dot(x - 3, y - 3, 3, WHITE))),
+            flourish: rising(
+              scatter(
+                [-50, -100, -10, -122, 30, -98],
+                (x, y) => dot(x, y, 10, BLUE.base, 0.5) + dot(x - 3, y - 3, 3, WHITE),
+              ),
+            ),
             bobi: 'tilt',
           },
         ],

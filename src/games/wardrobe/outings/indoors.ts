@@ -3,7 +3,21 @@ import { dot, dots, group, mirrored, oval, repeat, shape, slab, softShape, star,
 import { DYES } from '../art/dyes';
 import { printOver } from '../art/prints';
 import { balloon, bright, floor, HEAVENS, MOON, shadow, sky, strewn } from '../art/scenery';
-import { at, BLUE, bow, BROWN, CREAM, heart, patterned, PINK, PURPLE, RED, scatter, WHITE, YELLOW } from '../art/sewing';
+import {
+  at,
+  BLUE,
+  bow,
+  BROWN,
+  CREAM,
+  heart,
+  patterned,
+  PINK,
+  PURPLE,
+  RED,
+  scatter,
+  WHITE,
+  YELLOW,
+} from '../art/sewing';
 import { outingLines as lines } from '../outingLines';
 import { notes, SMOKE, sparkles } from './flourishes';
 import type { Outing } from './outing';
@@ -21,7 +35,12 @@ const BEDHEAD = [
 function quilt(top: number): string {
   const cloth = { ...DYES.pink, pattern: 'hearts' } as const;
   return [
-    patterned(`quilt${-top}`, `M-76 ${top}H76L88-10H-88Z`, cloth.base, printOver(cloth, { y: top + 24, width: 170, height: -top - 60 })),
+    patterned(
+      `quilt${-top}`,
+      `M-76 ${top}H76L88-10H-88Z`,
+      cloth.base,
+      printOver(cloth, { y: top + 24, width: 170, height: -top - 60 }),
+    ),
     slab(-80, top - 8, 160, 20, 10, cloth.light),
     shape('M-84-4V-38Q0-62 84-38V-4Z', BROWN.tint),
     mirrored(slab(80, -54, 14, 62, 7, BROWN.base), dot(87, -58, 11, BROWN.tint)),
@@ -46,7 +65,15 @@ function lamp(lit: boolean): string {
 export function night(): Outing {
   return {
     welcome: lines.night,
-    backdrop: sky('#6867AE') + stroke(repeat(26, (index) => `M${index * 64 - 800} -900V0`), '#6F6EB6', 30) + floor('#8C7FB4', '#7F72A8', '#B7B0E4'),
+    elaWears: 'pyjamas',
+    backdrop:
+      sky('#6867AE') +
+      stroke(
+        repeat(26, (index) => `M${index * 64 - 800} -900V0`),
+        '#6F6EB6',
+        30,
+      ) +
+      floor('#8C7FB4', '#7F72A8', '#B7B0E4'),
     overhead: [
       slab(-62, -52, 124, 104, 16, '#B7B0E4'),
       slab(-54, -44, 108, 88, 10, '#2E2B5C'),
@@ -61,7 +88,16 @@ export function night(): Outing {
         size: { width: 180, height: 220 },
         steps: [
           { look: BEDHEAD + quilt(-92), line: lines.wake, effect: 'peep', act: 'cheer', bobi: 'stretch' },
-          { look: BEDHEAD + quilt(-92), cover: quilt(-108), onToy: true, line: lines.sleep, effect: 'lull', act: 'sleep', ela: 'yawn', bobi: 'sleep' },
+          {
+            look: BEDHEAD + quilt(-92),
+            cover: quilt(-108),
+            onToy: true,
+            line: lines.sleep,
+            effect: 'lull',
+            act: 'sleep',
+            ela: 'yawn',
+            bobi: 'sleep',
+          },
         ],
       },
       {
@@ -85,7 +121,10 @@ export function night(): Outing {
 }
 
 function cake(lit: boolean): string {
-  const flame = dot(0, -186, 17, YELLOW.base, 0.3) + shape('M0-204C12-190 10-174 0-174S-12-190 0-204Z', '#F7953B') + oval(0, -182, 3.4, 6, YELLOW.tint);
+  const flame =
+    dot(0, -186, 17, YELLOW.base, 0.3) +
+    shape('M0-204C12-190 10-174 0-174S-12-190 0-204Z', '#F7953B') +
+    oval(0, -182, 3.4, 6, YELLOW.tint);
   return [
     shadow(74),
     mirrored(stroke('M46-50L56 0', BROWN.tint, 11)),
@@ -95,7 +134,11 @@ function cake(lit: boolean): string {
     slab(-46, -136, 92, 51, 9, PINK.deep),
     slab(-46, -106, 92, 7, 0, CREAM),
     shape(`M-48-126Q-48-140-36-140H36Q48-140 48-126${'q-8 18-16 0'.repeat(6)}Z`, WHITE),
-    dots([-32, -17, 17, 32].map((x) => ({ x, y: -142 })), 6, RED.base),
+    dots(
+      [-32, -17, 17, 32].map((x) => ({ x, y: -142 })),
+      6,
+      RED.base,
+    ),
     stroke('M0-168v-7', BROWN.deep, 2),
     slab(-5, -169, 10, 31, 3, BLUE.deep),
     lit ? flame : '',
@@ -103,15 +146,24 @@ function cake(lit: boolean): string {
 }
 
 const BOX = shadow(66) + slab(-50, -80, 100, 82, 8, PURPLE.base) + slab(-9, -80, 18, 82, 0, YELLOW.base);
-const LID = slab(-58, -22, 116, 24, 8, PURPLE.deep) + slab(-9, -22, 18, 24, 0, YELLOW.base) + bow(0, -34, 32, YELLOW.base, YELLOW.deep);
+const LID =
+  slab(-58, -22, 116, 24, 8, PURPLE.deep) +
+  slab(-9, -22, 18, 24, 0, YELLOW.base) +
+  bow(0, -34, 32, YELLOW.base, YELLOW.deep);
 
 function bunch(rise: number): string {
-  const balloons = scatter([-52, -150, 54, -156, -24, -196, 30, -204, 2, -140], (x, y, index) => balloon(x, y - rise, bright(index), [0, -76]));
+  const balloons = scatter([-52, -150, 54, -156, -24, -196, 30, -204, 2, -140], (x, y, index) =>
+    balloon(x, y - rise, bright(index), [0, -76]),
+  );
   return balloons + BOX + group('translate(68 -44) rotate(70) scale(.8)', LID);
 }
 
 export function party(): Outing {
-  const swag = stroke('M-150 0Q0 60 150 0', WHITE, 3) + repeat(7, (index) => at((index - 3) * 38, 31 - (index - 3) ** 2 * 1.9, softShape('M-12 0H12L0 26Z', bright(index), 3)));
+  const swag =
+    stroke('M-150 0Q0 60 150 0', WHITE, 3) +
+    repeat(7, (index) =>
+      at((index - 3) * 38, 31 - (index - 3) ** 2 * 1.9, softShape('M-12 0H12L0 26Z', bright(index), 3)),
+    );
   return {
     welcome: lines.party,
     backdrop: [
@@ -120,14 +172,16 @@ export function party(): Outing {
       repeat(5, (index) => at((index - 2) * 300, -286, swag)),
       floor('#F1D3A6', '#E5C28E'),
     ].join(''),
-    overhead: scatter([-40, 4, 42, 8, 0, -12], (x, y, index) => balloon(x, y, bright(index + 2), [0, 84])) + bow(0, 84, 11, PINK.deep, WHITE),
+    overhead:
+      scatter([-40, 4, 42, 8, 0, -12], (x, y, index) => balloon(x, y, bright(index + 2), [0, 84])) +
+      bow(0, 84, 11, PINK.deep, WHITE),
     toys: [
       {
         name: 'cake',
         size: { width: 160, height: 210 },
         steps: [
           { look: cake(true), line: lines.candle, effect: 'twinkle', act: 'cheer', flourish: sparkles(-150) },
-          { look: cake(false), line: lines.blow, effect: 'puff', act: 'blow', flourish: SMOKE, ela: 'clap' },
+          { look: cake(false), line: lines.blow, effect: 'puff', act: 'blow', flourish: SMOKE, ela: 'blow' },
         ],
       },
       {
@@ -135,8 +189,23 @@ export function party(): Outing {
         size: { width: 170, height: 200 },
         steps: [
           { look: BOX + at(0, -80, LID), line: lines.party, effect: 'cloth', act: 'pat' },
-          { look: bunch(0), line: lines.balloons, effect: 'pop', act: 'cheer', bobi: 'tilt' },
-          { look: bunch(44), line: lines.dance, effect: 'celebrate', act: 'dance', flourish: notes(-130), ela: 'clap', bobi: 'wag' },
+          {
+            look: bunch(0),
+            line: lines.balloons,
+            effect: 'pop',
+            act: 'cheer',
+            ela: 'surprised',
+            bobi: 'jump',
+          },
+          {
+            look: bunch(44),
+            line: lines.dance,
+            effect: 'celebrate',
+            act: 'dance',
+            flourish: notes(-130),
+            ela: 'clap',
+            bobi: 'wag',
+          },
         ],
       },
     ],

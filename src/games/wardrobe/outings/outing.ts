@@ -1,4 +1,4 @@
-import type { BobiPose, ElaPose, Line, Move, Size } from '@/kit/pure';
+import type { BobiPose, ElaPose, Line, Move, Outfit as ElaOutfit, Size } from '@/kit/pure';
 
 import type { Effect } from '@/kit';
 
@@ -18,7 +18,7 @@ export type Step = {
   readonly inBoots?: { readonly line: Line; readonly flourish: Flourish };
   /** The doll stands on the toy, not beside it. */
   readonly onToy?: boolean;
-  /** Drawn over the doll, as a quilt is. The toy goes back to its first step when the doll leaves. */
+  /** On the first toy only: drawn over the doll, as a quilt is. The toy goes back to its first step when the doll leaves. */
   readonly cover?: string;
   /** Added to the backdrop, in the scene's own space. */
   readonly scenery?: string;
@@ -28,7 +28,23 @@ export type Step = {
 };
 
 export type Toy = {
-  readonly name: 'puddle' | 'cloud' | 'bed' | 'lamp' | 'carrots' | 'apples' | 'snowman' | 'fir' | 'sandcastle' | 'crab' | 'cake' | 'present' | 'heart' | 'teddy' | 'flower' | 'hive';
+  readonly name:
+    | 'puddle'
+    | 'cloud'
+    | 'bed'
+    | 'lamp'
+    | 'carrots'
+    | 'apples'
+    | 'snowman'
+    | 'fir'
+    | 'sandcastle'
+    | 'crab'
+    | 'cake'
+    | 'present'
+    | 'heart'
+    | 'teddy'
+    | 'flower'
+    | 'hive';
   /** Its touch area, which stands on its foot. */
   readonly size: Size;
   /** It starts at the first. Each tap goes on to the next, and from the last to the first. */
@@ -44,6 +60,7 @@ export type Outing = {
   readonly backdrop: string;
   /** The sun, a window or the like, around 0, 0. Each layout hangs it where nothing hides it. */
   readonly overhead: string;
+  readonly elaWears?: ElaOutfit;
   readonly weather?: 'rain' | 'snow';
   readonly toys: readonly [Toy, Toy];
 };

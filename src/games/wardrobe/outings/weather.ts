@@ -29,7 +29,15 @@ function tulips(height: number): string {
       y,
       stroke(`M0 0V${-height}`, GREEN.deep, 4),
       shape('M0 0Q-18-8-16-26Q-2-18 0 0Q18-8 16-26Q2-18 0 0Z', GREEN.deep),
-      at(0, -height, softShape('M-11-20L-5-13L0-22L5-13L11-20Q14 2 0 2T-11-20Z', [RED.base, YELLOW.base, PINK.base][index] ?? WHITE, 3)),
+      at(
+        0,
+        -height,
+        softShape(
+          'M-11-20L-5-13L0-22L5-13L11-20Q14 2 0 2T-11-20Z',
+          [RED.base, YELLOW.base, PINK.base][index] ?? WHITE,
+          3,
+        ),
+      ),
     ),
   );
 }
@@ -46,6 +54,7 @@ export function rain(): Outing {
     welcome: lines.rain,
     backdrop: sky('#C9DFED') + clouds('#B3CBDD') + hills('#A9D2B8', '#92CAA2') + tufts('#7DB892'),
     overhead: cloud(0, 0, 1.5, '#EDF4F9'),
+    elaWears: 'autumn',
     weather: 'rain',
     toys: [
       {
@@ -60,18 +69,22 @@ export function rain(): Outing {
             onToy: true,
             flourish: splash(0.8),
             inBoots: { line: lines.puddleBoots, flourish: splash(1.35) },
-            ela: 'clap',
+            ela: 'giggle',
+            bobi: 'shake',
           },
         ],
       },
       {
         name: 'cloud',
-        size: { width: 190, height: 290 },
+        size: { width: 190, height: 274 },
         steps: [
           {
             look:
               tulips(34) +
-              shape(scatter([-50, -160, -16, -146, 20, -162, 52, -144, -34, -112, 4, -100, 38, -108], dropPath), '#4F9BD2') +
+              shape(
+                scatter([-50, -160, -16, -146, 20, -162, 52, -144, -34, -112, 4, -100, 38, -108], dropPath),
+                '#4F9BD2',
+              ) +
               cloud(0, -222, 2.3, '#8FAEC8') +
               smile(0, -212, 1.6),
             line: lines.rainAgain,
@@ -111,7 +124,11 @@ const SNOWMAN_DRESSED = [
 function tallFir(snowy: boolean): string {
   const tier = (index: number): string => {
     const bough = softShape('M0-92Q36-34 84 0Q0 18-84 0Q-36-34 0-92Z', index % 2 ? '#5FA88C' : '#4F9980', 10);
-    const snow = softShape('M-84 0Q-70-10-58-20Q-44-8-30-16Q-14-2 0-12Q14-2 30-16Q44-8 58-20Q70-10 84 0Q0 18-84 0Z', WHITE, 11);
+    const snow = softShape(
+      'M-84 0Q-70-10-58-20Q-44-8-30-16Q-14-2 0-12Q14-2 30-16Q44-8 58-20Q70-10 84 0Q0 18-84 0Z',
+      WHITE,
+      11,
+    );
     return group(`translate(0 ${-36 - index * 74}) scale(${1 - index * 0.2} 1)`, bough, snowy ? snow : '');
   };
   return oval(0, 2, 78, 13, '#D3E4F4') + slab(-13, -40, 26, 44, 6, BROWN.base) + repeat(3, tier);
@@ -132,15 +149,20 @@ export function snow(): Outing {
   const base = oval(0, 0, 70, 12, '#D3E4F4');
   const body = base + snowball(-52, 54);
   const headed = body + snowball(-134, 36);
-  const building = { effect: 'snow', act: 'pat', flourish: specks(-130, WHITE, 50) } as const;
+  const building = { effect: 'snow', act: 'pat', flourish: specks(-130, WHITE, 50), bobi: 'sniff' } as const;
   return {
     welcome: lines.snow,
     backdrop:
       sky('#B2D3EF') +
       hills('#D8E8F7', '#F1F7FD') +
       scatter([-420, -24, -170, -2, -126, -14, 160, -22, 420, -10], fir) +
-      stroke(strewn(30, GROUND, (x, y) => `M${x} ${y}q16-7 32 0`), '#D8E8F7', 3),
+      stroke(
+        strewn(30, GROUND, (x, y) => `M${x} ${y}q16-7 32 0`),
+        '#D8E8F7',
+        3,
+      ),
     overhead: cloud(0, 0, 1.5, '#E7F1FB'),
+    elaWears: 'winter',
     weather: 'snow',
     toys: [
       {
@@ -155,16 +177,40 @@ export function snow(): Outing {
           },
           { ...building, look: body, line: lines.snowball },
           { ...building, look: headed, line: lines.snowHead },
-          { look: headed + SNOWMAN_DRESSED, line: lines.snowman, effect: 'twinkle', act: 'cheer', flourish: sparkles(-120), ela: 'clap' },
+          {
+            look: headed + SNOWMAN_DRESSED,
+            line: lines.snowman,
+            effect: 'twinkle',
+            act: 'cheer',
+            flourish: sparkles(-120),
+            ela: 'clap',
+          },
         ],
       },
       {
         name: 'fir',
-        size: { width: 180, height: 280 },
+        size: { width: 180, height: 274 },
         steps: [
-          { look: tallFir(true), line: lines.snowyTree, effect: 'wind', act: 'reach', flourish: specks(-290, WHITE, 90) },
           {
-            look: tallFir(false) + dots([{ x: -58, y: -2 }, { x: -36, y: 2 }, { x: 48, y: 0 }], 15, WHITE) + ROBIN,
+            look: tallFir(true),
+            line: lines.snowyTree,
+            effect: 'wind',
+            act: 'reach',
+            flourish: specks(-290, WHITE, 90),
+          },
+          {
+            look:
+              tallFir(false) +
+              dots(
+                [
+                  { x: -58, y: -2 },
+                  { x: -36, y: 2 },
+                  { x: 48, y: 0 },
+                ],
+                15,
+                WHITE,
+              ) +
+              ROBIN,
             line: lines.robin,
             effect: 'bird',
             act: 'reach',
