@@ -1,6 +1,6 @@
 import { dot, group, oval, shape, softShape, stroke } from '@/utils/art';
 
-import { CORAL, DARK, MOUTH, TONGUE } from '../guides/art/features';
+import { DARK, MOUTH, TONGUE } from '../guides/art/features';
 
 export function eye(x: number, y: number, pleased: boolean, size: number = 1): string {
   const drawn = pleased
@@ -10,7 +10,7 @@ export function eye(x: number, y: number, pleased: boolean, size: number = 1): s
 }
 
 export function cheek(x: number, y: number, size: number = 1): string {
-  return oval(x, y, 7 * size, 4.6 * size, CORAL, 0.5);
+  return oval(x, y, 7 * size, 4.6 * size, '#F9A99A', 0.85);
 }
 
 /** Shut while resting, and open when pleased. */

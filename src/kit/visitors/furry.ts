@@ -9,14 +9,14 @@ const CREAM = '#FFF4E0';
 /** A fan of spines that lean toward the tail. */
 function spines(reach: number, count: number, colour: string): string {
   const point = (share: number, radius: number): string => {
-    const turn = (-0.08 + share * 0.82) * Math.PI;
+    const turn = (-0.06 + share * 0.9) * Math.PI;
     return `L${(-12 - Math.cos(turn) * radius).toFixed(1)} ${(-26 - Math.sin(turn) * radius * 1.08).toFixed(1)}`;
   };
   const edge = repeat(
     count,
     (index) => point(index / count, reach) + point((index + 0.8) / count, reach - 12),
   );
-  return softShape(`M-40-10${edge}L30-40L10-10z`, colour, 4);
+  return softShape(`M-40-10${edge}L30-40L10-8z`, colour, 4);
 }
 
 export function hedgehog(pleased: boolean): string {
@@ -25,15 +25,15 @@ export function hedgehog(pleased: boolean): string {
     oval(-26, -4, 10, 5, shade),
     oval(26, -4, 10, 5, shade),
     turned(
-      pleased ? -12 : 0,
+      pleased ? -8 : 0,
       -36,
       -6,
       spines(64, 11, '#7D5239'),
       spines(48, 9, '#A06E4B'),
       stroke('M-34-30l-9-3M-26-46l-7-7M-10-52l-3-9M-14-32l-7-5', '#C99869', 3.5),
       rimmed('M-34-9q30-4 34-28c3-32 40-34 50-8q6 8 20 8c-2 24-30 32-58 32q-30 1-46-4z', fur, shade),
-      dot(8, -57, 9, shade),
-      dot(8, -57, 5, PINK),
+      dot(9, -55, 8, shade),
+      dot(9, -55, 4.5, PINK),
       dot(70, -37, 6.5, DARK),
       dot(71.5, -39.5, 1.8, '#fff', 0.7),
       eye(35, -42, pleased),
@@ -65,10 +65,11 @@ export function cat(pleased: boolean): string {
   ];
   return [
     stroke(tail, fur, 14),
-    dot(pleased ? -70 : -64, pleased ? -87 : -46, 7.4, stripe),
+    stroke(pleased ? 'M-60-86q-4-4-10-1' : 'M-66-39q0-3 2-7', stripe, 14),
     shape('M-14-72h40c14 24 24 72 2 72h-48c-30 0-18-48 6-72z', fur),
     stroke('M-28-44l11 4M-33-31l13 3M-33-18l10 1', stripe, 4.5),
     shape('M-8-66h32q6 26-15 42q-21-16-17-42z', CREAM),
+    oval(8, -62, 26, 9, stripe, 0.3),
     stroke('M9-24v18M-9-30v22', stripe, 2.4),
     rimmed(
       'M-10-4c0-11 19-11 19 0q0 4-5 4h-9q-5 0-5-4zM11-4c0-11 20-11 20 0q0 4-5 4h-10q-5 0-5-4z',
@@ -93,9 +94,8 @@ export function rabbit(pleased: boolean): string {
     oval(16, -34, 14, 21, CREAM),
     stroke('M-26-38c20-6 28 14 20 28', shade, 2.6),
     rimmed('M-30-4c0-11 38-12 38 0q0 4-5 4h-28q-5 0-5-4z', CREAM, shade),
-    pleased
-      ? rimmed('M22-46q18-8 22 2q0 9-20 10z', CREAM, shade)
-      : rimmed('M16-4c0-11 24-11 24 0q0 4-5 4h-14q-5 0-5-4z', CREAM, shade),
+    rimmed('M16-4c0-11 24-11 24 0q0 4-5 4h-14q-5 0-5-4z', CREAM, shade),
+    pleased ? stroke('M32-38q16 2 24-10', shade, 14) + stroke('M29-38q19 2 27-10', fur, 10) : '',
     ear(4, pleased ? -26 : -14),
     ear(28, pleased ? 26 : 8),
     rimmed('M-16-74c0-42 66-44 70-2c2 20-16 28-35 28s-35-8-35-26z', fur, shade),

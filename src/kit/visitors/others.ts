@@ -25,7 +25,7 @@ export function stork(pleased: boolean): string {
 }
 
 export function tortoise(pleased: boolean): string {
-  const [skin, skinShade, shell, seam] = ['#C9CF7A', '#9FAA55', '#A9733F', '#84552F'];
+  const [skin, skinShade, shell, seam] = ['#DDD07E', '#A99C4E', '#A9733F', '#84552F'];
   const lift = pleased ? -16 : 0;
   const leg = (x: number): string =>
     rimmed(`M${x}-26h20v16q6 2 4 10h-22q-4-12-2-26z`, skin, skinShade) +

@@ -26,8 +26,8 @@ export function NightScene(): ReactElement {
     <>
       <Drawing art={{ box: view, markup: NIGHT_GARDEN }} />
       {/* Still, or she would talk in her sleep. */}
-      <Ela box={lyingAt(-66, ELA_SHAPE)} pose="sleep" still />
-      <Bobi box={lyingAt(156, BOBI_SHAPE)} pose="sleep" />
+      <Ela box={lyingAt(-34, ELA_SHAPE)} pose="sleep" still />
+      <Bobi box={lyingAt(212, BOBI_SHAPE)} pose="sleep" />
     </>
   );
 }

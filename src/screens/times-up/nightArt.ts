@@ -77,7 +77,7 @@ const CROWN = [
 ] as const;
 
 const tree = group(
-  'translate(-300 -58)',
+  'translate(-366 -58)',
   oval(0, 0, 96, 13, GRASS.near),
   softShape('M-36 0Q-18-30-20-110L-56-176H-36L-4-136L34-180H52L20-108Q18-30 38 0Z', '#5C4658', 6),
   shape('M8-108H22Q20-30 41 3H16Q8-40 8-108Z', '#70566A'),
@@ -87,7 +87,7 @@ const tree = group(
 );
 
 const lantern = group(
-  'translate(-228 -204)',
+  'translate(-290 -228)',
   dot(0, 0, 46, MOONLIGHT, 0.07),
   dot(0, 0, 31, MOONLIGHT, 0.11),
   stroke('M0-40V-18', '#8A6F72', 3),

@@ -1,4 +1,4 @@
-import { art, dot, group, shape } from '@/utils/art';
+import { art, dot, group, oval, shape } from '@/utils/art';
 
 import type { BobiPose } from '../poses';
 import { bone, type Posture, type Stances } from '../rig';
@@ -27,21 +27,23 @@ const NOSE_DOWN: Stances = {
 };
 
 const SPRAY = art(
-  [-146, -146, 292, 170],
-  ...[-92, -64, -36, -10, 16, 66, 94].map((turn, index) =>
+  [-172, -172, 344, 200],
+  ...[-84, -60, -36, -8, 20, 76, 94].map((turn, index) =>
     group(
-      `rotate(${turn}) translate(0 ${index % 2 ? -116 : -126})`,
+      `rotate(${turn}) translate(0 ${index % 2 ? -146 : -154})`,
       shape('M0 12c-14-18-6-24 0-24s14 6 0 24z', '#6DB9E4'),
     ),
   ),
 );
 
-const EARTH = art(
-  [-190, -90, 200, 104],
-  shape('M-70 8q8-30 34-28t36 28z', '#A9764F'),
-  dot(-112, -26, 7, '#A9764F'),
-  dot(-150, -54, 6, '#A9764F'),
-  dot(-178, -36, 5, '#A9764F'),
+const SOIL = '#A9764F';
+const HOLE = art([-56, -14, 112, 28], oval(0, 0, 54, 12, SOIL), oval(0, 1, 42, 8, '#74502F'));
+const FLYING_SOIL = art(
+  [-66, -64, 100, 72],
+  shape('M-62 6q10-28 36-26t34 26z', SOIL),
+  dot(-4, -36, 6, SOIL),
+  dot(-30, -54, 5, SOIL),
+  dot(-54, -38, 4, SOIL),
 );
 
 export const BOBI_POSTURES: Record<BobiPose, Posture> = {
@@ -159,7 +161,7 @@ export const BOBI_POSTURES: Record<BobiPose, Posture> = {
   shake: {
     frame: 'shaking',
     rig: (face, extras) => [bone('spray', 10, -100, SPRAY), ...standingBobi(face, extras, frontHead)],
-    bounds: [-140, -248, 300, 260],
+    bounds: [-162, -274, 344, 286],
     face: { eyes: 'happy', mouth: 'smile' },
     stances: {
       ...legs(-10, -20, 14, 4),
@@ -171,7 +173,7 @@ export const BOBI_POSTURES: Record<BobiPose, Posture> = {
     },
     swing: {
       ms: 180,
-      stances: { head: { rotate: 14, y: 4 }, tail: { rotate: 18 }, spray: { scale: 0.86, rotate: 6 } },
+      stances: { head: { rotate: 14, y: 4 }, tail: { rotate: 18 }, spray: { scale: 1.08, rotate: 5 } },
     },
   },
   bark: {
@@ -221,11 +223,15 @@ export const BOBI_POSTURES: Record<BobiPose, Posture> = {
   },
   dig: {
     frame: 'digging',
-    rig: (face, extras) => [...standingBobi(face, extras), bone('earth', 96, 0, EARTH)],
-    bounds: [-116, -180, 268, 196],
+    rig: (face, extras) => [
+      bone('hole', 56, 2, HOLE),
+      bone('soil', -92, 0, FLYING_SOIL),
+      ...standingBobi(face, extras),
+    ],
+    bounds: [-160, -180, 312, 198],
     face: { eyes: 'open', mouth: 'smile' },
     stances: {
-      ...legs(-64, -24, -12, -28, -8),
+      ...legs(-62, -26, -12, -28, -14),
       trunk: { rotate: 20, y: 8 },
       collar: { scale: 0.8 },
       head: { rotate: -2, x: 8, y: -2 },
@@ -233,7 +239,11 @@ export const BOBI_POSTURES: Record<BobiPose, Posture> = {
     },
     swing: {
       ms: 180,
-      stances: { foreleg: { rotate: -6, y: -8 }, farForeleg: { rotate: -72, y: -8 }, tail: { rotate: -18 } },
+      stances: {
+        foreleg: { rotate: -20, y: -14 },
+        farForeleg: { rotate: -72, y: -14 },
+        tail: { rotate: -18 },
+      },
     },
   },
   hide: {

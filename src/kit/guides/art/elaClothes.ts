@@ -30,9 +30,7 @@ const NECK = slab(-12, -106, 24, 24, 8, SKIN_SHADE);
 /** From the side she is narrower, and what is on her front moves round toward the way she faces. */
 function turnedTo(view: View, garment: string, front: string): string {
   if (view === 'front') return garment + front;
-  return (
-    group('scale(.86 1)', garment) + group('translate(18 0) skewX(8) translate(6 0) scale(.62 1)', front)
-  );
+  return group('scale(.86 1)', garment) + group('translate(25 0) skewX(9) scale(.6 1)', front);
 }
 
 function heart(y: number, colour: string, size: number = 1): string {
@@ -80,7 +78,7 @@ const COAT = 'M-32-90q32-10 64 0q16 40 26 92q-58 20-116 0q10-52 26-92z';
 
 function raincoat(view: View): string {
   const hood = softShape(
-    view === 'front' ? 'M-46-104h92q0 22-46 28q-46-6-46-28z' : 'M-66-112q-8 40 34 40l62-16v-14z',
+    view === 'front' ? 'M-46-104h92q0 22-46 28q-46-6-46-28z' : 'M-30-100q-34-6-30 14q6 20 34 12l52-16v-10z',
     YELLOW[1],
     6,
   );
@@ -117,7 +115,7 @@ function winterCoat(view: View): string {
 function pyjamaTop(view: View): string {
   const top = [
     NECK,
-    softShape('M-39-14h78l1 30h-80z', LILAC[1], 4),
+    softShape('M-36-14h72l-1 26h-70z', LILAC[1], 4),
     softShape('M-32-89q14-5 18-4q14 14 28 0q4-1 18 4q10 40 13 86q-45 14-90 0q3-46 13-86z', LILAC[0], 4),
     mirrored(star(27, -14, 6, WHITE[0]), star(24, -58, 5, WHITE[0])),
     stroke('M-16-93q16 17 32 0', WHITE[0], 7),
@@ -162,6 +160,13 @@ const CLOTHES: Record<Outfit | 'pinafore', Clothes> = {
   },
   pyjamas: { torso: pyjamaTop, leg: PYJAMA_LEG, sleeve: LILAC, cuff: WHITE },
 };
+
+/** Every colour a little darker, which parts her far leg from her near one. */
+export function inShade(markup: string): string {
+  return markup.replace(/#[0-9A-F]{6}/g, (colour) =>
+    colour.replace(/\w\w/g, (level) => Math.round(parseInt(level, 16) * 0.9).toString(16)),
+  );
+}
 
 export function clothesFor(outfit: Outfit | undefined): Clothes {
   return CLOTHES[outfit ?? 'pinafore'];

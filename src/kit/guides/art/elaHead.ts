@@ -30,7 +30,8 @@ const FRONT_SKULL = [
 const FRONT_EARMUFFS = stroke('M-75-66c-4-98 154-98 150 0', '#F6CB5B', 7) + mirrored(earmuff(75, -52));
 
 const SIDE_SKULL = [
-  dot(32, -142, 26, HAIR_SHADE),
+  dot(34, -144, 26, HAIR_SHADE),
+  stroke('M15-143q20 0 37 14', '#DB6F60', 10),
   dot(-62, -128, 29, HAIR),
   stroke('M-64-146q-14 2-18 15', HAIR_SHINE, 4),
   shape('M-42-12c-50-26-50-130 36-134c56-2 84 36 76 84z', HAIR),

@@ -1,4 +1,4 @@
-import { art, dot, group, shape, softShape, stroke } from '@/utils/art';
+import { art, dot, group, oval, shape, softShape, stroke } from '@/utils/art';
 
 import type { ElaPose } from '../poses';
 import type { Posture } from '../rig';
@@ -39,6 +39,7 @@ const UMBRELLA = art(
   [-134, -372, 310, 340],
   group(
     'translate(88 -84) rotate(-16)',
+    oval(0, -178, 138, 22, '#D2685B'),
     stroke('M0-280V22q0 14-11 14t-11-11', '#9A6844', 7),
     softShape(
       'M-140-176c8-122 272-122 280 0q-28-20-56 0q-28-20-56 0q-28-20-56 0q-28-20-56 0q-28-20-56 0z',
@@ -75,16 +76,16 @@ export const ELA_POSTURES: Record<ElaPose, Posture> = {
     swing: { ms: 600, stances: { nearArm: { rotate: 7 } } },
   }),
   clap: facing({
-    ...both(reach([8, 34], [-26, 12], 'flat')),
+    ...both(reach([0, 44], [-21, 15], 'flat')),
     face: LAUGHING,
     stances: { head: { rotate: -4 } },
-    swing: swingBoth('Forearm', 52, 260),
+    swing: swingBoth('Forearm', 58, 260),
   }),
   pat: facing({
-    near: reach([30, -30], [68, -52], 'flat'),
+    near: reach([26, -36], [70, -50], 'flat'),
     face: { eyes: 'happy', mouth: 'smile' },
     bounds: [-60, -350, 260, 362],
-    stances: { feet: { x: 40 }, waist: { rotate: 9 }, head: { rotate: -16, x: -6 }, gaze: { x: 6, y: 2 } },
+    stances: { feet: { x: 44 }, waist: { rotate: 4 }, head: { rotate: -13, x: -8 }, gaze: { x: 6, y: 2 } },
     swing: { ms: 380, stances: { nearForearm: { rotate: -14 } } },
   }),
   yawn: facing({
@@ -140,7 +141,7 @@ export const ELA_POSTURES: Record<ElaPose, Posture> = {
   eat: facing({
     near: reach([16, 24], [-8, -8]),
     far: reach([18, 30], [-14, 46], 'flat'),
-    grip: { x: -16, y: -20, size: 50 },
+    grip: { x: -14, y: -10, size: 50 },
     face: { eyes: 'happy', mouth: 'round' },
     stances: { head: { rotate: 3 } },
     swing: { ms: 340, stances: { head: { y: 3 } } },
@@ -160,15 +161,16 @@ export const ELA_POSTURES: Record<ElaPose, Posture> = {
   rhymeClose: facing({
     ...both(reach([10, 34], [-24, 22])),
     face: { eyes: 'shut', mouth: 'smile' },
+    bounds: WIDE,
     stances: { head: { rotate: 9, y: 3 } },
   }),
   sleep: {
     frame: 'lying',
     rig: sleepingEla,
-    bounds: [-224, -270, 376, 282],
+    bounds: [-242, -280, 394, 292],
     face: { eyes: 'shut', mouth: 'smile' },
     stances: {
-      head: { rotate: -42, scale: 0.88 },
+      head: { rotate: -36, scale: 0.88 },
       nearArm: { rotate: ARM_ON_BLANKET.atShoulder },
       nearForearm: { rotate: ARM_ON_BLANKET.atElbow },
     },

@@ -3,7 +3,7 @@ import { art, type Art } from '@/utils/art';
 import type { Stance } from '../../motion/moves';
 import { bone, type Face, type Posture, type Rig, type Stances } from '../rig';
 import { type Arm, armBone } from './elaArm';
-import { clothesFor } from './elaClothes';
+import { clothesFor, inShade } from './elaClothes';
 import { elaHead, type View } from './elaHead';
 import { fitted, groundShadow } from './features';
 
@@ -47,9 +47,12 @@ function rigOf(plan: ElaPlan): Rig {
     const leg = art([-20, -14, 54, 100], clothes.leg);
     const legs = plan.legs
       ? [plan.legs]
-      : [bone('farLeg', front ? -21 : 6, -82, leg), bone('nearLeg', front ? 21 : -6, -82, leg)];
+      : [
+          bone('farLeg', front ? -21 : 0, -82, front ? leg : { ...leg, markup: inShade(leg.markup) }),
+          bone('nearLeg', front ? 21 : 0, -82, leg),
+        ];
     const torso = art([-70, -118, 140, 142], clothes.torso(view));
-    const head = elaHead(view, front ? 0 : 2, -96, face, extras);
+    const head = elaHead(view, front ? 0 : -6, front ? -96 : -93, face, extras);
     const far = armBone('far', front ? -37 : 10, -78, { arm: plan.far, clothes, flip: -1 });
     const near = armBone('near', front ? 37 : -8, front ? -78 : -74, {
       arm: plan.near,

@@ -5,11 +5,11 @@ import { elaPosture } from './elaRig';
 const SMILING = { eyes: 'open', mouth: 'smile' } as const;
 const BEHIND = reach([-18, 33], [-22, 70]);
 const AHEAD = reach([20, 33], [50, 56]);
-const STRIDE = 24;
+const STRIDE = 27;
 const STEP_MS = 300;
-const LEGS_APART: Stances = { nearLeg: { rotate: -STRIDE }, farLeg: { rotate: STRIDE }, body: { y: 3 } };
+const LEGS_APART: Stances = { nearLeg: { rotate: -STRIDE }, farLeg: { rotate: STRIDE }, body: { y: 2 } };
 const LEGS_PASS: Stances = { nearLeg: { rotate: 2 * STRIDE }, farLeg: { rotate: -2 * STRIDE } };
-const STANDING: Stances = { nearLeg: { x: -8 }, farLeg: { x: 8 } };
+const STANDING: Stances = { nearLeg: { x: -14 }, farLeg: { x: 12 } };
 
 /** Ela side-on. */
 export const SIDE_POSTURES = {
@@ -20,7 +20,7 @@ export const SIDE_POSTURES = {
     face: SMILING,
     bounds: [-104, -346, 208, 360],
     stances: { ...LEGS_APART, waist: { rotate: 3 } },
-    swing: { ms: STEP_MS, stances: { ...LEGS_PASS, nearArm: { rotate: -58 }, farArm: { rotate: 72 } } },
+    swing: { ms: STEP_MS, stances: { ...LEGS_PASS, nearArm: { rotate: -58 }, farArm: { rotate: 92 } } },
   }),
   carry: elaPosture({
     view: 'side',
@@ -38,11 +38,11 @@ export const SIDE_POSTURES = {
     far: reach([14, 34], [34, 62]),
     grip: { x: 34, y: -6, size: 64 },
     face: SMILING,
-    bounds: [-110, -304, 250, 318],
+    bounds: [-110, -314, 250, 328],
     stances: {
-      body: { y: 50 },
-      nearLeg: { rotate: 100, x: 4, y: 12 },
-      farLeg: { rotate: 108, x: 4, y: 8 },
+      body: { y: 40 },
+      nearLeg: { rotate: 102, x: 6, y: 28 },
+      farLeg: { rotate: 104, x: 24, y: 27 },
       waist: { rotate: 9 },
       head: { rotate: 6 },
       gaze: { y: 3 },
@@ -57,8 +57,8 @@ export const SIDE_POSTURES = {
     face: { eyes: 'open', mouth: 'open' },
     bounds: [-110, -348, 240, 362],
     stances: {
-      nearLeg: { rotate: 38 },
-      farLeg: { rotate: -6, x: 8 },
+      nearLeg: { rotate: 38, x: -6 },
+      farLeg: { rotate: -3, x: 14 },
       waist: { rotate: 6 },
       head: { rotate: -14, x: -4 },
     },
