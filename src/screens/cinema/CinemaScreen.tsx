@@ -15,9 +15,9 @@ import { type ReadyItem, titleOf, usePlayable } from '@/services/content/ready';
 import { type Box, boxAround, placeAt } from '@/utils/geometry';
 
 import { useGo } from '../routes';
-import { CLOSED_CINEMA, PLAY_BADGE } from './art';
+import { PLAY_BADGE } from './art';
+import { EmptyCinema } from './EmptyCinema';
 import { FILMS_PER_PAGE, layOutFilms } from './layout';
-import { cinemaLines } from './lines';
 import { RoomScreen } from './RoomScreen';
 
 function Film({ film, box }: { readonly film: ReadyItem; readonly box: Box }): ReactElement {
@@ -65,7 +65,7 @@ function Films({ films }: { readonly films: readonly ReadyItem[] }): ReactElemen
 
 export function CinemaScreen(): ReactElement {
   return (
-    <RoomScreen name="cinema" kind="video" whileEmpty={{ at: CLOSED_CINEMA, line: cinemaLines.empty }}>
+    <RoomScreen name="cinema" kind="video" whileEmpty={<EmptyCinema />}>
       {(films) => <Films films={films} />}
     </RoomScreen>
   );

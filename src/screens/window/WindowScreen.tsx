@@ -15,9 +15,8 @@ import { type ReadyItem, titleOf, usePlayable } from '@/services/content/ready';
 import { placeAt } from '@/utils/geometry';
 
 import { RoomScreen } from '../cinema/RoomScreen';
-import { WINDOW_DOOR } from '../picture-house/art';
+import { EmptyWindow } from './EmptyWindow';
 import { layOutWindow } from './layout';
-import { windowLines } from './lines';
 import { useWindowStrings } from './strings';
 
 const SLOW_TURN_MS = 900;
@@ -81,7 +80,7 @@ function Gallery({ pictures }: { readonly pictures: readonly ReadyItem[] }): Rea
 
 export function WindowScreen(): ReactElement {
   return (
-    <RoomScreen name="window" kind="picture" whileEmpty={{ at: WINDOW_DOOR, line: windowLines.empty }}>
+    <RoomScreen name="window" kind="picture" whileEmpty={<EmptyWindow />}>
       {(pictures) => <Gallery pictures={pictures} />}
     </RoomScreen>
   );

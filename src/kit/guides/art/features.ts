@@ -21,8 +21,15 @@ export function eyes(kind: Face['eyes'], y: number, across: readonly number[], t
   return bone(kind === 'open' ? 'blink' : 'lids', 0, y, art([-48, -16, 96, 32], pair, trim));
 }
 
+const GROUND_SHADE = '#4A5A3C';
+
 export function groundShadow(x: number, reach: number): Art {
-  return art([x - reach, -9, 2 * reach, 20], oval(x, 1, reach, 10, '#4A5A3C', 0.16));
+  return art([x - reach, -9, 2 * reach, 20], oval(x, 1, reach, 10, GROUND_SHADE, 0.16));
+}
+
+/** For a figure that is shown off the ground. */
+export function withoutGroundShadow(markup: string): string {
+  return markup.replaceAll(GROUND_SHADE, 'none');
 }
 
 /** The thing, scaled to fit a square about this point and turned clockwise. */
