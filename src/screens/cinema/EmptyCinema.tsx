@@ -12,7 +12,7 @@ import { type Art, group } from '@/utils/art';
 import { atOrigin } from '@/utils/geometry';
 import { createDeck } from '@/utils/random';
 
-import { bobiShadow, CURTAIN, CURTAIN_EDGE, partnerShadow, PELMET, THEATRE } from './art';
+import { bobiShadow, CURTAIN, CURTAIN_EDGE, partnerShadow, PAW_BADGE, PELMET, THEATRE } from './art';
 import { WAITING_BOUNDS } from './layout';
 import { cinemaLines } from './lines';
 import { type Beat, BEAT_MS, type Partner, PARTNERS, type Place, PLAYS } from './shadowPlays';
@@ -46,7 +46,7 @@ function drawMoment(moment: Moment | undefined): ReactElement | null {
   const { partner, beat, before } = moment;
   return (
     <>
-      <Joint testID={`shadow-${beat.pose}`} move={arriving(before.bobi, beat.bobi)}>
+      <Joint testID="shadow-play" move={arriving(before.bobi, beat.bobi)}>
         <Part art={bobiShadow(beat.pose, beat.bobi)} />
       </Joint>
       <Joint testID={`shadow-with-${partner}`} move={arriving(before.partner, beat.partner, beat.arch)}>
@@ -112,10 +112,13 @@ export function EmptyCinema(): ReactElement {
               {drawMoment}
             </CrossFade>
             {CURTAINS.map(([half, edge]) => (
-              <Joint key={edge} pivot={{ x: edge, y: 0 }} to={curtain} ms={CURTAIN_MS}>
+              <Joint key={edge} testID="curtain-half" pivot={{ x: edge, y: 0 }} to={curtain} ms={CURTAIN_MS}>
                 <Part art={half} />
               </Joint>
             ))}
+            <Joint to={{ opacity: open ? 0 : 1 }} ms={CHANGE_MS} delayMs={open ? 0 : CURTAIN_MS}>
+              <Part art={PAW_BADGE} />
+            </Joint>
             <Part art={PELMET} />
           </Puppet>
         </Tappable>

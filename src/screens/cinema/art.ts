@@ -38,16 +38,20 @@ export const THEATRE = art(
 /** It hangs from this edge, and is gathered toward it. */
 export const CURTAIN_EDGE = -170;
 
-/** The left one. With the right, it shows Bobi's paw print. */
+/** The left one. */
 export const CURTAIN = art(
   [-171, -104, 172, 212],
   slab(CURTAIN_EDGE, -104, 170.5, 212, 0, PAINT.coral),
   repeat(5, (fold) => stroke(`M${-150 + fold * 28}-90q-5 90 0 186`, PAINT.coralShade, 4, 0.6)),
   slab(CURTAIN_EDGE, 96, 170.5, 7, 0, PAINT.yellow),
-  shape('M.5-46a52 52 0 0 0 0 104z', PAINT.cream),
-  shape('M.5 2c-14 0-16 12-23 19c-8 12 4 20 23 14z', PAINT.woodShade),
-  oval(-11, -17, 8, 11, PAINT.woodShade),
-  oval(-29, -1, 7.5, 10, PAINT.woodShade),
+);
+
+/** On the closed curtains, to say whose show it is. */
+export const PAW_BADGE = art(
+  [-52, -46, 104, 104],
+  dot(0, 6, 52, PAINT.cream),
+  shape('M0 2c-14 0-16 12-23 19c-8 12 4 20 23 14c19 6 31-2 23-14c-7-7-9-19-23-19z', PAINT.woodShade),
+  mirrored(oval(11, -17, 8, 11, PAINT.woodShade), oval(29, -1, 7.5, 10, PAINT.woodShade)),
 );
 
 /** What stands in front of the curtains. */

@@ -80,7 +80,7 @@ function farCloud(x: number, y: number, size: number): string {
 export const CLOUD_BED = [
   farCloud(-470, -120, 2.4) + farCloud(480, -60, 2) + farCloud(-170, 330, 2.2) + farCloud(150, -700, 1.8),
   group(`translate(${MOON_AT.x} ${MOON_AT.y}) scale(1.7)`, MOON),
-  stroke('M262-262v84', '#B9B0E8', 2) + star(262, -166, 15, MOONLIGHT),
+  stroke('M262-262v22', '#B9B0E8', 2) + star(262, -228, 15, MOONLIGHT),
   ...PUFFS.map(([x, y, radius]) => dot(x, y + 9, radius, '#7D6DB9')),
   ...PUFFS.map(([x, y, radius]) => dot(x, y, radius, '#9A8DD2')),
   oval(0, 4, 270, 40, '#A99DDD'),

@@ -127,8 +127,8 @@ export function drawView(season: Season, daylight: Daylight): Art {
     shape(hills + CROWN.map(([x, y, radius]) => circlePath(x, y, radius)).join(''), SKIES.night.top, dusk),
     stroke(arch(178, -139, 120), PAINT.purpleShade, 20),
     stroke(arch(177, -139, 120), PAINT.purple, 13),
-    slab(-184, 126, 368, 16, 8, PAINT.creamShade),
-    slab(-198, 110, 396, 22, 11, '#FFFFFF'),
+    slab(-184, 126, 368, 16, 8, PAINT.purpleShade),
+    slab(-198, 110, 396, 22, 11, '#C4B6F2'),
   );
 }
 
