@@ -1,4 +1,4 @@
-import { art, dot, group, shape, slab, softShape, star, stroke } from '@/utils/art';
+import { art, dot, group, shape, slab, softShape, star } from '@/utils/art';
 
 import { bone, type Extras, type Face, type RigPart } from '../rig';
 import { armBone, flesh, reach } from './elaArm';

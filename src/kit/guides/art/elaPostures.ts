@@ -62,11 +62,11 @@ export const ELA_POSTURES: Record<ElaPose, Posture> = {
     swing: { ms: 340, stances: { farForearm: { rotate: -28 } } },
   }),
   talk: facing({
-    near: reach([21, 31], [56, 17], 'spread'),
+    near: reach([15, 34], [44, 14], 'spread'),
     face: TALKING,
     bounds: [-126, -346, 252, 358],
     stances: { head: { rotate: -4 } },
-    swing: { ms: 800, stances: { head: { rotate: 6 }, nearForearm: { rotate: 18 } } },
+    swing: { ms: 800, stances: { head: { rotate: 6 }, nearForearm: { rotate: -16 } } },
   }),
   point: facing({
     near: reach([37, -9], [70, -27], 'pointing'),
@@ -84,7 +84,7 @@ export const ELA_POSTURES: Record<ElaPose, Posture> = {
   pat: facing({
     near: reach([26, -36], [70, -50], 'flat'),
     face: { eyes: 'happy', mouth: 'smile' },
-    bounds: [-60, -350, 260, 362],
+    bounds: [-76, -350, 276, 362],
     stances: { feet: { x: 44 }, waist: { rotate: 4 }, head: { rotate: -13, x: -8 }, gaze: { x: 6, y: 2 } },
     swing: { ms: 380, stances: { nearForearm: { rotate: -14 } } },
   }),
