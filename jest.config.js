@@ -4,13 +4,9 @@ const moduleNameMapper = {
 };
 
 // Not babel.config.js: the worklets plugin adds to its options with each file, so Jest's cache would never be hit.
-function babel(platform, plugins = []) {
-  const caller = { name: 'metro', bundler: 'metro', platform };
-  return ['babel-jest', { caller, configFile: false, presets: ['babel-preset-expo'], plugins }];
-}
-
 function babelFor(platform) {
-  return { '\\.[jt]sx?$': babel(platform) };
+  const caller = { name: 'metro', bundler: 'metro', platform };
+  return { '\\.[jt]sx?$': ['babel-jest', { caller, configFile: false, presets: ['babel-preset-expo'] }] };
 }
 
 /** Tests that draw components, named `*.test.tsx`, run once as each kind of phone. */
@@ -23,8 +19,6 @@ function phone(platform) {
     setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/jest/phoneFakes.ts'],
     moduleNameMapper,
     transform: {
-      // Metro loads Skia on demand on a phone; here Jest must.
-      '/src/kit/skia/.*\\.tsx?$': babel(platform, ['@babel/plugin-transform-dynamic-import']),
       ...babelFor(platform),
       '\\.(m4a|webp|ttf|png|wasm)$': '<rootDir>/jest/assetPath.js',
     },
@@ -36,7 +30,7 @@ module.exports = {
   projects: [
     {
       displayName: 'rules',
-      testMatch: ['<rootDir>/{src,scripts,host,plugins}/**/*.test.ts', '!**/*.host.test.ts'],
+      testMatch: ['<rootDir>/{src,scripts,host,plugins}/**/*.test.ts', '!**/*.{host,bundle}.test.ts'],
       setupFiles: ['<rootDir>/jest/seed.ts'],
       moduleNameMapper: {
         ...moduleNameMapper,
@@ -51,6 +45,13 @@ module.exports = {
       displayName: 'host',
       moduleNameMapper,
       testMatch: ['<rootDir>/host/**/*.host.test.ts'],
+      transform: babelFor('ios'),
+    },
+    // These run the exported bundles, which `npm run test:phones` makes first.
+    {
+      displayName: 'bundles',
+      moduleNameMapper,
+      testMatch: ['<rootDir>/scripts/phone/**/*.bundle.test.ts'],
       transform: babelFor('ios'),
     },
     phone('ios'),

@@ -16,3 +16,4 @@ cpSync('assets/voice', join(options.out, VOICE_ADDRESS), {
 });
 addPrivacyPage(options.out);
 addOfflineWorker(options.out);
+console.log(`The site is in ${options.out}`);

@@ -4,7 +4,6 @@ import vm from 'node:vm';
 
 import type { Platform } from './native/reactNative';
 
-/** Release bundles as scripts, with a content host's address. `npm run build:phone-scripts` makes them. */
 export const PHONE_SCRIPTS = '.cache/phone-scripts';
 
 /** Reads the script of an `expo export --no-bytecode`. */

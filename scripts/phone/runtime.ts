@@ -30,6 +30,9 @@ type AppGlobal = typeof globalThis & {
 /** Levels below this are not warnings or errors. */
 const WARNING_LEVEL = 2;
 
+/** The root gesture's worklets run on the script thread here, where Reanimated warns of this call. */
+const UI_THREAD_ONLY = 'setGestureState';
+
 /** A script engine with stand-ins for all that is native on a phone. */
 export class Runtime {
   readonly errors: string[] = [];
@@ -82,7 +85,8 @@ export class Runtime {
       TextEncoder,
       atob,
       btoa: (text: string) => Buffer.from(text, 'latin1').toString('base64'),
-      nativeLoggingHook: (message: string, level: number) => level >= WARNING_LEVEL && this.report(message),
+      nativeLoggingHook: (message: string, level: number) =>
+        level >= WARNING_LEVEL && !message.includes(UI_THREAD_ONLY) && this.report(message),
       nativeModuleProxy,
       nativeFabricUIManager: this.views.uiManager(),
       __turboModuleProxy: (name: string) => nativeModuleProxy[name] ?? null,

@@ -1,5 +1,6 @@
 import type vm from 'node:vm';
 
+import { DENSITY } from './native/reactNative';
 import type { Phone } from './Phone';
 
 /** What one action asked of the phone, over the two seconds that follow it. */
@@ -9,11 +10,22 @@ export type Step = {
   readonly viewsShowing: number;
   readonly viewsMade: number;
   readonly playersBuilt: number;
+  /** If every picture on the screen were decoded at the size shown, at three pixels a point. */
+  readonly pictureMB: number;
   readonly scriptMs: number;
 };
 
+const BYTES_PER_PIXEL = 4;
 const WATCH_MS = 2000;
 const GATE_HOLD_MS = 2200;
+
+function pictureMB({ views }: Phone): number {
+  const pictures = views.showing().filter(({ name }) => name.includes('ExpoImage'));
+  const area = pictures
+    .map(({ tag }) => views.boxOf(tag))
+    .reduce((sum, box) => sum + box.width * box.height, 0);
+  return (area * DENSITY ** 2 * BYTES_PER_PIXEL) / 1e6;
+}
 
 export async function measure(phone: Phone, kind: Step['kind'], action: () => unknown): Promise<Step> {
   const before = { views: phone.views.created, players: phone.media.playersBuilt, cpu: process.cpuUsage() };
@@ -25,6 +37,7 @@ export async function measure(phone: Phone, kind: Step['kind'], action: () => un
     scriptMs: (user + system) / 1000,
     screen: phone.handles('screen-')[0]?.replace('screen-', '') ?? '',
     viewsShowing: phone.views.showing().length,
+    pictureMB: pictureMB(phone),
     viewsMade: phone.views.created - before.views,
     playersBuilt: phone.media.playersBuilt - before.players,
   };

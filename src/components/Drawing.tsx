@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
+import isEqual from 'fast-deep-equal';
 import { btoa } from 'js-base64';
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 
 import { type Art, type Fit, svgDocument } from '@/utils/art';
 import type { Box } from '@/utils/geometry';
@@ -15,8 +16,7 @@ export type DrawingProps = {
   readonly testID?: string;
 };
 
-/** One native view, however many shapes: expo-image reads the SVG off the script thread and keeps it as vectors. */
-export function Drawing({ art, box, fit = 'contain', testID }: DrawingProps): ReactElement {
+function SvgImage({ art, box, fit = 'contain', testID }: DrawingProps): ReactElement {
   const svg = svgDocument(art);
   const source = useMemo(() => ({ uri: `data:image/svg+xml;base64,${btoa(svg)}` }), [svg]);
   return (
@@ -25,8 +25,13 @@ export function Drawing({ art, box, fit = 'contain', testID }: DrawingProps): Re
       source={source}
       contentFit={fit === 'stretch' ? 'fill' : fit}
       cachePolicy="memory"
+      // iOS then paints it off the main thread, at the size shown.
+      enforceEarlyResizing={fit === 'contain'}
       accessible={false}
       style={placeOrFill(box)}
     />
   );
 }
+
+/** One native view, however many shapes: expo-image reads the SVG off the script thread. */
+export const Drawing = memo(SvgImage, isEqual);

@@ -19,9 +19,10 @@ export const FITS = { contain: 'xMidYMid meet', cover: 'xMidYMid slice', stretch
 export type Fit = keyof typeof FITS;
 
 /** Every line has round ends and corners, which it takes from the document. */
-export function svgDocument(drawing: Art, fit: Fit = 'contain'): string {
-  const frame = `viewBox="${viewBoxOf(drawing)}" preserveAspectRatio="${FITS[fit]}"`;
-  return `<svg xmlns="http://www.w3.org/2000/svg" ${frame} stroke-linecap="round" stroke-linejoin="round">${drawing.markup}</svg>`;
+export function svgDocument({ box, markup }: Art, fit: Fit = 'contain'): string {
+  const frame = `viewBox="0 0 ${box.width} ${box.height}" preserveAspectRatio="${FITS[fit]}"`;
+  const shared = `transform="translate(${-box.x} ${-box.y})" stroke-linecap="round" stroke-linejoin="round"`;
+  return `<svg xmlns="http://www.w3.org/2000/svg" ${frame}><g ${shared}>${markup}</g></svg>`;
 }
 
 /** A lone shape takes the transform itself, which saves an element. */
@@ -85,7 +86,7 @@ export function circlePath(x: number, y: number, radius: number): string {
   return `M${short(x - r)} ${short(y)}${half} ${2 * r} 0${half} ${-2 * r} 0z`;
 }
 
-/** One shape for all the dots. Every shape is a view on a phone, and takes time to style in a browser. */
+/** One shape for all the dots, which is quicker to read and to paint. */
 export function dots(centres: readonly Point[], radius: number, fill: string): string {
   return shape(centres.map(({ x, y }) => circlePath(x, y, radius)).join(''), fill);
 }

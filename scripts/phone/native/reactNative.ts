@@ -4,7 +4,7 @@ import { withConstants } from './nativeModule';
 export type Platform = 'android' | 'ios';
 
 export const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
-const DENSITY = 3;
+export const DENSITY = 3;
 const VERSION = { reactNativeVersion: { major: 0, minor: 86, patch: 3 }, isTesting: false };
 
 type Reply<Value> = (value: Value) => void;

@@ -5,6 +5,7 @@ type Length = number | string | undefined;
 
 type ViewProps = Readonly<Record<string, unknown>> & {
   readonly testID?: string;
+  readonly source?: readonly { readonly uri: string }[];
   readonly transform?: readonly { translateX?: number; translateY?: number }[];
 } & Partial<Record<'left' | 'top' | 'width' | 'height', Length>>;
 
@@ -29,6 +30,8 @@ function points(length: Length, whole: number): number | undefined {
 export class ViewTree {
   created = 0;
   commits = 0;
+  /** The address of every picture that has been shown. */
+  readonly pictures = new Set<string>();
   sendEvent: (fiber: unknown, type: string, event: object) => void = () => undefined;
   private roots: NativeView[] = [];
   private unsized: NativeView[] = [];
@@ -77,23 +80,32 @@ export class ViewTree {
     });
   }
 
+  private notePicture(props?: ViewProps | null): void {
+    const uri = props?.source?.[0]?.uri;
+    if (uri) this.pictures.add(uri);
+  }
+
   /** `nativeFabricUIManager`, as React's renderer calls it. */
   uiManager(): object {
-    const clone = (view: NativeView, children: NativeView[], changes?: object): NativeView => ({
-      ...view,
-      children: [...children],
-      props: changes ? { ...view.props, ...changes } : view.props,
-    });
+    const clone = (view: NativeView, children: NativeView[], changes?: ViewProps): NativeView => {
+      this.notePicture(changes);
+      return {
+        ...view,
+        children: [...children],
+        props: changes ? { ...view.props, ...changes } : view.props,
+      };
+    };
     return nativeModule({
       createNode: (tag: number, name: string, _root: number, props: ViewProps | null, fiber: unknown) => {
         this.created++;
+        this.notePicture(props);
         const view = { tag, name, props: props ?? {}, children: [], fiber, REANIMATED_MAGIC_KEY: true };
         if (props?.onLayout || name === 'RNCSafeAreaProvider') this.unsized.push(view);
         return view;
       },
       cloneNodeWithNewChildren: (view: NativeView, children: NativeView[] = []) => clone(view, children),
-      cloneNodeWithNewProps: (view: NativeView, changes: object) => clone(view, view.children, changes),
-      cloneNodeWithNewChildrenAndProps: (view: NativeView, changes: object) => clone(view, [], changes),
+      cloneNodeWithNewProps: (view: NativeView, changes: ViewProps) => clone(view, view.children, changes),
+      cloneNodeWithNewChildrenAndProps: (view: NativeView, changes: ViewProps) => clone(view, [], changes),
       appendChild: (parent: NativeView, child: NativeView) => parent.children.push(child),
       createChildSet: () => [],
       appendChildToSet: (set: NativeView[], child: NativeView) => set.push(child),

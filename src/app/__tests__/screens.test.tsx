@@ -6,7 +6,8 @@ import { recordPlay } from '@/services/screen-time/screenTime';
 import { momentAfter, momentNow } from '@/utils/moment';
 
 import { App } from '../../../App';
-import { expectDrawingsFit, expectMotionFits, isWellFormedPath } from '../../../jest/phoneChecks';
+import { drawingFaults, isWellFormedPath } from '../../../jest/drawingFaults';
+import { expectDrawingsFit, expectMotionFits } from '../../../jest/phoneChecks';
 import { navigator } from '../navigation';
 import { SCREENS } from '../screenList';
 
@@ -22,7 +23,6 @@ jest.mock('expo-video', () => ({
   }),
   VideoView: 'VideoView',
 }));
-jest.mock('@/kit/skia/engine', () => ({ startEngine: async () => ({ Easel: 'SkiaEasel' }) }));
 // One download of each kind is on the phone.
 jest.mock('@/services/content/ready', () => {
   const copy = { titleEn: 'Rain', titleTr: 'Yağmur' };
@@ -77,9 +77,10 @@ it('visits every screen', () => {
   );
 });
 
-it('knows a path that would close the app', () => {
-  expect(['', 'M0-1.5.5 2e-7a1 1 0 01 2,2z'].map(isWellFormedPath)).toEqual([true, true]);
-  expect(['L1 1', 'M1 1Q2 2 3', 'M1 1z2', 'M0 0a1 1 0 2 0 1 1'].filter(isWellFormedPath)).toEqual([]);
+it('knows a drawing that a phone would misread', () => {
+  expect(['', 'M0-1.5.5 2e-7a1 1 0 0 1 2,2z'].map(isWellFormedPath)).toEqual([true, true]);
+  expect(['L1 1', 'M1 1Q2 2 3', 'M1 1z2', 'M0 0a1 1 0 012 2'].filter(isWellFormedPath)).toEqual([]);
+  expect(drawingFaults('<pattern/><rect x="NaN" fill="url(#sky)"/>')).toEqual(['pattern', 'NaN', 'sky']);
 });
 
 describe('with a phone’s own components', () => {

@@ -32,12 +32,11 @@ function Limb({ name, to, move, layers }: JointLayer): ReactElement {
 
 // A new posture renders only the limbs that it changes.
 const MemoLimb = memo(Limb, isEqual);
-const MemoPart = memo(Part, isEqual);
 
 function draw(layers: readonly Layer[]): ReactNode {
   let drawings = 0;
   return layers.map((layer) =>
-    isJoint(layer) ? <MemoLimb key={layer.name} {...layer} /> : <MemoPart key={drawings++} art={layer} />,
+    isJoint(layer) ? <MemoLimb key={layer.name} {...layer} /> : <Part key={drawings++} art={layer} />,
   );
 }
 

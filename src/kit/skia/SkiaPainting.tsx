@@ -1,20 +1,51 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import type * as Library from '@shopify/react-native-skia';
+import { type ReactElement, useMemo } from 'react';
+import { type TurboModule, TurboModuleRegistry } from 'react-native';
 
 import { Drawing } from '@/components/Drawing';
-import { loadable } from '@/utils/loadable';
+import { placeOrFill } from '@/components/placeOrFill';
 
-import type { EaselProps } from './engine';
-import { paintingArt } from './painting';
+import { drawPainting } from './drawPainting';
+import { paintingArt, type PaintingProps } from './painting';
 
-// The one way in to the library. A second importer would move it into the code that every launch loads.
-const skia = loadable(async () => (await import('./engine')).startEngine());
+let installed: boolean | undefined;
 
-/** Paints with Skia, which loads when the first one is shown. Until then, or if it cannot load, it is drawn as SVG. */
-export function SkiaPainting({ painting, box }: EaselProps): ReactElement {
-  const [engine, setEngine] = useState(skia.peek);
-  useEffect(() => void skia.load().then(setEngine, () => undefined), []);
-  return engine ? (
-    <engine.Easel painting={painting} box={box} />
+/** The library throws as it loads if this fails, and on a phone Metro makes any module's throw fatal. So it is tried first. */
+function installSkia(): boolean {
+  try {
+    const native = TurboModuleRegistry.get<TurboModule & { install: () => boolean }>('RNSkiaModule');
+    return native?.install() === true;
+  } catch {
+    return false;
+  }
+}
+
+function SkiaCanvas({ painting, box }: PaintingProps): ReactElement {
+  // By their own paths, since the library's index would also start its React renderer, which we do not use.
+  // An `import` would put that source under our compiler's stricter rules.
+  /* eslint-disable @typescript-eslint/no-require-imports */
+  const { Skia }: typeof Library = require('@shopify/react-native-skia/src/skia/Skia');
+  const { SkiaPictureView }: typeof Library = require('@shopify/react-native-skia/src/views/SkiaPictureView');
+  /* eslint-enable @typescript-eslint/no-require-imports */
+  const { width, height } = box;
+  // The garbage collector frees a picture once the view has let go of it.
+  const picture = useMemo(() => {
+    const recorder = Skia.PictureRecorder();
+    const canvas = recorder.beginRecording(Skia.XYWHRect(0, 0, width, height));
+    drawPainting(Skia, canvas, painting, { width, height });
+    return recorder.finishRecordingAsPicture();
+  }, [Skia, painting, width, height]);
+  return <SkiaPictureView picture={picture} style={placeOrFill(box)} />;
+}
+
+function hasSkia(): boolean {
+  return (installed ??= installSkia());
+}
+
+/** Paints with Skia, which starts when the first one is shown. If it cannot, the same marks are drawn as SVG. */
+export function SkiaPainting({ painting, box }: PaintingProps): ReactElement {
+  return hasSkia() ? (
+    <SkiaCanvas painting={painting} box={box} />
   ) : (
     <Drawing art={paintingArt(painting)} box={box} />
   );

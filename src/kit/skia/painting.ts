@@ -17,6 +17,8 @@ export type Mark = {
 /** Marks from back to front, within a view box. */
 export type Painting = { readonly box: Box; readonly marks: readonly Mark[] };
 
+export type PaintingProps = { readonly painting: Painting; readonly box: Box };
+
 function gradientMarkup(gradient: Gradient, id: string): string {
   const stops = gradient.colours.map((colour, index, all) => {
     const opacity = parseInt(colour.slice(7) || 'FF', 16) / 255;

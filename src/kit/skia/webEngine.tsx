@@ -9,13 +9,15 @@ import { PixelRatio } from 'react-native';
 import { placeOrFill } from '@/components/placeOrFill';
 
 import { drawPainting } from './drawPainting';
-import type { EaselProps, Engine } from './engine';
+import type { PaintingProps } from './painting';
+
+export type Engine = { readonly SkiaCanvas: typeof SkiaCanvas };
 
 /** Finer than this costs time that no eye repays. */
 const MOST_PIXELS_PER_POINT = 2;
 
 /** Paints on a software surface: the library's own view is blank without WebGL, and keeps a surface for each resize. */
-function Easel({ painting, box }: EaselProps): ReactElement {
+function SkiaCanvas({ painting, box }: PaintingProps): ReactElement {
   const element = useRef<HTMLCanvasElement>(null);
   const density = Math.min(PixelRatio.get(), MOST_PIXELS_PER_POINT);
   const width = Math.ceil(box.width * density);
@@ -39,5 +41,5 @@ export async function startEngine(): Promise<Engine> {
   const address = URL.createObjectURL(new Blob([await response.blob()], { type: 'application/wasm' }));
   await LoadSkiaWeb({ locateFile: () => address });
   URL.revokeObjectURL(address);
-  return { Easel };
+  return { SkiaCanvas };
 }
