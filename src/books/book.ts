@@ -1,10 +1,7 @@
-import type { Box, Family, Language, Line } from '@/kit/pure';
+import type { Family, Language, Line } from '@/kit/pure';
 
-/** SVG markup, or a bundled picture file on a box. Both are in the guides' units, with the ground at y = 0. */
-export type Layer = string | { readonly file: number; readonly box: Box };
-
-/** Layers from back to front, made only when they are to be seen. */
-export type Scene = () => readonly Layer[];
+/** SVG markup from back to front, made only when it is to be seen. It is in the guides' units, with the ground at y = 0. */
+export type Scene = () => readonly string[];
 
 export type Illustration = Scene | { readonly uri: string };
 

@@ -4,13 +4,15 @@ import {
   dot,
   alteredElaArt,
   type ElaPose,
-  footedAt,
+  type DrawnFruit,
+  FRUIT_SHAPES,
   group,
   oval,
   stroke,
+  type Visitor,
+  visitorArt,
+  type VisitorMood,
 } from '@/kit/pure';
-
-import type { Layer } from './book';
 
 /** Where a thing's own origin goes. A negative size faces it the other way, and `turn` is clockwise degrees. */
 export type Spot = readonly [x: number, y: number, size?: number, turn?: number];
@@ -37,9 +39,13 @@ export function bobiAt(spot: Spot, pose: BobiPose): string {
   return put(spot, bobiArt(pose).markup);
 }
 
-/** A Noto picture whose foot is at this point. */
-export function picture(file: number, x: number, y: number, side: number): Layer {
-  return { file, box: footedAt(x, y, { width: side, height: side }) };
+export function visitorAt(spot: Spot, visitor: Visitor, mood?: VisitorMood): string {
+  return put(spot, visitorArt(visitor, mood).markup);
+}
+
+/** Give all the fruit at one distance the same size, and it is true to scale. */
+export function fruitAt(spot: Spot, fruit: DrawnFruit): string {
+  return put(spot, FRUIT_SHAPES[fruit]);
 }
 
 export function shadow(x: number, y: number, reach: number): string {

@@ -11,8 +11,10 @@ export * from '@/utils/random';
 
 export * from './calendar/calendar';
 export * from './find/question';
+export * from './fruit/fruitShapes';
 export * from './game/gameLayout';
 export * from './guides/art/elaBarefoot';
+export { withoutGroundShadow } from './guides/art/features';
 export * from './guides/pairLayout';
 export * from './guides/portraits';
 export * from './guides/poses';
@@ -20,6 +22,7 @@ export * from './motion/moves';
 export * from './screen/stageLayout';
 export type { GameProgress } from './stores/progress';
 export * from './touch/nearest';
+export { friendlyFace } from './visitors/face';
 export * from './visitors/names';
 export * from './visitors/visitorArt';
 export * from './voice/line';

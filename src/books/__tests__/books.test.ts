@@ -21,28 +21,16 @@ describe.each(BOOKS)('$id', ({ pages, cover }) => {
     expect(new Set(pictures).size).toBe(pages.length + 1);
     for (const picture of pictures) expect(picture).not.toMatch(/NaN|undefined/);
   });
-
-  test('shows all of each Noto picture on any screen', () => {
-    fc.assert(
-      fc.property(anyStage, ({ width, height }) => {
-        const screen = { x: 0, y: 0, width, height };
-        const boxes = scenes
-          .flatMap((layers) => compose(layers, PAGE_FRAME, screen))
-          .flatMap(({ box }) => box ?? []);
-        const corners = boxes.flatMap((box) => [box, { x: box.x + box.width, y: box.y + box.height }]);
-        expect(corners.filter((corner) => distanceToBox(corner, screen) > 0)).toEqual([]);
-      }),
-      { numRuns: 20 },
-    );
-  });
 });
 
-test('markup between two picture files becomes one drawing', () => {
-  const file = { file: 7, box: { x: 0, y: -100, width: 100, height: 100 } };
-  const placed = compose(['<a/>', '<b/>', file, '<c/>'], PAGE_FRAME, { width: 430, height: 290 });
-  expect(placed).toEqual([
-    { source: { box: PAGE_FRAME, markup: '<a/><b/>' } },
-    { source: 7, box: { x: 215, y: 185, width: 50, height: 50 } },
-    { source: { box: PAGE_FRAME, markup: '<c/>' } },
-  ]);
+test('shows the whole frame of a page on any screen', () => {
+  fc.assert(
+    fc.property(anyStage, (stage) => {
+      const { box } = compose([], PAGE_FRAME, stage);
+      const { x, y, width, height } = PAGE_FRAME;
+      expect(distanceToBox({ x, y }, box)).toBeCloseTo(0);
+      expect(distanceToBox({ x: x + width, y: y + height }, box)).toBeCloseTo(0);
+      expect(box.width / box.height).toBeCloseTo(stage.width / stage.height);
+    }),
+  );
 });

@@ -1,36 +1,52 @@
-import { dot, oval, repeat, shape, softShape, stroke } from '@/kit/pure';
+import { dot, type DrawnFruit, oval, repeat, shape, softShape, stroke } from '@/kit/pure';
 
-import type { Layer } from '../book';
-import { picture, put, shadow, type Spot } from '../cast';
+import { fruitAt, put, shadow, type Spot } from '../cast';
 import { CREAM, GREEN, leaf, petals, WOOD } from '../scenery';
 
-const FRUIT_PLACES = [-54, -14, 22, 56];
+const IN_BASKET: Record<DrawnFruit, Spot> = {
+  pear: [-6, -68],
+  apple: [-50, -68, 1, -8],
+  grapes: [48, -54, 1, 12],
+  strawberry: [12, -74, 1, 8],
+};
 
 /** The basket, with these fruits peeping over its rim. */
-export function basketOf(spot: Spot, ...fruits: number[]): Layer[] {
-  const [x, y, size = 1] = spot;
-  return [
-    put(
-      spot,
-      shadow(0, 0, 96),
-      stroke('M-80-84C-80-216 80-216 80-84', WOOD.shade, 11),
-      oval(0, -86, 92, 16, '#7D5335'),
-    ),
-    ...fruits.map((file, index) =>
-      picture(
-        file,
-        x + (FRUIT_PLACES[index] ?? 0) * size,
-        y - (62 + (index === 1 ? 6 : 0)) * size,
-        (index === 2 ? 60 : 76) * size,
-      ),
-    ),
-    put(
-      spot,
-      softShape('M-88-76Q0-62 88-76L68-6Q0 4-68-6Z', WOOD.light, 8),
-      stroke('M-80-48Q0-36 80-48M-74-26Q0-14 74-26M-48-66l8 62M0-64V0M48-66l-8 62', WOOD.base, 4),
-      stroke('M-92-82Q0-60 92-82', WOOD.base, 14),
-    ),
-  ];
+export function basketOf(spot: Spot, ...fruits: DrawnFruit[]): string {
+  const backToFront = (Object.keys(IN_BASKET) as DrawnFruit[]).filter((fruit) => fruits.includes(fruit));
+  return put(
+    spot,
+    shadow(0, 0, 96),
+    stroke('M-80-84C-80-216 80-216 80-84', WOOD.shade, 11),
+    oval(0, -86, 92, 16, '#7D5335'),
+    ...backToFront.map((fruit) => fruitAt(IN_BASKET[fruit], fruit)),
+    softShape('M-88-76Q0-62 88-76L68-6Q0 4-68-6Z', WOOD.light, 8),
+    stroke('M-80-48Q0-36 80-48M-74-26Q0-14 74-26M-48-66l8 62M0-64V0M48-66l-8 62', WOOD.base, 4),
+    stroke('M-92-82Q0-60 92-82', WOOD.base, 14),
+  );
+}
+
+/** The Garden's blue bird, facing right. */
+export function bird(spot: Spot): string {
+  return put(
+    spot,
+    stroke('M-6-14v14h8M8-14v14h8', '#E08D3C', 4),
+    softShape('M-26-34l-30-16l4 22l24 10z', '#56A3CC', 5),
+    shape('M-36-36c10-8 24-8 30-16c-6-44 54-44 46 0c6 50-64 58-76 16z', '#7CC0E2'),
+    shape('M38-52c6 26-12 42-34 41c-2-20 12-38 34-41z', CREAM),
+    shape('M-26-36q18-12 34-2q-6 24-34 2z', '#56A3CC'),
+    softShape('M39-69l15 6l-15 5z', '#F4A65A', 3),
+    oval(25, -66, 4, 5, '#4A3A30') + dot(26, -68, 1.6, '#FFFFFF') + oval(17, -56, 5, 3.5, '#F9A99A'),
+  );
+}
+
+export function watermelonSlice(spot: Spot): string {
+  return put(
+    spot,
+    shape('M-66-62a66 62 0 0 0 132 0z', '#3F8F55'),
+    shape('M-60-62a60 55 0 0 0 120 0z', '#EAF6D2'),
+    shape('M-54-62a54 48 0 0 0 108 0z', '#F4706E'),
+    stroke('M-34-50l-2 4M-18-36l-1 4M0-48v4M18-36l1 4M34-50l2 4', '#4A3A30', 4),
+  );
 }
 
 export function wholeWatermelon(spot: Spot): string {

@@ -88,7 +88,7 @@ export function bedroom(): string {
       3,
     ),
     put(
-      [-170, -322],
+      [0, -336],
       slab(-112, -106, 224, 212, 18, CREAM) + slab(-98, -92, 196, 184, 10, COLORS.night),
       softShape('M36-66A30 30 0 1 0 60-26A24 24 0 0 1 36-66Z', '#FBE7A8', 3),
       star(-40, -50, 9, '#FBE7A8') + star(-30, 44, 7, '#FBE7A8') + star(44, 52, 9, '#FBE7A8'),

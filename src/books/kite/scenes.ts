@@ -1,11 +1,7 @@
-import chipmunk from '@assets/pictures/chipmunk.webp';
-import duck from '@assets/pictures/duck.webp';
-import ewe from '@assets/pictures/ewe.webp';
-
-import { dot, oval, runningElaArt, shape, stroke } from '@/kit/pure';
+import { dot, oval, runningElaArt, shape, stroke, visitorArt, withoutGroundShadow } from '@/kit/pure';
 
 import type { Scene } from '../book';
-import { bobiAt, elaAt, picture, put, shadow } from '../cast';
+import { bobiAt, elaAt, put } from '../cast';
 import {
   bush,
   cloud,
@@ -25,6 +21,7 @@ import {
   tree,
   WOOD,
 } from '../scenery';
+import { duck, sheep } from './animals';
 import { bedroom, bridge, deckAt, dust, gust, kite, river, string, windCloud } from './props';
 
 export const cover: Scene = () => [
@@ -66,9 +63,8 @@ export const scenes = {
     dust([-270, -44, 1, -20]) +
       put([-180, -68, 0.86, -8], runningElaArt().markup) +
       bobiAt([110, -100, 0.86, 4], 'run'),
-    meadow(CREAM, '#A996E8') + shadow(70, 50, 52) + shadow(190, 56, 36),
-    picture(ewe, 70, 56, 124),
-    picture(ewe, 190, 60, 84),
+    meadow(CREAM, '#A996E8'),
+    sheep([70, 52, -1]) + sheep([200, 58, -0.66]),
   ],
   bridge: () => [
     sky(DAY) + land(DAY, -260) + tree([-470, -64, 0.6]) + bush([450, -56, 0.8]),
@@ -81,7 +77,7 @@ export const scenes = {
       flower([390, 60], CREAM) +
       flower([-340, 330], CREAM) +
       flower([370, 420], '#F6CB5B'),
-    picture(duck, 10, 90, 110),
+    duck([10, 84]),
     oval(14, 82, 62, 18, '#8FD0EC') + stroke('M-44 68q14 8 28 0t28 0t28 0t28 0', '#FFFFFF', 4),
   ],
   stuck: () => [
@@ -103,15 +99,15 @@ export const scenes = {
       leaf([130, -176, -1, 20]) +
       leaf([150, -170, -0.9, -50], GREEN[1]),
     tree([400, 10, 1.6]),
-    string('M52-200Q110-190 180-244'),
+    string('M52-200Q110-180 176-222'),
     kite([30, -282, -0.92, -14]),
     bobiAt([130, 40, -0.86], 'stretch') + elaAt([-190, 24], 'clap'),
     meadow('#F5A3C0', '#F6CB5B'),
-    picture(chipmunk, 240, -170, 150),
+    put([226, -176, -1.05], withoutGroundShadow(visitorArt('squirrel', 'pleased').markup)),
   ],
   home: () => [
     bedroom(),
-    string('M190-400v-40') + dot(190, -440, 6, WOOD.base) + kite([190, -330, 0.95], true),
-    elaAt([-60, 26, 1.08], 'sleep') + bobiAt([200, 32], 'sleep'),
+    string('M240-400v-40') + dot(240, -440, 6, WOOD.base) + kite([240, -330, 0.95], true),
+    elaAt([-40, 26], 'sleep') + bobiAt([226, 32], 'sleep'),
   ],
 } satisfies Record<string, Scene>;

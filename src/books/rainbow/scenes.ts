@@ -96,7 +96,7 @@ export const scenes = {
       land(GREY),
     tree([380, -56, 0.66], ['#8F9C9C', '#A1ADAC', '#BCC5C3']) + fence(-640, -60, 9) + rain,
     puddle(-300, 50, 96, '#D5DEE8') + puddle(270, 46, 110, '#D5DEE8'),
-    put([-14, -146, 1.2, -4], umbrella),
+    put([-22, -142, 1.2, -1], umbrella),
     bobiAt([104, 24, 0.86], 'tilt') + elaAt([-108, 20], 'talk', 'surprised'),
   ],
   red: () => [

@@ -3,7 +3,6 @@ import {
   art,
   type Box,
   blossoms,
-  bobiArt,
   boxAround,
   dot,
   FAMILIES,
@@ -243,11 +242,3 @@ export const HOMES: Record<Animal, Home> = {
   bird: nest,
   owl: hollow,
 };
-
-const BOBI = bobiArt('sit');
-
-export const BOBI_AT_HOME = art(
-  [-46, 8, 92, 92],
-  kennel.back.markup,
-  at(0, 95, group(`scale(${58 / BOBI.box.height})`, BOBI.markup)),
-);

@@ -1,12 +1,12 @@
 import type { Game } from '@/kit';
 
-import { BOBI_AT_HOME } from './art';
 import { AnimalHomes } from './AnimalHomes';
 import { nameLines } from './nameLines';
+import { TILE } from './tile';
 
 export const animalHomes: Game = {
   id: 'animal-homes',
-  picture: BOBI_AT_HOME,
+  picture: TILE,
   family: 'green',
   name: nameLines.name,
   getComponent: () => AnimalHomes,

@@ -1,13 +1,12 @@
-import picture from '@assets/pictures/cow-face.webp';
-
 import type { Game } from '@/kit';
 
 import { Animals } from './Animals';
 import { nameLines } from './nameLines';
+import { TILE } from './tile';
 
 export const animals: Game = {
   id: 'animals',
-  picture,
+  picture: TILE,
   family: 'green',
   name: nameLines.name,
   getComponent: () => Animals,

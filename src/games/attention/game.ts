@@ -1,13 +1,12 @@
-import picture from '@assets/pictures/magnifying-glass-tilted-left.webp';
-
 import type { Game } from '@/kit';
 
 import { Attention } from './Attention';
 import { nameLines } from './nameLines';
+import { TILE } from './tile';
 
 export const attention: Game = {
   id: 'attention',
-  picture,
+  picture: TILE,
   family: 'purple',
   name: nameLines.name,
   getComponent: () => Attention,

@@ -1,13 +1,12 @@
-import picture from '@assets/pictures/raised-hand-medium-light-skin-tone.webp';
-
 import type { Game } from '@/kit';
 
 import { Body } from './Body';
 import { nameLines } from './nameLines';
+import { TILE } from './tile';
 
 export const body: Game = {
   id: 'body',
-  picture,
+  picture: TILE,
   family: 'blue',
   name: nameLines.name,
   getComponent: () => Body,

@@ -1,13 +1,12 @@
-import car from '@assets/pictures/automobile.webp';
-
 import type { Game } from '@/kit';
 
 import { CarWash } from './CarWash';
 import { nameLines } from './nameLines';
+import { TILE } from './tile';
 
 export const carWash: Game = {
   id: 'car-wash',
-  picture: car,
+  picture: TILE,
   family: 'green',
   name: nameLines.name,
   getComponent: () => CarWash,

@@ -1,13 +1,12 @@
-import palette from '@assets/pictures/artist-palette.webp';
-
 import type { Game } from '@/kit';
 
 import { Colouring } from './Colouring';
 import { nameLines } from './nameLines';
+import { TILE } from './tile';
 
 export const colouring: Game = {
   id: 'colouring',
-  picture: palette,
+  picture: TILE,
   family: 'orange',
   name: nameLines.name,
   getComponent: () => Colouring,

@@ -1,13 +1,12 @@
-import picture from '@assets/pictures/red-apple.webp';
-
 import type { Game } from '@/kit';
 
 import { Fruit } from './Fruit';
 import { nameLines } from './nameLines';
+import { TILE } from './tile';
 
 export const fruit: Game = {
   id: 'fruit',
-  picture,
+  picture: TILE,
   family: 'green',
   name: nameLines.name,
   getComponent: () => Fruit,

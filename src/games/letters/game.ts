@@ -2,11 +2,11 @@ import type { Game } from '@/kit';
 
 import { Letters } from './Letters';
 import { nameLines } from './nameLines';
-import { ABC } from './sign';
+import { TILE } from './tile';
 
 export const letters: Game = {
   id: 'letters',
-  picture: ABC,
+  picture: TILE,
   family: 'orange',
   name: nameLines.name,
   getComponent: () => Letters,

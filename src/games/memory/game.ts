@@ -1,12 +1,12 @@
 import type { Game } from '@/kit';
 
-import { PAIR } from './art';
 import { Memory } from './Memory';
 import { nameLines } from './nameLines';
+import { TILE } from './tile';
 
 export const memory: Game = {
   id: 'memory',
-  picture: PAIR,
+  picture: TILE,
   family: 'purple',
   name: nameLines.name,
   getComponent: () => Memory,

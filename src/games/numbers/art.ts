@@ -16,7 +16,7 @@ import {
 
 import type { Amount } from './rules';
 
-const { blue, coral, green, orange, pink } = FAMILIES;
+const { blue, coral, green, orange } = FAMILIES;
 const PEN = '#2C6A99';
 const SQUARE = [-50, -50, 100, 100] as const;
 
@@ -111,24 +111,6 @@ function apple(x: number, y: number, scale: number): string {
     shape('M0-14q3-9 12-7q-2 9-12 7z', green.deep),
   );
 }
-
-function block(amount: Amount, x: number, y: number, colour: string): string {
-  return put(
-    x,
-    y,
-    1,
-    slab(-24, -24, 48, 48, 10, colour),
-    slab(-19, -19, 38, 38, 7, COLORS.card),
-    put(0, 0, 0.44, figure(amount)),
-  );
-}
-
-export const BLOCKS = art(
-  SQUARE,
-  block(1, 0, -25, pink.base),
-  block(2, -25, 25, green.base),
-  block(3, 25, 25, orange.base),
-);
 
 export const MODE_PICTURES = {
   recognise: art(

@@ -1,12 +1,12 @@
 import type { Game } from '@/kit';
 
-import { BLOCKS } from './art';
 import { Numbers } from './Numbers';
 import { nameLines } from './nameLines';
+import { TILE } from './tile';
 
 export const numbers: Game = {
   id: 'numbers',
-  picture: BLOCKS,
+  picture: TILE,
   family: 'blue',
   name: nameLines.name,
   getComponent: () => Numbers,

@@ -1,4 +1,4 @@
-import { dot, group, oval, shape, softShape, stroke } from '@/utils/art';
+import { dot, group, mirrored, oval, shape, softShape, stroke } from '@/utils/art';
 
 import { DARK, MOUTH, TONGUE } from '../guides/art/features';
 
@@ -30,4 +30,13 @@ export function rimmed(path: string, fill: string, rim: string): string {
 /** The shapes turned clockwise about a point. */
 export function turned(degrees: number, x: number, y: number, ...shapes: string[]): string {
   return group(`rotate(${degrees} ${x} ${y})`, ...shapes);
+}
+
+/** Two eyes, rosy cheeks and a smile about this point, 50 wide, for anything that should look friendly. */
+export function friendlyFace(x: number, y: number, size: number): string {
+  return group(
+    `translate(${x} ${y}) scale(${size})`,
+    mirrored(eye(12, -4, false, 0.8), cheek(20, 6, 0.7)),
+    smile(0, 5, false),
+  );
 }

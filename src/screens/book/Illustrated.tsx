@@ -14,15 +14,7 @@ export const Illustrated = memo(function Illustrated({
   frame,
   ...size
 }: IllustratedProps): ReactElement {
-  if (typeof image === 'function') {
-    return (
-      <>
-        {compose(image(), frame, size).map((placed, index) => (
-          <Picture key={index} {...placed} />
-        ))}
-      </>
-    );
-  }
+  if (typeof image === 'function') return <Picture source={compose(image(), frame, size)} />;
   // A downloaded picture may be of any shape. It shows whole, over a pale enlargement of itself.
   return (
     <>

@@ -6,7 +6,7 @@ function letter(place: string, family: Family, path: string): string {
 }
 
 /** The letters that both alphabets begin with. */
-export const ABC = art(
+export const TILE = art(
   [0, 0, 100, 100],
   letter('translate(30 36) rotate(-8) scale(2)', 'coral', 'M-11 10l11-24l11 24M-7 4h14'),
   letter(
