@@ -58,6 +58,17 @@ test('no two poses look the same', () => {
   expect(new Set(drawings.map(({ markup }) => markup)).size).toBe(POSTURES.length);
 });
 
+test("Ela's elbows stay put between poses that ease into one another", () => {
+  const elbowsByFrame = new Map();
+  for (const posture of Object.values(ELA_POSTURES)) {
+    const elbows = everyPiece(partsOf(posture, {}, false))
+      .filter(({ name }) => name?.endsWith('Forearm'))
+      .map(({ at }) => at);
+    expect(elbows).toEqual(elbowsByFrame.get(posture.frame) ?? elbows);
+    elbowsByFrame.set(posture.frame, elbows);
+  }
+});
+
 test('sleepers do not blink', () => {
   for (const posture of [ELA_POSTURES.sleep, BOBI_POSTURES.sleep])
     expect(everyPiece(partsOf(posture, {}, false)).map(({ name }) => name)).not.toContain('blink');

@@ -53,7 +53,7 @@ function seated(paws: string, ...raised: Bone[]): Rig {
 }
 
 export const seatedBobi = seated(mirrored(FRONT_PAW));
-export const wavingBobi = seated(FRONT_PAW, raisedPaw('foreleg', -28, -56, false));
+export const wavingBobi = seated(FRONT_PAW, raisedPaw('foreleg', -30, -48, false));
 
 const LEG = 'M-14-4q14-12 28 0l-3 46q13 2 13 11q0 7-9 7h-17q-9 0-9-10z';
 const LEG_BOUNDS = [-26, -26, 54, 90] as const;

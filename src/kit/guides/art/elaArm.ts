@@ -69,14 +69,22 @@ export type Arm = {
   readonly atElbow: number;
 };
 
+const USUAL_LENGTH = 38;
+
+/** Lengths near the usual one become it, so that most poses share their drawings. */
+function lengthOf(x: number, y: number): number {
+  const length = Math.round(Math.hypot(x, y));
+  return Math.abs(length - USUAL_LENGTH) <= 6 ? USUAL_LENGTH : length;
+}
+
 /** An arm from the shoulder through the elbow to the palm. Both are measured from the shoulder, with x outward. */
 export function reach([elbowX, elbowY]: Spot, [palmX, palmY]: Spot, hand: Hand = 'soft'): Arm {
   const angle = (x: number, y: number): number => Math.round((Math.atan2(-x, y) * 180) / Math.PI);
   const atShoulder = angle(elbowX, elbowY);
   return {
     hand,
-    upper: Math.round(Math.hypot(elbowX, elbowY)),
-    fore: Math.round(Math.hypot(palmX - elbowX, palmY - elbowY)),
+    upper: lengthOf(elbowX, elbowY),
+    fore: lengthOf(palmX - elbowX, palmY - elbowY),
     atShoulder,
     atElbow: ((angle(palmX - elbowX, palmY - elbowY) - atShoulder + 540) % 360) - 180,
   };

@@ -36,9 +36,9 @@ function swingBoth(joint: 'Arm' | 'Forearm', degrees: number, ms: number): Postu
 }
 
 const UMBRELLA = art(
-  [-134, -372, 310, 340],
+  [-134, -372, 290, 340],
   group(
-    'translate(88 -84) rotate(-16)',
+    'translate(88 -84) rotate(-21)',
     oval(0, -178, 138, 22, '#D2685B'),
     stroke('M0-280V22q0 14-11 14t-11-11', '#9A6844', 7),
     softShape(
@@ -76,16 +76,16 @@ export const ELA_POSTURES: Record<ElaPose, Posture> = {
     swing: { ms: 600, stances: { nearArm: { rotate: 7 } } },
   }),
   clap: facing({
-    ...both(reach([0, 44], [-21, 15], 'flat')),
+    ...both(reach([2, 40], [-20, 10], 'flat')),
     face: LAUGHING,
     stances: { head: { rotate: -4 } },
     swing: swingBoth('Forearm', 58, 260),
   }),
   pat: facing({
-    near: reach([26, -36], [70, -50], 'flat'),
+    near: reach([22, -32], [57, -48], 'flat'),
     face: { eyes: 'happy', mouth: 'smile' },
     bounds: [-76, -350, 276, 362],
-    stances: { feet: { x: 44 }, waist: { rotate: 4 }, head: { rotate: -13, x: -8 }, gaze: { x: 6, y: 2 } },
+    stances: { feet: { x: 52 }, waist: { rotate: 4 }, head: { rotate: -13, x: -8 }, gaze: { x: 6, y: 2 } },
     swing: { ms: 380, stances: { nearForearm: { rotate: -14 } } },
   }),
   yawn: facing({
@@ -97,11 +97,12 @@ export const ELA_POSTURES: Record<ElaPose, Posture> = {
     swing: { ms: 1100, stances: { waist: { rotate: 3 } } },
   }),
   hold: facing({
-    ...both(reach([16, 30], [-2, 44])),
-    grip: { x: -35, y: -4, size: 78 },
+    ...both(reach([22, 30], [-6, 50])),
+    grip: { x: -28, y: -10, size: 78 },
     stances: { head: { rotate: -3 }, gaze: { y: 2 } },
   }),
   jump: facing({
+    frame: 'jumping',
     ...both(reach([36, -6], [66, -30], 'spread')),
     face: LAUGHING,
     bounds: [-136, -392, 272, 404],
@@ -109,9 +110,10 @@ export const ELA_POSTURES: Record<ElaPose, Posture> = {
     swing: { ms: 320, stances: { body: { y: 42 } } },
   }),
   umbrella: facing({
+    frame: 'sheltering',
     near: reach([24, 26], [51, -2]),
     prop: UMBRELLA,
-    bounds: [-136, -450, 314, 462],
+    bounds: [-136, -450, 292, 462],
     stances: { head: { rotate: -5 }, gaze: { x: 3, y: -3 } },
   }),
   giggle: facing({

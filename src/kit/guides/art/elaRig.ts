@@ -1,4 +1,4 @@
-import { art, type Art } from '@/utils/art';
+import { art, type Art, group } from '@/utils/art';
 
 import type { Stance } from '../../motion/moves';
 import { bone, type Face, type Posture, type Rig, type Stances } from '../rig';
@@ -15,6 +15,8 @@ const CARRIED_SIZE = 84;
 
 export type ElaPlan = {
   readonly view: View;
+  /** Keeps a pose out of its view's frame, where each bone that it moves would be a joint in all the others. */
+  readonly frame?: string;
   /** The near arm is on the side she faces, or toward the reader when she is side-on. */
   readonly near: Arm;
   readonly far: Arm;
@@ -45,12 +47,12 @@ function rigOf(plan: ElaPlan): Rig {
     const clothes = clothesFor(extras.outfit);
     const held = extras.carrying && inHand(extras.carrying, plan);
     const leg = art([-20, -14, 54, 100], clothes.leg);
+    const farLeg = front
+      ? art([-34, -14, 54, 100], group('scale(-1 1)', clothes.leg))
+      : { ...leg, markup: inShade(leg.markup) };
     const legs = plan.legs
       ? [plan.legs]
-      : [
-          bone('farLeg', front ? -21 : 0, -82, front ? leg : { ...leg, markup: inShade(leg.markup) }),
-          bone('nearLeg', front ? 21 : 0, -82, leg),
-        ];
+      : [bone('farLeg', front ? -21 : 0, -82, farLeg), bone('nearLeg', front ? 21 : 0, -82, leg)];
     const torso = art([-70, -118, 140, 142], clothes.torso(view));
     const head = elaHead(view, front ? 0 : -6, front ? -96 : -93, face, extras);
     const far = armBone('far', front ? -37 : 10, -78, { arm: plan.far, clothes, flip: -1 });
@@ -77,18 +79,18 @@ function shifted(stances: Stances, by: Stances = {}): Stances {
 
 export function elaPosture(plan: ElaPlan): Posture {
   const { view, near, far, face, bounds, swing } = plan;
-  // From the front, her far arm and leg are the near ones in a mirror.
+  // From the front, her far arm is the near one in a mirror.
   const flip = view === 'front' ? -1 : 1;
   const limbs: Stances = {
     nearArm: { rotate: near.atShoulder },
     nearForearm: { rotate: near.atElbow },
     farArm: { rotate: far.atShoulder * flip },
     farForearm: { rotate: far.atElbow * flip },
-    farLeg: { scaleX: flip },
   };
   const stances = { ...limbs, ...shifted(limbs, plan.stances) };
   return {
-    frame: view,
+    // An arm cannot ease to another length without coming apart at the elbow.
+    frame: [plan.frame ?? view, near.upper, near.fore, far.upper, far.fore].join(),
     rig: rigOf(plan),
     face,
     bounds,
