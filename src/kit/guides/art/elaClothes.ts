@@ -133,11 +133,13 @@ const BARE_LEG = stroke('M0 0v50', SKIN, 23);
 const SOCKED_LEG = BARE_LEG + slab(-12, 34, 24, 12, 3, WHITE[0]) + BOOT;
 
 const PYJAMA_LEG = [
-  shape('M12 60h-25v13q0 9 9 9h26q9 0 8-9q-1-10-18-11z', RED[0]),
-  dot(19, 63, 6.5, WHITE[0]),
+  slab(-10, 56, 20, 16, 4, SKIN),
+  shape('M-14 70q12 3 20-5c22-6 32 17 14 17h-26q-9 0-8-12z', RED[0]),
+  stroke('M-10 81h32', RED[1], 3),
+  dot(17, 69, 4.5, WHITE[0]),
   softShape('M-16 0h32l-3 54h-26z', LILAC[1], 4),
   star(1, 34, 5, WHITE[0]),
-  stroke('M-11 58h22', WHITE[0], 9),
+  stroke('M-11 57h22', LILAC[0], 8),
 ].join('');
 
 /** Her buns, her coral boots and a heart or a yellow touch stay, so that she is always Ela. */

@@ -36,7 +36,7 @@ function swingBoth(joint: 'Arm' | 'Forearm', degrees: number, ms: number): Postu
 }
 
 const UMBRELLA = art(
-  [-134, -372, 290, 340],
+  [-116, -356, 280, 320],
   group(
     'translate(88 -84) rotate(-21)',
     oval(0, -178, 138, 22, '#D2685B'),
@@ -113,7 +113,7 @@ export const ELA_POSTURES: Record<ElaPose, Posture> = {
     frame: 'sheltering',
     near: reach([24, 26], [51, -2]),
     prop: UMBRELLA,
-    bounds: [-136, -450, 292, 462],
+    bounds: [-116, -432, 280, 444],
     stances: { head: { rotate: -5 }, gaze: { x: 3, y: -3 } },
   }),
   giggle: facing({
