@@ -1,22 +1,27 @@
 import { createServer } from 'node:http';
 import { isIPv6 } from 'node:net';
+import { join } from 'node:path';
 
 import { Command, InvalidArgumentError } from 'commander';
 import sirv from 'sirv';
 
 import { portNumber } from '../../host/command';
 import { publishedFiles, requirePublished } from '../../host/publish/serve';
+import { writeSite } from '../../host/publish/site';
 import { Refusal } from '../../host/refusal';
-import { CATALOG_PATH } from '../../src/services/content/catalog';
 import { type FolderServer, listen } from '../lib/serveFolder';
 
 /** Where the packed app looks for downloads, on whichever server it came from. */
 export const CONTENT_PATH = '/content';
 
 const LOOPBACK = '127.0.0.1';
-const EMPTY_CATALOG = JSON.stringify({ version: 1, items: [] });
 
 type Options = { port: number; host: string; content?: string };
+
+/** Lets the app's first check succeed on any web server, before anything is published there. */
+export function addEmptyCatalog(site: string): Promise<void> {
+  return writeSite(join(site, CONTENT_PATH), 0, []);
+}
 
 export async function serveApp(site: string, { port, host, content }: Options): Promise<FolderServer> {
   if (content !== undefined) await requirePublished(content);
@@ -27,8 +32,7 @@ export async function serveApp(site: string, { port, host, content }: Options): 
     if (downloads && url.startsWith(`${CONTENT_PATH}/`)) {
       request.url = url.slice(CONTENT_PATH.length);
       downloads(request, response);
-    } else if (url === `${CONTENT_PATH}/${CATALOG_PATH}`) response.end(EMPTY_CATALOG);
-    else app(request, response);
+    } else app(request, response);
   });
   return listen(server, port, host).catch((error: NodeJS.ErrnoException) => {
     if (error.code !== 'EADDRINUSE') throw error;

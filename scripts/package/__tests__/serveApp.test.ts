@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import { previewSamples } from '../../../host/samplePack';
 import { parseCatalog } from '../../../src/services/content/catalog';
-import { serveApp } from '../serveApp';
+import { addEmptyCatalog, serveApp } from '../serveApp';
 
 const folder = mkdtempSync(join(tmpdir(), 'garden-serve-'));
 const [site, published] = [join(folder, 'site'), join(folder, 'published')];
@@ -21,6 +21,7 @@ const read = async (url: string) => (await fetch(url)).text();
 beforeAll(async () => {
   mkdirSync(site);
   writeFileSync(join(site, 'index.html'), 'the app');
+  await addEmptyCatalog(site);
   await previewSamples(published, new Date());
 });
 afterAll(() => {
