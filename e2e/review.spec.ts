@@ -2,8 +2,8 @@ import { join } from 'node:path';
 
 import { test as base, expect, type Page } from '@playwright/test';
 
-import { copySamples, editJson } from '../host/__tests__/support';
-import { readEntry } from '../host/library';
+import { copySamples, editJson, judge } from '../host/__tests__/support';
+import { readEntry, readLibrary } from '../host/library';
 import { serveReview } from '../host/review/server';
 
 const test = base.extend<{ library: string; url: string }>({
@@ -19,6 +19,7 @@ const test = base.extend<{ library: string; url: string }>({
 });
 
 const approve = (page: Page) => page.getByRole('button', { name: 'Approve', exact: true }).click();
+const goOn = (page: Page) => page.getByRole('link', { name: 'Continue' }).click();
 
 async function goThrough(page: Page) {
   for (const language of ['Turkish', 'English']) await page.getByLabel(`all of it in ${language}`).check();
@@ -36,14 +37,47 @@ test('items are approved or rejected one at a time, and titles stay text', async
 
   await goThrough(page);
   await approve(page);
+  await goOn(page);
   await expect(page.getByText('sample-boots: waiting')).toBeVisible();
   await page.getByLabel('Note').fill('Too pale');
   await page.getByRole('button', { name: 'Reject' }).click();
+  await goOn(page);
   await page.getByText('sample-ears: waiting').waitFor();
   await page.getByRole('link', { name: 'All items' }).click();
   await expect(page.getByText('7 waiting for review')).toBeVisible();
   await expect(page.getByText(/approved by Tester/)).toHaveCount(1);
   await expect(page.getByText(/rejected by Tester.*Too pale/)).toHaveCount(1);
+});
+
+test('a double click makes one decision, which is shown and can be undone', async ({
+  page,
+  library,
+  url,
+}) => {
+  const decided = async () =>
+    (await readLibrary(library)).entries
+      .filter(({ review }) => review)
+      .map(({ id, status }) => `${id} ${status}`);
+  await judge(library, 'sample-bird');
+  await page.goto(new URL('items/sample-bird', url).href);
+  await page.getByLabel('Your name').fill('Another');
+  const reject = page.getByRole('button', { name: 'Reject' });
+  await reject.hover();
+  const { x, y } = await reject.boundingBox();
+  await reject.click();
+  await expect(page.getByRole('heading', { name: 'You rejected this picture' })).toBeVisible();
+  await page.mouse.click(x + 40, y + 20);
+  expect(await decided()).toEqual(['sample-bird rejected']);
+
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await expect(page.getByText('sample-bird: approved by Tester')).toBeVisible();
+  expect(await decided()).toEqual(['sample-bird approved']);
+
+  await page.goto(url);
+  await reject.click();
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await expect(page.getByText('sample-boots: waiting')).toBeVisible();
+  expect(await decided()).toEqual(['sample-bird approved']);
 });
 
 test('a video plays in both languages, and cannot be approved if it flashes', async ({

@@ -6,11 +6,13 @@ import { CATALOG_PATH } from '../src/services/content/catalog';
 import { addItem } from './add/add';
 import { BOOK_FOLDER_HELP } from './add/bookFolder';
 import type { Source } from './add/prepare';
+import { checkSite } from './check';
 import { portNumber, runCommand } from './command';
+import { clearScratch } from './files';
 import { LANGUAGE_NAMES, languagesOf } from './item';
 import { describeStatus, readLibrary } from './library';
 import { progressOn } from './progress';
-import { publish } from './publish/publish';
+import { publish, type PublishOptions } from './publish/publish';
 import { requirePublished, serveSite } from './publish/serve';
 import { quoted, Refusal } from './refusal';
 import { barsApproval, findingsOf, reportOn } from './review/report';
@@ -23,6 +25,7 @@ Examples (in the project, begin with “npm run content --”):
   add book my-book --title-tr "Kırmızı Top" --title-en "The Red Ball"
   review
   publish /var/www/garden
+  check /var/www/garden
 
 Write a name that begins with a dash as ./-name.jpg.`;
 
@@ -79,12 +82,25 @@ async function publishSite(command: Command): Promise<void> {
     libraryOf(command),
     site,
     new Date(),
+    command.opts<PublishOptions>(),
   );
   for (const edition of editions) console.log(`Published  ${edition.entry.id}, version ${edition.version}`);
   for (const entry of heldBack) console.log(`Held back  ${entry.id}, ${describeStatus(entry)}`);
   for (const id of withdrawn) console.log(`Withdrawn  ${id}; phones that have it keep it`);
   console.log(`Catalog ${version} lists ${editions.length}: ${join(site, CATALOG_PATH)}`);
   failOn(faults);
+}
+
+async function check(command: Command): Promise<void> {
+  const { file, good, faulty } = await checkSite(siteOf(command));
+  for (const { id, kind, titleTr, titleEn, version, publishedAt } of good)
+    console.log(
+      `Good    ${id}: ${kind}, ${titleTr} / ${titleEn}, version ${version} of ${publishedAt.slice(0, 10)}`,
+    );
+  for (const { name, reasons } of faulty) console.log([`Faulty  ${name}`, ...reasons].join('\n          '));
+  const summary = `The app can use ${good.length} of the ${good.length + faulty.length} in ${quoted(file)}.`;
+  if (faulty.length > 0) throw new Refusal(summary);
+  console.log(summary);
 }
 
 async function serve(command: Command): Promise<void> {
@@ -103,7 +119,7 @@ function declareAdding(program: Command): void {
       .requiredOption('--title-tr <text>', 'the Turkish title (required)')
       .requiredOption('--title-en <text>', 'the English title (required)')
       .option('--id <id>', 'its lasting name (default: from the English title)')
-      .option('--replace', 'make a new version of the item with this id');
+      .option('--replace', 'make a new version of the item of this kind and id');
 
   kind('video [file]', 'a video: one file for both languages, or one for each')
     .option('--tr <file>', 'the Turkish video')
@@ -130,6 +146,7 @@ function declareProgram(name: string): Command {
     .configureHelp({ showGlobalOptions: true })
     .showHelpAfterError('Add --help to see what it takes.')
     .addHelpText('after', EXAMPLES)
+    .hook('preAction', (command) => clearScratch(libraryOf(command)))
     .exitOverride();
   declareAdding(program);
   program
@@ -145,7 +162,12 @@ function declareProgram(name: string): Command {
   program
     .command('publish [site]')
     .description('write the approved items to a folder for a web server (default: site, inside --folder)')
+    .option('--take-over', 'publish even over items that came from another content folder')
     .action((_site: unknown, _: unknown, command: Command) => publishSite(command));
+  program
+    .command('check [site]')
+    .description('name each entry of a folder’s catalog that the app could not use, and why')
+    .action((_site: unknown, _: unknown, command: Command) => check(command));
   program
     .command('serve [site]')
     .description('serve a published folder on this computer, to try it in the app')

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { createReadStream, existsSync, readdirSync, rmSync, statSync } from 'node:fs';
-import { mkdir, mkdtemp, readFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { basename, dirname, join, resolve } from 'node:path';
 
 import * as v from 'valibot';
@@ -59,13 +59,35 @@ export async function writeJson(path: string, value: unknown): Promise<void> {
   await writeFileAtomic(path, `${JSON.stringify(value, null, 2)}\n`);
 }
 
+const SCRATCH_PREFIX = '.unfinished-';
+
+function isRunning(pid: number): boolean {
+  try {
+    return process.kill(pid, 0);
+  } catch (error) {
+    return (error as NodeJS.ErrnoException).code === 'EPERM';
+  }
+}
+
+/** Removes the scratch folders of runs that were killed, and leaves those of another run that is still going. Call it before `withScratch`. */
+export async function clearScratch(parent: string): Promise<void> {
+  if (!existsSync(parent)) return;
+  for (const name of await readdir(parent)) {
+    if (!name.startsWith(SCRATCH_PREFIX)) continue;
+    const pid = Number(/^(\d+)-/.exec(name.slice(SCRATCH_PREFIX.length))?.[1]);
+    // In a container, every run may have the same process id.
+    const inUse = pid > 0 && pid !== process.pid && isRunning(pid);
+    if (!inUse) await rm(join(parent, name), { recursive: true, force: true });
+  }
+}
+
 /** Lends a hidden folder inside `parent`, which is gone afterwards, also after a failure or Ctrl-C. */
 export async function withScratch<Result>(
   parent: string,
   work: (scratch: string) => Promise<Result>,
 ): Promise<Result> {
   await mkdir(parent, { recursive: true });
-  const scratch = await mkdtemp(join(parent, '.unfinished-'));
+  const scratch = await mkdtemp(join(parent, `${SCRATCH_PREFIX}${process.pid}-`));
   const remove = (): void => rmSync(scratch, { recursive: true, force: true, maxRetries: 3 });
   process.once('exit', remove);
   try {

@@ -4,6 +4,7 @@ import { type Language, LANGUAGES } from '../src/constants/languages';
 import { LIMITS } from '../src/services/content/catalog';
 
 export const THUMBNAIL = 'thumb.jpg';
+export const ENGLISH_THUMBNAIL = 'thumb-en.jpg';
 
 export const LANGUAGE_NAMES: Readonly<Record<Language, string>> = { tr: 'Turkish', en: 'English' };
 
@@ -36,7 +37,8 @@ const title = v.object({ tr: TitleSchema, en: TitleSchema });
 
 /** An item's `item.json`. File names are those of its own folder. */
 export const ItemSchema = v.variant('kind', [
-  v.object({ kind: v.literal('video'), title, video: Files }),
+  // `thumbEn` has no default: a field added to an older item would change its hash and void its review.
+  v.object({ kind: v.literal('video'), title, video: Files, thumbEn: v.optional(FileName) }),
   v.object({ kind: v.literal('picture'), title, picture: FileName, caption: Files }),
   v.object({
     kind: v.literal('book'),
@@ -65,7 +67,12 @@ export function recordingsOf(item: Item): string[] {
   );
 }
 
+export function thumbnailOf(item: Item, language: Language): string {
+  return (item.kind === 'video' && language === 'en' && item.thumbEn) || THUMBNAIL;
+}
+
 export function filesOf(item: Item): string[] {
   const pages = item.kind === 'book' ? item.pages : item.kind === 'picture' ? [item] : [];
-  return [...new Set([THUMBNAIL, ...pages.map((page) => page.picture), ...recordingsOf(item)])];
+  const thumbnails = [THUMBNAIL, thumbnailOf(item, 'en')];
+  return [...new Set([...thumbnails, ...pages.map((page) => page.picture), ...recordingsOf(item)])];
 }

@@ -23,8 +23,8 @@ const ReviewSchema = v.object({
 
 export type Review = v.InferOutput<typeof ReviewSchema>;
 
-/** `changed` is an item that was reviewed as something it no longer is. */
-export type Status = Review['verdict'] | 'waiting' | 'changed';
+/** `changed` is an item that was reviewed as something it no longer is, and `damaged` one whose review cannot be read. */
+export type Status = Review['verdict'] | 'waiting' | 'changed' | 'damaged';
 
 export type Entry = {
   readonly id: string;
@@ -47,6 +47,19 @@ export function itemsFolder(library: string): string {
   return join(library, 'items');
 }
 
+async function readReview(folder: string, hash: string): Promise<Pick<Entry, 'review' | 'status'>> {
+  try {
+    const review = await readJson(join(folder, REVIEW_FILE), ReviewSchema);
+    return {
+      review,
+      status: review === null ? 'waiting' : review.hash === hash ? review.verdict : 'changed',
+    };
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    return { review: null, status: 'damaged' };
+  }
+}
+
 export async function readEntry(library: string, id: string): Promise<Entry> {
   const folder = join(itemsFolder(library), id);
   if (!v.is(IdSchema, id)) throw new Refusal(`${quoted(id)} is not an id: use a to z, digits and dashes.`);
@@ -56,9 +69,7 @@ export async function readEntry(library: string, id: string): Promise<Entry> {
   if (lost) throw new Refusal(`${quoted(join(folder, lost))} is missing. Add the item again with --replace.`);
   const filesHash = await hashFiles(folder, filesOf(item));
   const hash = createHash('sha256').update(JSON.stringify({ id, item, filesHash })).digest('hex');
-  const review = await readJson(join(folder, REVIEW_FILE), ReviewSchema);
-  const status = review === null ? 'waiting' : review.hash === hash ? review.verdict : 'changed';
-  return { id, folder, item, filesHash, hash, review, status };
+  return { id, folder, item, filesHash, hash, ...(await readReview(folder, hash)) };
 }
 
 export async function readLibrary(library: string): Promise<Shelf> {
@@ -82,10 +93,11 @@ export async function readLibrary(library: string): Promise<Shelf> {
 }
 
 export function needsReview({ status }: Entry): boolean {
-  return status === 'waiting' || status === 'changed';
+  return status !== 'approved' && status !== 'rejected';
 }
 
 export function describeStatus({ status, review }: Entry): string {
+  if (status === 'damaged') return `waiting for review, since its ${REVIEW_FILE} is damaged`;
   if (review === null) return 'waiting for review';
   if (status === 'changed') return 'changed since its review';
   return `${status} by ${review.by} on ${review.at.slice(0, 10)}${review.note && `: ${review.note}`}`;

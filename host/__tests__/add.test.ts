@@ -5,10 +5,13 @@ import sharp from 'sharp';
 
 import { addItem } from '../add/add';
 import { readBookFolder } from '../add/bookFolder';
-import { judge, folderPerTest } from './support';
+import { readLibrary } from '../library';
+import { copySamples, judge, folderPerTest } from './support';
 
 const at = folderPerTest();
 const title = { tr: 'Kedi', en: 'Çağrı’s Cat' };
+// Made by heif-enc: 128 by 64 pixels in Display P3, whose left half is sRGB's #f03020.
+const HEIC = readFileSync('host/__tests__/display-p3.heic');
 const plain = (background, width = 60, height = 40) =>
   sharp({ create: { width, height, channels: 4, background } });
 
@@ -44,10 +47,17 @@ describe('a picture', () => {
     );
   });
 
+  test.each(['IMG_1.HEIC', 'renamed.jpg'])('in HEIC is read with its true colours: %s', async (name) => {
+    const { metadata, colour } = await add(name, HEIC);
+    expect(metadata).toMatchObject({ format: 'jpeg', width: 128, height: 64, hasProfile: false });
+    expect(colour).toEqual([0xf0, 0x30, 0x20].map((value) => expect.closeTo(value, -1.1)));
+  });
+
   test.each([
     ['notes.jpg', 'words', 'not a JPEG'],
     ['empty.png', '', 'is empty'],
-    ['IMG_1.HEIC', '\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'Export it as a JPEG'],
+    ['IMG_1.HEIC', '\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'damaged'],
+    ['IMG_2.HEIC', HEIC.subarray(0, -20), 'cut off'],
     ['cut.jpg', readFileSync('host/samples/items/sample-bird/picture.jpg').subarray(0, 20_000), 'cut off'],
   ])('that is bad is refused by name and cause, and nothing is left: %s', async (name, bytes, cause) => {
     await expect(add(name, bytes)).rejects.toThrow(new RegExp(`${name}.*${cause}`));
@@ -63,6 +73,25 @@ describe('a picture', () => {
     expect((await add('b.png', plain('blue').png().toBuffer(), { replace: true })).entry.status).toBe(
       'waiting',
     );
+  });
+
+  test.each([
+    ['sample-slow-snail', 'is a video, and a picture cannot replace it'],
+    ['sample-fetch', 'is a book, and a picture cannot replace it'],
+    ['sample-brid', 'no item “sample-brid” to replace'],
+    [undefined, 'no item “cagris-cat” to replace'],
+  ])('does not replace %s', async (id, message) => {
+    copySamples(at.library);
+    const before = await readLibrary(at.library);
+    await expect(add('a.png', plain('red').png().toBuffer(), { id, replace: true })).rejects.toThrow(message);
+    expect(await readLibrary(at.library)).toEqual(before);
+  });
+
+  test('replaces an item whose description is damaged', async () => {
+    const { entry } = await add('a.png', plain('red').png().toBuffer());
+    writeFileSync(join(entry.folder, 'item.json'), '{');
+    await add('b.png', plain('blue').png().toBuffer(), { replace: true });
+    expect(await readLibrary(at.library)).toMatchObject({ entries: [{ id: entry.id }], faults: [] });
   });
 
   test.each([
@@ -82,7 +111,7 @@ describe('a book folder', () => {
 
   test('is read in counting order, however its names and text were typed', () => {
     const names = ['Sayfa 10.JPG', 'sayfa 10_TR.mp3', 'Sayfa 02.png', 'Sayfa 2 tr.m4a', 'Sayfa 2-tr.txt'];
-    const { cover, pages } = read([...names, 'Kapak.jpg', '.DS_Store', 'Thumbs.db'], {
+    const { cover, pages } = read([...names, 'Kapak.jpg', '.DS_Store', 'Thumbs.db', 'Sayfa 10.AAE'], {
       'Sayfa 2-tr.txt': '\ufeffYağmur\r\nyağıyor.\r\n'.normalize('NFD'),
     });
     expect([cover, ...pages.map(({ picture }) => picture)].map((path) => basename(path))).toEqual([

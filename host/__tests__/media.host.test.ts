@@ -7,8 +7,9 @@ import sharp from 'sharp';
 
 import { ffmpeg } from '../../scripts/lib/ffmpeg';
 import { addItem } from '../add/add';
+import { publish } from '../publish/publish';
 import { reportOn } from '../review/report';
-import { judge, folderPerTest } from './support';
+import { catalogIn, judge, folderPerTest, NOW } from './support';
 
 const at = folderPerTest();
 const TITLES = ['--title-tr', 'Yağmur', '--title-en', 'Rain'];
@@ -120,6 +121,23 @@ test.each([
   expect(loudness).toBeNull();
 });
 
+test('each language’s tile comes from its own video', async () => {
+  const [tr, en] = [
+    await make('tr.mp4', ...lavfi('color=red:s=64x48:d=1')),
+    await make('en.mp4', ...lavfi('color=blue:s=64x48:d=1')),
+  ];
+  await addItem(at.library, {
+    source: { kind: 'video', video: { tr, en } },
+    title: { tr: 'Yağmur', en: 'Rain' },
+  });
+  await judge(at.library, 'rain');
+  await publish(at.library, at.site, NOW);
+  const [{ thumbPath, thumbPathEn }] = catalogIn(at.site).items;
+  const colourOf = async (path) => (await sharp(join(at.site, path)).stats()).dominant;
+  expect(await colourOf(thumbPath)).toEqual({ r: 248, g: 8, b: 8 });
+  expect(await colourOf(thumbPathEn)).toEqual({ r: 8, g: 8, b: 248 });
+});
+
 test('quiet speech with one bang is brought up, and the bang held down', async () => {
   const bang = lavfi("aevalsrc='sin(2*PI*440*t)*if(between(t,1,1.004),1,0.03)':d=2");
   const { loudness } = await add(await make('a.mov', ...CALM, ...bang));
@@ -168,6 +186,15 @@ describe('the command', () => {
     });
     await judge(at.library, 'rain');
     expect(run(['publish', 'site']).stdout).toContain('Published  rain, version 1');
+    expect(run(['check', 'site'])).toMatchObject({
+      status: 0,
+      stdout: expect.stringContaining('1 of the 1'),
+    });
+    writeFileSync(join(at.site, 'catalog.json'), '{"items": [{"id": "a", "kind": "song"}]}');
+    expect(run(['check', 'site'])).toMatchObject({
+      status: 1,
+      stdout: expect.stringMatching(/Entry 1, “a”\s+kind is "song"/),
+    });
   });
 
   test('says so when ffmpeg is missing', async () => {
@@ -177,13 +204,26 @@ describe('the command', () => {
     expect(readdirSync(at.library)).toEqual([]);
   });
 
-  test('leaves nothing behind on Ctrl-C', async () => {
+  async function interruptAdding(signal) {
     await make('a.mov', ...lavfi('color=s=320x180:d=60'), '-preset', 'ultrafast');
     const env = { ...process.env, INIT_CWD: at.root };
-    const command = spawn(process.execPath, [...COMMAND, 'add', 'video', 'a.mov', ...TITLES], { env });
+    const args = [...COMMAND, 'add', 'video', 'a.mov', ...TITLES];
+    const command = spawn(process.execPath, args, { env, detached: true });
     await once(command.stderr, 'data');
-    command.kill('SIGINT');
-    expect((await once(command, 'exit'))[0]).toBe(130);
+    // A power cut takes ffmpeg too, so the whole group is killed.
+    process.kill(signal === 'SIGKILL' ? -command.pid : command.pid, signal);
+    return (await once(command, 'exit'))[0];
+  }
+
+  test('leaves nothing behind on Ctrl-C', async () => {
+    expect(await interruptAdding('SIGINT')).toBe(130);
+    expect(readdirSync(at.library)).toEqual([]);
+  });
+
+  test('clears what a killed run left', async () => {
+    await interruptAdding('SIGKILL');
+    expect(readdirSync(at.library)).toEqual([expect.stringMatching(/^\.unfinished-/)]);
+    run(['list']);
     expect(readdirSync(at.library)).toEqual([]);
   });
 });

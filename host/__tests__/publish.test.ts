@@ -1,5 +1,7 @@
+import { spawnSync } from 'node:child_process';
 import {
   appendFileSync,
+  cpSync,
   existsSync,
   mkdirSync,
   readdirSync,
@@ -10,10 +12,10 @@ import {
 import { join } from 'node:path';
 
 import { parseBook } from '../../src/services/content/catalog';
-import { readEntry, readLibrary } from '../library';
+import { describeStatus, needsReview, readEntry, readLibrary } from '../library';
 import { publish } from '../publish/publish';
 import { serveSite } from '../publish/serve';
-import { KEEP_OLD_DAYS } from '../publish/site';
+import { KEEP_OLD_DAYS, writeSite } from '../publish/site';
 import { previewSamples, SAMPLES } from '../samplePack';
 import { catalogIn, copySamples, editJson, judge, NOW, pathsIn, folderPerTest } from './support';
 
@@ -50,6 +52,32 @@ describe('review', () => {
     change();
     expect((await readEntry(at.library, id)).status).toBe('changed');
     expect((await release()).items).toEqual([]);
+  });
+
+  test.each(['', '{"verdict": "approved"', '{"verdict": "approved"}'])(
+    'a record damaged to %j approves nothing, and can be made again',
+    async (text) => {
+      writeFileSync(fileOf(PICTURE, 'review.json'), text);
+      const entry = await readEntry(at.library, PICTURE);
+      expect([needsReview(entry), describeStatus(entry)]).toEqual([true, expect.stringContaining('damaged')]);
+      await expect(release()).rejects.toThrow('No item is approved');
+      await judge(at.library, PICTURE);
+      expect((await release()).items).toHaveLength(1);
+    },
+  );
+
+  test('a video’s hash is as release 0.1.0 made it, so that its approval still holds', async () => {
+    const item = {
+      kind: 'video',
+      title: { tr: 'Yağmur', en: 'Rain' },
+      video: { tr: 'video-tr.mp4', en: 'video-en.mp4' },
+    };
+    writeFileSync(fileOf(VIDEO, 'item.json'), JSON.stringify(item));
+    for (const name of ['thumb.jpg', 'video-tr.mp4', 'video-en.mp4'])
+      writeFileSync(fileOf(VIDEO, name), name);
+    expect((await readEntry(at.library, VIDEO)).hash).toBe(
+      'b8299dfce8df16bc81e5c7e118b489c33b72f19107936185e769ad2e9ac4353b',
+    );
   });
 
   test.each([
@@ -114,6 +142,7 @@ describe('publishing', () => {
     await release();
     expect(await versionAs('Two', `${at.site}-new`)).toBe(2);
     rmSync(join(at.library, 'published.json'));
+    await release(0, `${at.site}-new`);
     expect(await versionAs('Three', `${at.site}-new`)).toBe(3);
   });
 
@@ -143,6 +172,74 @@ describe('publishing', () => {
     writeFileSync(join(at.site, 'catalog.json'), '{"products": []}');
     await expect(release()).rejects.toThrow('not a catalog of this app');
   });
+});
+
+describe('publishing to a site that another content folder filled', () => {
+  const other = () => join(at.root, 'other');
+  let live;
+
+  beforeEach(async () => {
+    copySamples(other());
+    await judge(at.library, PICTURE);
+    live = await release();
+  });
+
+  test.each([
+    ['nothing approved', async () => {}],
+    ['another item approved', () => judge(other(), VIDEO)],
+    [
+      'another item under the same id',
+      () => {
+        editJson(join(other(), 'items', PICTURE, 'item.json'), (item) => (item.title.en = 'Other'));
+        return judge(other(), PICTURE);
+      },
+    ],
+    [
+      'an older copy of the same folder',
+      async () => {
+        cpSync(at.library, other(), { recursive: true });
+        retitle(PICTURE, 'Newer');
+        await judge(at.library, PICTURE);
+        live = await release();
+      },
+    ],
+  ])('is refused with %s', async (_, arrange) => {
+    await arrange();
+    await expect(publish(other(), at.site, NOW)).rejects.toThrow(
+      /did not come from .*sample-bird[^]*--folder/,
+    );
+    expect(catalogIn(at.site)).toEqual(live);
+  });
+
+  test('is refused over a hand-written entry, even one that the app cannot read', async () => {
+    editJson(join(at.site, 'catalog.json'), (catalog) => catalog.items.push({ id: 'by-hand' }));
+    await expect(release()).rejects.toThrow('(by-hand)');
+  });
+
+  test('goes ahead when told to take over, and from then on without', async () => {
+    await judge(other(), VIDEO);
+    expect(await publish(other(), at.site, NOW, { takeOver: true })).toMatchObject({
+      version: 2,
+      withdrawn: [PICTURE],
+    });
+    expect((await publish(other(), at.site, NOW)).editions).toHaveLength(1);
+  });
+
+  test('goes ahead over the empty catalog that the package ships, once something is approved', async () => {
+    await writeSite(at.site, 0, []);
+    await expect(publish(other(), at.site, NOW)).rejects.toThrow('No item is approved');
+    expect((await release()).items).toEqual(live.items);
+  });
+});
+
+test('what a killed run left in the site is cleared, and a running one’s is not', async () => {
+  const { pid: ended } = spawnSync(process.execPath, ['--version']);
+  const running = `.unfinished-${process.ppid}-aB3dE9`;
+  for (const name of [`.unfinished-${ended}-aB3dE9`, '.unfinished-123456', running])
+    mkdirSync(join(at.site, name, 'new'), { recursive: true });
+  await judge(at.library, PICTURE);
+  await release();
+  expect(readdirSync(at.site).sort()).toEqual([running, 'catalog.json', 'media']);
 });
 
 describe('the sample pack', () => {

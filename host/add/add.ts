@@ -5,8 +5,8 @@ import { join } from 'node:path';
 import slugify from 'slugify';
 import * as v from 'valibot';
 
-import { IdSchema, LIMITS } from '../../src/services/content/catalog';
-import { hashFiles, sizeOfFiles, withScratch, writeJson } from '../files';
+import { IdSchema, type Kind, KINDS, LIMITS } from '../../src/services/content/catalog';
+import { hashFiles, readJson, sizeOfFiles, withScratch, writeJson } from '../files';
 import { filesOf, forEachLanguage, type Item, LANGUAGE_NAMES, TitleSchema } from '../item';
 import { type Entry, ITEM_FILE, itemsFolder, readEntry } from '../library';
 import { type Progress, QUIET } from '../progress';
@@ -31,6 +31,19 @@ function idFor({ id, title }: Addition): string {
   );
 }
 
+async function requireReplaceable(home: string, id: string, kind: Kind): Promise<void> {
+  if (!existsSync(home))
+    throw new Refusal(
+      `There is no item ${quoted(id)} to replace. Give the --id that “list” shows, or leave out --replace to add a new item.`,
+    );
+  // Replacing is also the way to mend an item, so one that no longer says what it is may be replaced by anything.
+  const old = await readJson(join(home, ITEM_FILE), v.object({ kind: v.picklist(KINDS) })).catch(() => null);
+  if (old && old.kind !== kind)
+    throw new Refusal(
+      `${quoted(id)} is a ${old.kind}, and a ${kind} cannot replace it. Give another --id, without --replace.`,
+    );
+}
+
 /** The item appears whole and unreviewed, or not at all. */
 export async function addItem(
   library: string,
@@ -44,7 +57,8 @@ export async function addItem(
   });
   const id = idFor(addition);
   const home = join(itemsFolder(library), id);
-  if (existsSync(home) && !addition.replace)
+  if (addition.replace) await requireReplaceable(home, id, addition.source.kind);
+  else if (existsSync(home))
     throw new Refusal(
       `There is already an item ${quoted(id)}. Give another --id, or --replace for a new version.`,
     );

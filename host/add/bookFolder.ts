@@ -15,9 +15,10 @@ A picture named cover or kapak is the cover; otherwise the first page is.`;
 /** As a `Page`, with the paths of the user's own files. */
 export type BookSource = { readonly cover: string; readonly pages: readonly Page[] };
 
-const PICTURE = /^\.(jpe?g|png|webp|avif|tiff?|gif|hei[cf])$/;
+const PICTURE = /^\.(jpe?g|png|webp|avif|tiff?|gif|hei[cf]|hif)$/;
 const RECORDING = /^\.(m4a|mp3|wav|aac|ogg|oga|opus|flac|aiff?|caf|amr|3gp|wma|webm|mp4|mov)$/;
-const LEFT_BY_THE_SYSTEM = /^(\.|~\$|thumbs\.db$|desktop\.ini$)|~$/i;
+/** An iPhone exports an `.aae` file of edits beside a photo. */
+const LEFT_BY_THE_SYSTEM = /^(\.|~\$|thumbs\.db$|desktop\.ini$)|(~|\.aae)$/i;
 const COVER = /^(cover|kapak)$/;
 
 type Part = { readonly path: string; readonly page: string; readonly role: string };

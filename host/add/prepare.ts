@@ -2,7 +2,14 @@
 import { basename, join } from 'node:path';
 
 import { locate } from '../files';
-import { forEachLanguage, type Item, type Page, type PerLanguage, THUMBNAIL } from '../item';
+import {
+  ENGLISH_THUMBNAIL,
+  forEachLanguage,
+  type Item,
+  type Page,
+  type PerLanguage,
+  THUMBNAIL,
+} from '../item';
 import { makePicture, PICTURE_SIDE, THUMBNAIL_SIDE } from '../media/picture';
 import { makeVoice } from '../media/sound';
 import { makeVideo, makeVideoThumbnail } from '../media/video';
@@ -16,6 +23,8 @@ export type Source =
   | { readonly kind: 'video'; readonly video: Paths }
   | { readonly kind: 'picture'; readonly picture: string; readonly caption: Paths }
   | { readonly kind: 'book'; readonly folder: string };
+
+type VideoFiles = Pick<Extract<Item, { kind: 'video' }>, 'video' | 'thumbEn'>;
 
 type Workshop = { readonly folder: string; readonly progress: Progress };
 
@@ -41,7 +50,7 @@ function voices(paths: Paths, stem: string, { folder, progress }: Workshop): Pro
   });
 }
 
-async function videos(paths: Paths, { folder, progress }: Workshop): Promise<PerLanguage<string | null>> {
+async function videos(paths: Paths, { folder, progress }: Workshop): Promise<VideoFiles> {
   const sources = locateAll(paths);
   const made = new Map<string, string>();
   const names = await forEachLanguage(async (language) => {
@@ -52,10 +61,12 @@ async function videos(paths: Paths, { folder, progress }: Workshop): Promise<Per
     made.set(source, name);
     return name;
   });
-  const [first] = made.values();
+  const [first, english] = made.values();
   if (!first) throw new Refusal('Name the video: one file for both languages, or --tr and --en.');
   await makeVideoThumbnail(join(folder, first), join(folder, THUMBNAIL));
-  return names;
+  if (!english) return { video: names };
+  await makeVideoThumbnail(join(folder, english), join(folder, ENGLISH_THUMBNAIL));
+  return { video: names, thumbEn: ENGLISH_THUMBNAIL };
 }
 
 async function pages(source: string, workshop: Workshop): Promise<Page[]> {
@@ -74,14 +85,15 @@ async function pages(source: string, workshop: Workshop): Promise<Page[]> {
 }
 
 export async function prepare(source: Source, title: Item['title'], workshop: Workshop): Promise<Item> {
-  if (source.kind === 'video') return { kind: 'video', title, video: await videos(source.video, workshop) };
+  if (source.kind === 'video') return { kind: 'video', title, ...(await videos(source.video, workshop)) };
   if (source.kind === 'book') return { kind: 'book', title, pages: await pages(source.folder, workshop) };
-  const original = locate(source.picture);
-  await makePicture(original, join(workshop.folder, THUMBNAIL), THUMBNAIL_SIDE);
+  const name = await picture(locate(source.picture), 'picture.jpg', workshop);
+  // From the converted picture, since decoding a phone's photo takes seconds.
+  await makePicture(join(workshop.folder, name), join(workshop.folder, THUMBNAIL), THUMBNAIL_SIDE);
   return {
     kind: 'picture',
     title,
-    picture: await picture(original, 'picture.jpg', workshop),
+    picture: name,
     caption: await voices(source.caption, 'caption', workshop),
   };
 }

@@ -44,6 +44,7 @@ export function listingOf(edition: Edition): CatalogItem {
     titleTr: item.title.tr,
     titleEn: item.title.en,
     thumbPath: `${editionFolder(edition)}/${THUMBNAIL}`,
+    ...(item.kind === 'video' && item.thumbEn && { thumbPathEn: pathOf(edition, item.thumbEn) }),
     remotePathTr: pathOf(edition, mainFile('tr')),
     remotePathEn: pathOf(edition, mainFile('en')),
     ...(item.kind === 'picture' && {

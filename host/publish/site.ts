@@ -4,7 +4,13 @@ import { join, sep } from 'node:path';
 
 import writeFileAtomic from 'write-file-atomic';
 
-import { CATALOG_PATH, type CatalogManifest, LIMITS, parseCatalog } from '../../src/services/content/catalog';
+import {
+  type Catalog,
+  CATALOG_PATH,
+  type CatalogManifest,
+  LIMITS,
+  parseCatalog,
+} from '../../src/services/content/catalog';
 import { quoted, Refusal } from '../refusal';
 import {
   type Edition,
@@ -20,7 +26,7 @@ import {
 export const KEEP_OLD_DAYS = 30;
 const DAY_MS = 86_400_000;
 
-export async function readSiteCatalog(site: string): Promise<CatalogManifest | null> {
+export async function readSiteCatalog(site: string): Promise<Catalog | null> {
   const path = join(site, CATALOG_PATH);
   if (!existsSync(path)) return null;
   const text = await readFile(path, 'utf8');

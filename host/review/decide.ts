@@ -1,3 +1,4 @@
+import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type { Language } from '../../src/constants/languages';
@@ -29,4 +30,10 @@ export async function decide(library: string, id: string, decision: Decision, no
   }
   const review: Review = { verdict, by, at: now.toISOString(), hash, note: note.trim() };
   await writeJson(join(entry.folder, REVIEW_FILE), review);
+}
+
+/** Takes a decision back, to the review that the item had before it, or to none. */
+export async function restoreReview(library: string, id: string, earlier: Review | null): Promise<void> {
+  const file = join((await readEntry(library, id)).folder, REVIEW_FILE);
+  await (earlier ? writeJson(file, earlier) : rm(file, { force: true }));
 }

@@ -2,7 +2,7 @@
 import { html } from 'hono/html';
 
 import { type Language, LANGUAGES } from '../../src/constants/languages';
-import { LANGUAGE_NAMES, languagesOf, THUMBNAIL } from '../item';
+import { LANGUAGE_NAMES, languagesOf, thumbnailOf } from '../item';
 import { describeStatus, type Entry, needsReview, type Shelf } from '../library';
 import { barsApproval, type Finding, findingsOf, type Report } from './report';
 
@@ -33,6 +33,15 @@ function page(root: string, title: string, body: Markup): Markup {
 /** The hash is in the address so that a browser never plays an older file from its memory. */
 function addressOf({ id, filesHash }: Entry, file: string): string {
   return `files/${id}/${file}?${filesHash}`;
+}
+
+function thumbnail(entry: Entry, language: Language, alt: string = ''): Markup {
+  return html`<img
+    class="thumb"
+    src="${addressOf(entry, thumbnailOf(entry.item, language))}"
+    alt="${alt}"
+    loading="lazy"
+  />`;
 }
 
 function findingsList(findings: readonly Finding[]): Markup {
@@ -81,9 +90,12 @@ function column(language: Language, entry: Entry, findings: readonly Finding[]):
       I have seen and heard all of it in ${name}
     </label>`;
   return html`<section class="card" aria-label="${name}">
-    <div>
-      <p class="quiet">${name}</p>
-      <h2 lang="${language}">${entry.item.title[language]}</h2>
+    <div class="row">
+      ${thumbnail(entry, language, `Its tile in ${name}`)}
+      <div>
+        <p class="quiet">${name}</p>
+        <h2 lang="${language}">${entry.item.title[language]}</h2>
+      </div>
     </div>
     ${languagesOf(entry.item).includes(language) ? offered : html`<p class="check">It has no ${name} recording, so the app hides it in ${name}.</p>`}
   </section>`;
@@ -92,7 +104,6 @@ function column(language: Language, entry: Entry, findings: readonly Finding[]):
 export function itemPage(root: string, entry: Entry, report: Report, draft: Draft): Markup {
   const barred = barsApproval(report);
   const body = html`<header>
-      <img class="thumb" src="${addressOf(entry, THUMBNAIL)}" alt="Its thumbnail" />
       <div>
         <h1>Is this ${entry.item.kind} right for a small child?</h1>
         <p class="quiet">${entry.id}: ${describeStatus(entry)}</p>
@@ -126,11 +137,33 @@ export function itemPage(root: string, entry: Entry, report: Report, draft: Draf
   return page(root, `Review: ${entry.item.title.en}`, body);
 }
 
+export function decidedPage(root: string, entry: Entry): Markup {
+  const { id, item, status } = entry;
+  const body = html`<header>
+      <div><h1>${needsReview(entry) ? 'No decision stands' : `You ${status} this ${item.kind}`}</h1></div>
+      <a href="all">All items</a>
+    </header>
+    <form class="card decided" method="post" action="undo/${id}">
+      <div class="row" role="status">
+        ${thumbnail(entry, 'en')}
+        <div>
+          <h2>${item.title.en}</h2>
+          <p class="quiet">${id}: ${describeStatus(entry)}</p>
+        </div>
+      </div>
+      <div class="pair">
+        <button>Undo</button>
+        <a class="button" href="next">Continue</a>
+      </div>
+    </form>`;
+  return page(root, `Decided: ${item.title.en}`, body);
+}
+
 export function listPage(root: string, { entries, faults }: Shelf): Markup {
   const waiting = entries.filter(needsReview).length;
   const row = (entry: Entry): Markup =>
     html`<li class="row">
-      <img class="thumb" src="${addressOf(entry, THUMBNAIL)}" alt="" loading="lazy" />
+      ${thumbnail(entry, 'en')}
       <div>
         <a href="items/${entry.id}"><strong>${entry.item.title.en}</strong></a>
         <p class="quiet">${entry.item.kind}, ${describeStatus(entry)}</p>

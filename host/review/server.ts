@@ -12,10 +12,10 @@ import * as v from 'valibot';
 
 import { type FolderServer, listen } from '../../scripts/lib/serveFolder';
 import { LANGUAGES } from '../../src/constants/languages';
-import { itemsFolder, needsReview, readEntry, readLibrary } from '../library';
+import { itemsFolder, needsReview, readEntry, readLibrary, type Review } from '../library';
 import { Refusal } from '../refusal';
-import { decide } from './decide';
-import { type Draft, itemPage, listPage, problemPage } from './pages';
+import { decide, restoreReview } from './decide';
+import { decidedPage, type Draft, itemPage, listPage, problemPage } from './pages';
 import { reportOn } from './report';
 import { FONTS, STYLE } from './style';
 
@@ -49,9 +49,12 @@ const HEADERS = secureHeaders({
 function reviewApp(library: string, root: string, reviewer: string): Hono {
   const app = new Hono().basePath(root);
   let lastName = reviewer;
+  /** By id, the review that an item had when it was last shown, which is what Undo puts back. */
+  const shownWith = new Map<string, Review | null>();
 
   async function pageOf(id: string, draft: Draft): Promise<string> {
     const entry = await readEntry(library, id);
+    shownWith.set(id, entry.review);
     return itemPage(root, entry, await reportOn(entry), draft);
   }
 
@@ -81,7 +84,18 @@ function reviewApp(library: string, root: string, reviewer: string): Hono {
       return c.html(await pageOf(c.req.param('id'), { ...decision.output, problem: error.message }), 409);
     }
     lastName = decision.output.by;
-    return c.redirect(`${root}/next`, 303);
+    // Never straight to the next item, whose buttons would come up under the second half of a double click.
+    return c.redirect(`${root}/decided/${c.req.param('id')}`, 303);
+  });
+  app.get('/decided/:id', async (c) =>
+    c.html(decidedPage(root, await readEntry(library, c.req.param('id')))),
+  );
+  app.post('/undo/:id', async (c) => {
+    const id = c.req.param('id');
+    const earlier = shownWith.get(id);
+    if (earlier === undefined) throw new HTTPException(400);
+    await restoreReview(library, id, earlier);
+    return c.redirect(`${root}/items/${id}`, 303);
   });
   app.get('/style.css', (c) => c.body(STYLE, 200, { 'Content-Type': 'text/css' }));
   for (const [name, file] of Object.entries(FONTS))

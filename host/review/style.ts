@@ -35,11 +35,16 @@ audio { width: 100%; }
 .tick { display: flex; gap: 12px; align-items: center; min-height: 48px; cursor: pointer; }
 .tick input { flex: none; width: 24px; height: 24px; accent-color: ${green.deep}; }
 .field { display: grid; gap: 4px; }
-.field input, button { min-height: 52px; padding: 0 16px; border-radius: 20px; color: inherit; font: inherit; }
+.field input, button, .button { min-height: 52px; padding: 0 16px; border-radius: 20px; color: inherit; font: inherit; }
 .field input { width: 100%; border: 2px solid ${COLORS.lip}; }
-button { border: 0; font-size: 18px; font-weight: 800; cursor: pointer; }
+button, .button { display: grid; place-items: center; border: 0; font-size: 18px; font-weight: 800; cursor: pointer;
+  text-decoration: none; background: ${COLORS.ground}; box-shadow: 0 4px 0 ${COLORS.lip}; }
+.button { background: ${blue.tint}; box-shadow: 0 4px 0 ${blue.base}; }
+/* A click in the first second may be the rest of a double click on the page before. */
+.decided { animation: ignore-clicks 1s; }
+@keyframes ignore-clicks { from, to { pointer-events: none; } }
 button[value=approved] { background: ${green.base}; box-shadow: 0 4px 0 ${green.deep}; }
 button[value=rejected] { background: ${coral.tint}; box-shadow: 0 4px 0 ${coral.base}; }
-button:active { transform: translateY(4px); box-shadow: none; }
+button:active, .button:active { transform: translateY(4px); box-shadow: none; }
 button:disabled { background: ${COLORS.ground}; color: ${COLORS.quietInk}; box-shadow: none; cursor: not-allowed; }
 `;

@@ -1,4 +1,5 @@
 // Draws the sample pack and adds it to host/samples the way a user's files are added. Needs ffmpeg.
+import { existsSync } from 'node:fs';
 import { copyFile, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -9,6 +10,7 @@ import { type Language, LANGUAGES } from '@/constants/languages';
 import { type Art, type Line, svgDocument } from '@/kit/pure';
 
 import { addItem } from '../../host/add/add';
+import { itemsFolder } from '../../host/library';
 import type { Source } from '../../host/add/prepare';
 import { withScratch } from '../../host/files';
 import { forEachLanguage } from '../../host/item';
@@ -69,7 +71,12 @@ async function book(pages: readonly Still[], folder: string): Promise<Source> {
 async function add({ id, title }: Named, make: (folder: string) => Promise<Source>): Promise<void> {
   const marked = { tr: `${title.tr} ${SAMPLE_MARK.tr}`, en: `${title.en} ${SAMPLE_MARK.en}` };
   await withScratch(tmpdir(), async (folder) =>
-    addItem(SAMPLES, { id, title: marked, source: await make(folder), replace: true }),
+    addItem(SAMPLES, {
+      id,
+      title: marked,
+      source: await make(folder),
+      replace: existsSync(join(itemsFolder(SAMPLES), id)),
+    }),
   );
   console.log(`Made ${id}`);
 }

@@ -54,6 +54,8 @@ export const CatalogItemSchema = v.pipe(
     titleTr: Title,
     titleEn: Title,
     thumbPath: PathSchema,
+    /** Takes the place of `thumbPath` in English. */
+    thumbPathEn: v.nullish(PathSchema),
     remotePathTr: OptionalPath,
     remotePathEn: OptionalPath,
     captionPathTr: v.nullish(PathSchema),
@@ -118,6 +120,7 @@ const FIELD_RULES: Record<keyof CatalogItem, string> = {
   titleTr: TITLE_RULE,
   titleEn: TITLE_RULE,
   thumbPath: PATH_RULE,
+  thumbPathEn: PATH_RULE,
   remotePathTr: PATH_RULE,
   remotePathEn: PATH_RULE,
   captionPathTr: PATH_RULE,

@@ -82,6 +82,7 @@ export async function fetchItem(item: CatalogItem, fetching: Fetching): Promise<
 
   const pages: FolderRecord['pages'] = { tr: [], en: [] };
   await fetchMedia(item.thumbPath, 'picture');
+  await fetchMedia(item.thumbPathEn ?? null, 'picture');
   for (const language of LANGUAGES) {
     const path = remotePathOf(item, language);
     if (path === null) continue;

@@ -34,19 +34,25 @@ async function isWholeRiff({ size, read }: Readable): Promise<boolean> {
   return size >= 8 + numberIn((await read(4, 4)).reverse());
 }
 
-/** An MP4 is a row of boxes that each state their length. It needs its index and its data. */
-async function isWholeMp4({ size, read }: Readable): Promise<boolean> {
+/** An MP4 or a HEIC is a row of boxes that each state their length. Gives their names, and where the last should end. */
+export async function boxesOf({ size, read }: Readable): Promise<{ boxes: string[]; end: number }> {
   const boxes: string[] = [];
   let at = 0;
   while (at < size && boxes.length < MOST_BOXES) {
     const head = await read(at, 16);
     const stated = numberIn(head.subarray(0, 4));
     const length = stated === 1 ? numberIn(head.subarray(8)) : stated || size - at;
-    if (length < 8) return false;
+    if (length < 8) break;
     boxes.push(characters(head.subarray(4, 8)));
     at += length;
   }
-  return at === size && boxes.includes('moov') && boxes.includes('mdat');
+  return { boxes, end: at };
+}
+
+/** It needs its index and its data. */
+async function isWholeMp4(file: Readable): Promise<boolean> {
+  const { boxes, end } = await boxesOf(file);
+  return end === file.size && boxes.includes('moov') && boxes.includes('mdat');
 }
 
 const FORMATS: readonly Format[] = [

@@ -28,7 +28,7 @@ export async function openFolder(files: FileStore, folder: string, language: Lan
 
   const caption = captionPathOf(record.item, language);
   return {
-    thumb: await uriOf(record.item.thumbPath),
+    thumb: await uriOf((language === 'en' && record.item.thumbPathEn) || record.item.thumbPath),
     main: await uriOf(remotePathOf(record.item, language)),
     caption: caption && (await uriOf(caption)),
     pages: await Promise.all(

@@ -32,6 +32,7 @@ const TIDIERS: Record<string, Tidier> = {
   id: (text) => text.normalize(),
   kind: (text) => text.toLowerCase(),
   thumbPath: path,
+  thumbPathEn: path,
   remotePathTr: path,
   remotePathEn: path,
   captionPathTr: path,
