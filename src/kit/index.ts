@@ -12,9 +12,11 @@ export { type Findable, type FindQuestion, useFindQuestion } from './find/useFin
 export { usePrompt } from './find/usePrompt';
 export { Carried } from './game/Carried';
 export { type Game, type GameProps, useInnerBack } from './game/game';
+export { GestureHint } from './game/GestureHint';
 export { Meadow } from './game/Meadow';
 export { Modes } from './game/Modes';
 export { MoreArrow } from './game/MoreArrow';
+export { MovingOnDemand, Round } from './game/MovingOnDemand';
 export { PictureMenu } from './game/PictureMenu';
 export { nextPraise, useCelebration } from './game/useCelebration';
 export { useLiveState } from './game/useLiveState';

@@ -7,13 +7,13 @@ export * from '@/utils/art';
 export * from '@/utils/framing';
 export * from '@/utils/geometry';
 export * from '@/utils/grid';
+export * from '@/utils/outline';
 export * from '@/utils/random';
 
 export * from './calendar/calendar';
 export * from './find/question';
 export * from './fruit/fruitShapes';
 export * from './game/gameLayout';
-export * from './guides/art/elaBarefoot';
 export { withoutGroundShadow } from './guides/art/features';
 export * from './guides/pairLayout';
 export * from './guides/portraits';

@@ -1,26 +1,27 @@
 import { Fragment, type ReactElement } from 'react';
 
 import {
+  atOrigin,
   type Box,
   Carried,
   Companions,
   Drawing,
+  GestureHint,
   HOP,
   inset,
   layOutGame,
   Meadow,
   type Move,
-  Moving,
-  FADE_IN,
   Picture,
   ReactingTappable,
+  Round,
   Tile,
   useCelebration,
   useDirector,
   useLiveState,
-  useThrottledValue,
   usePrompt,
   useStage,
+  useThrottledValue,
   type Wanted,
   WOBBLE,
 } from '@/kit';
@@ -62,6 +63,7 @@ export function AnimalHomes(): ReactElement {
   const prompting = usePrompt(
     picked ? { key: picked, say: [askLines[picked]], wanted: atHome(shownPick ?? picked) } : null,
   );
+  const boxOfAnimal = (animal: Animal): Box => boxes.animals[animals.indexOf(animal)] ?? area;
   const boxOfHome = (animal: Animal): Box => boxes.homes[homes.indexOf(animal)] ?? area;
 
   function pickUp(animal: Animal): Move | undefined {
@@ -74,7 +76,9 @@ export function AnimalHomes(): ReactElement {
   function send(animal: Animal, home: Animal | undefined): boolean {
     if (now().arrived.includes(animal)) return true;
     if (animal !== home) {
-      prompting.miss();
+      // With two in hand, the question that comes again must be about the one that was dropped.
+      if (animal !== now().picked) pickUp(animal);
+      else prompting.miss();
       return false;
     }
     const play = arrive(now(), animal);
@@ -97,7 +101,7 @@ export function AnimalHomes(): ReactElement {
       {/* Upright, the homes stand far above the lawn, so the whole backdrop is green. */}
       <Meadow family={stage.portrait ? 'green' : 'blue'} />
       <Companions box={guides} bubbleBox={bubble} {...prompting.guides} {...poses} />
-      <Moving key={turn} move={FADE_IN}>
+      <Round turn={turn}>
         {homes.map((home) => {
           const { back, front } = HOMES[home];
           return (
@@ -108,17 +112,20 @@ export function AnimalHomes(): ReactElement {
               testID={`home-${home}`}
               onTap={() => knock(home)}
             >
-              {(pressed) => (
-                <Moving to={{ scale: pressed && !arrived.includes(home) ? 0.95 : 1 }} ms={80}>
-                  <Drawing art={back} />
-                  {front && <Drawing art={front} />}
-                </Moving>
-              )}
+              {(pressed) => {
+                const box = inset(atOrigin(boxOfHome(home)), pressed && !arrived.includes(home) ? 4 : 0);
+                return (
+                  <>
+                    <Drawing art={back} box={box} />
+                    {front && <Drawing art={front} box={box} />}
+                  </>
+                );
+              }}
             </ReactingTappable>
           );
         })}
-        {animals.map((animal, index) => {
-          const box = boxes.animals[index] ?? area;
+        {animals.map((animal) => {
+          const box = boxOfAnimal(animal);
           const { front } = HOMES[animal];
           const isHome = arrived.includes(animal);
           return (
@@ -135,14 +142,18 @@ export function AnimalHomes(): ReactElement {
                 places={boxes.homes}
                 seat={isHome ? seatIn(boxOfHome(animal), animal) : undefined}
                 onTap={() => pickUp(animal)}
-                onCarry={() => animal !== now().picked && pickUp(animal)}
+                onPickUp={() => animal !== now().picked && pickUp(animal)}
                 onDrop={(place) => send(animal, homes[place])}
               />
               {isHome && front && <Drawing art={front} box={boxOfHome(animal)} />}
             </Fragment>
           );
         })}
-      </Moving>
+      </Round>
+      <GestureHint
+        gesture={picked && { drag: boxOfAnimal(picked), to: boxOfHome(picked) }}
+        firstVisit="animal-homes"
+      />
     </>
   );
 }

@@ -13,6 +13,7 @@ import type { ReactElement } from 'react';
 import { FindGame, type Hearable, ListenBoard, ListenOrFind, makeQuestion } from '@/kit';
 
 import { askLines, inviteLines, tellLines } from './lines';
+import { menuLines } from './menuLines';
 
 const PICTURES = { cat, dog, cow, sheep: ewe, horse, pig, duck, rooster, frog, owl };
 
@@ -29,6 +30,8 @@ export function Animals(): ReactElement {
   return (
     <ListenOrFind
       family="blue"
+      names={menuLines}
+      samples={[cow, cat, duck]}
       listen={<ListenBoard items={ANIMALS} family="green" invitation={inviteLines.touch} />}
       find={
         <FindGame<Hearable> family="green" deal={(last) => makeQuestion(ANIMALS, 4, last, Math.random)} />

@@ -4,6 +4,7 @@ import { type Findable, FindGame, FINDS_IN_A_ROUND, makeQuestion, Meadow, Modes,
 
 import { ODD_SIGN, SAME_SIGN } from './art';
 import { lines } from './lines';
+import { menuLines } from './menuLines';
 import { makeOddQuestion } from './rules';
 import { thingsAskedBy } from './things';
 
@@ -26,8 +27,8 @@ export function Attention(): ReactElement {
       <Meadow family="purple" />
       <Modes
         modes={[
-          { name: 'odd', picture: ODD_SIGN, family: 'orange', label: lines.odd, view: odd },
-          { name: 'same', picture: SAME_SIGN, family: 'blue', label: lines.same, view: same },
+          { id: 'odd', picture: ODD_SIGN, family: 'orange', name: menuLines.odd, view: odd },
+          { id: 'same', picture: SAME_SIGN, family: 'blue', name: menuLines.same, view: same },
         ]}
       />
     </>

@@ -1,22 +1,28 @@
 import type { ReactElement } from 'react';
 
 import {
+  art,
   Companions,
+  GestureHint,
+  group,
   layOutGame,
   ListenOrFind,
   makeQuestion,
   MoreArrow,
   type Question,
   REPLIES,
+  Round,
   useFindQuestion,
   useInvitation,
   usePages,
   useStage,
 } from '@/kit';
 
-import { CHARTS } from './chart';
+import { CHARTS, onScreen } from './chart';
 import { ChartBoard } from './ChartBoard';
+import { drawHand, drawHead, drawLeg } from './figure';
 import { inviteLines } from './lines';
+import { menuLines } from './menuLines';
 import { type PartItem, PARTS, partsOn } from './parts';
 
 function Listen(): ReactElement {
@@ -26,10 +32,13 @@ function Listen(): ReactElement {
   return (
     <>
       {shown.map((chart) => (
-        <ChartBoard key={page} chart={chart} area={area} handle="item" onTap={listening.tell} />
+        <Round key={page} turn={page + 1}>
+          <ChartBoard chart={chart} area={area} handle="item" onTap={listening.tell} />
+        </Round>
       ))}
       <MoreArrow onTap={turn} />
-      <Companions box={guides} {...listening.guides} />
+      <Companions box={guides} withoutEla {...listening.guides} />
+      <GestureHint gesture={{ tap: area }} />
     </>
   );
 }
@@ -43,21 +52,26 @@ function deal(last: Question<PartItem> | undefined): Question<PartItem> {
 function Find(): ReactElement {
   const { guides, bubble, area } = layOutGame(useStage());
   const round = useFindQuestion({ deal });
-  const { chart } = round.question.answer;
+  const { chart, marks } = round.question.answer;
   return (
     <>
-      <ChartBoard
-        key={CHARTS.indexOf(chart)}
-        chart={chart}
-        area={area}
-        handle="choice"
-        onTap={(part) => REPLIES[round.choose(part)]}
-      />
-      <Companions box={guides} bubbleBox={bubble} {...round.guides} />
+      <Round turn={CHARTS.indexOf(chart) + 1}>
+        <ChartBoard chart={chart} area={area} handle="choice" onTap={(part) => REPLIES[round.choose(part)]} />
+      </Round>
+      <Companions box={guides} bubbleBox={bubble} withoutEla {...round.guides} />
+      <GestureHint gesture={!round.answered && { tap: onScreen(marks[0], chart, area) }} />
     </>
   );
 }
 
+const SAMPLES = [
+  art([-98, -176, 196, 196], drawHead()),
+  art([-24, -42, 46, 46], group('rotate(180)', drawHand())),
+  art([-4, 264, 78, 78], drawLeg()),
+] as const;
+
 export function Body(): ReactElement {
-  return <ListenOrFind family="blue" listen={<Listen />} find={<Find />} />;
+  return (
+    <ListenOrFind family="blue" names={menuLines} samples={SAMPLES} listen={<Listen />} find={<Find />} />
+  );
 }

@@ -1,25 +1,43 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
   type Box,
   COLORS,
   Drawing,
-  FADE_IN,
-  fitInside,
+  FAMILIES,
+  type Finger,
   type Move,
   Moving,
-  ReactingTappable,
   placeAt,
   RADIUS,
-  useThrottledValue,
+  useButtonRole,
+  useMove,
   usePose,
   useStage,
+  useThrottledValue,
+  useTouchTarget,
   WOBBLE,
 } from '@/kit';
 
-import { type Chart, onScreen } from './chart';
-import { type PartItem, partsOn, ringIn } from './parts';
+import { type Chart, frameOf, onChart, onScreen, partFinder } from './chart';
+import { type PartItem, PARTS, partsOn, ringIn } from './parts';
+
+const RING_MS = 1500;
+// A ring that only turned would seem to stand still.
+const RING_WOBBLE: Move = { ...WOBBLE, frames: [{}, { x: -8 }, { x: 7 }, { x: -4 }, {}] };
+
+type PartButtonProps = {
+  readonly part: PartItem;
+  readonly box: Box;
+  readonly testID: string;
+  readonly onPress: () => void;
+};
+
+/** For a screen reader; fingers go through the picture. */
+function PartButton({ part, box, testID, onPress }: PartButtonProps): ReactElement {
+  return <View testID={testID} style={placeAt(box)} {...useButtonRole(part.label, onPress)} />;
+}
 
 type ChartBoardProps = {
   readonly chart: Chart;
@@ -29,47 +47,61 @@ type ChartBoardProps = {
   readonly onTap: (part: PartItem) => Move | undefined;
 };
 
-const RING_MS = 1500;
-// A ring that only turned would seem to stand still.
-const RING_WOBBLE: Move = { ...WOBBLE, frames: [{}, { x: -8 }, { x: 7 }, { x: -4 }, {}] };
-
 /** A picture of Ela, on which a ring shows the part that was touched. */
 export function ChartBoard({ chart, area, handle, onTap }: ChartBoardProps): ReactElement {
   const { unit } = useStage();
-  const [touched, ring] = usePose<string>();
-  const ringed = useThrottledValue(touched);
-  const tap = (part: PartItem): Move | undefined => {
-    const reply = onTap(part);
-    if (reply) ring(part.id, RING_MS);
-    return reply === WOBBLE ? RING_WOBBLE : reply;
+  const [pressed, setPressed] = useState<PartItem>();
+  const [answered, ring] = usePose<PartItem>();
+  const [move, play] = useMove();
+  const ringed = useThrottledValue(pressed ?? answered);
+  const partAt = useMemo(() => partFinder(chart), [chart]);
+
+  const partUnder = ({ start }: Finger): PartItem | undefined => {
+    const id = partAt(onChart(start, chart, area));
+    return PARTS.find((part) => part.id === id);
   };
+  const tap = (part: PartItem): void => {
+    const reply = onTap(part);
+    if (!reply) return;
+    ring(part, RING_MS);
+    play(reply === WOBBLE ? RING_WOBBLE : reply);
+  };
+  const card = useTouchTarget({
+    onDown: (finger) => setPressed(partUnder(finger)),
+    onEnd(finger, ending) {
+      setPressed(undefined);
+      const part = partUnder(finger);
+      if (part && ending === 'tap') tap(part);
+    },
+  });
+
   return (
-    <Moving move={FADE_IN}>
-      <View style={[placeAt(fitInside(chart.art.box, area)), styles.card]}>
+    <>
+      <View
+        ref={card}
+        testID="body-chart"
+        collapsable={false}
+        style={[placeAt(frameOf(chart, area)), styles.card]}
+      >
         <Drawing art={chart.art} />
       </View>
       {partsOn(chart).flatMap((part) =>
-        part.spots.map((spot, side) => {
-          const reach = onScreen(spot.reach, chart, area);
-          const mark = onScreen(spot.mark, chart, area);
-          const within = { ...mark, x: mark.x - reach.x, y: mark.y - reach.y };
+        part.marks.map((mark, side) => {
           const testID = `${side === 0 ? handle : 'other'}-${part.id}`;
-          return (
-            <ReactingTappable
-              key={testID}
-              box={reach}
-              label={part.label}
-              testID={testID}
-              onTap={() => tap(part)}
-            >
-              {(pressed) =>
-                (pressed || ringed === part.id) && <Drawing art={ringIn(within, 3.5 * unit)} box={within} />
-              }
-            </ReactingTappable>
-          );
+          const box = onScreen(mark, chart, area);
+          return <PartButton key={testID} part={part} box={box} testID={testID} onPress={() => tap(part)} />;
         }),
       )}
-    </Moving>
+      {ringed?.chart === chart &&
+        ringed.marks.map((mark, side) => {
+          const box = onScreen(mark, chart, area);
+          return (
+            <Moving key={side} box={box} move={move}>
+              <Drawing art={ringIn(box, 3.5 * unit)} />
+            </Moving>
+          );
+        })}
+    </>
   );
 }
 
@@ -77,7 +109,7 @@ const styles = StyleSheet.create({
   card: {
     overflow: 'hidden',
     borderRadius: RADIUS.panel,
-    backgroundColor: COLORS.card,
+    backgroundColor: FAMILIES.green.tint,
     boxShadow: `0 5px 0 ${COLORS.lip}`,
   },
 });

@@ -1,69 +1,127 @@
-import { type Art, art, barefootElaArt, type Box, boxAround, fitInside, oval, stroke } from '@/kit/pure';
+import {
+  type Art,
+  art,
+  type Box,
+  boxAround,
+  encloses,
+  fitInside,
+  ovalOutline,
+  placeOutline,
+  type Point,
+  polygonOf,
+  ringAround,
+} from '@/kit/pure';
 
+import { BODY, drawFigure, drawHead, HEAD, HEAD_ON_BODY } from './figure';
 import type { tellLines } from './lines';
 
 export type PartId = keyof typeof tellLines;
 
-/** In the drawing's units. A ring is drawn round `mark`, and `reach` takes the touch. */
-export type Spot = { readonly mark: Box; readonly reach: Box };
+/** All in the drawing's units. */
+export type Chart = {
+  readonly art: Art;
+  /** What can be asked for here, and where a ring is drawn round it. */
+  readonly parts: readonly { readonly id: PartId; readonly marks: readonly [Box, ...Box[]] }[];
+  /** What a touch lands on, front first. */
+  readonly shapes: readonly (readonly [PartId, string])[];
+};
 
-export type BodyPart = { readonly id: PartId; readonly spots: readonly [Spot, ...Spot[]] };
-
-export type Chart = { readonly art: Art; readonly parts: readonly BodyPart[] };
-
-/** Centre across, centre down, width, height. */
-type Around = readonly [number, number, number, number];
-
-function spot(mark: Around, reach: Around, side: 1 | -1 = 1): Spot {
-  const boxOf = ([x, y, width, height]: Around): Box => boxAround({ x: x * side, y }, width, height);
-  return { mark: boxOf(mark), reach: boxOf(reach) };
+function one(id: PartId, y: number, width: number, height: number): Chart['parts'][number] {
+  return { id, marks: [boxAround({ x: 0, y }, width, height)] };
 }
 
-function one(id: PartId, mark: Around, reach: Around): BodyPart {
-  return { id, spots: [spot(mark, reach)] };
+function pair(id: PartId, x: number, y: number, width: number, height: number): Chart['parts'][number] {
+  return { id, marks: [boxAround({ x, y }, width, height), boxAround({ x: -x, y }, width, height)] };
 }
 
-function pair(id: PartId, mark: Around, reach: Around): BodyPart {
-  return { id, spots: [spot(mark, reach), spot(mark, reach, -1)] };
+function both(id: PartId, outline: string): Chart['shapes'] {
+  return [outline, placeOutline(outline, 0, 0, -1, 1)].map((side) => [id, side]);
 }
 
-const ELA = barefootElaArt();
-// Her everyday nose is a single line, too slight to ask for.
-const NOSE = oval(0, -251.5, 6.5, 5, '#EFB690') + stroke('M-4.5-249q4.5 4 9 0', '#D99A74', 2);
+/** Her small features take the touches a fingertip around them. */
+const FACE_SHAPES: Chart['shapes'] = [
+  ['hair', HEAD.fringe],
+  ['nose', ovalOutline(0, -42, 17)],
+  ['mouth', ovalOutline(0, -9, 27, 18)],
+  ...both('eyes', ovalOutline(34, -57, 18)),
+  ...both('cheeks', ovalOutline(47, -23, 19, 18)),
+  ...both('ears', HEAD.ear),
+  ['head', HEAD.face],
+  ['hair', HEAD.backHair],
+  ...both('hair', HEAD.bun),
+];
 
 const FIGURE: Chart = {
-  art: { ...ELA, markup: ELA.markup + NOSE },
+  art: art([-160, -8, 320, 360], drawFigure()),
   parts: [
-    one('head', [0, -284, 164, 140], [0, -284, 170, 144]),
-    pair('hands', [116, -166, 72, 68], [116, -166, 96, 92]),
-    one('tummy', [0, -152, 84, 68], [0, -166, 130, 92]),
-    one('legs', [0, -76, 104, 72], [0, -83, 170, 74]),
-    one('feet', [0, -14, 156, 60], [0, -9, 190, 74]),
+    one('head', 66, 176, 146),
+    pair('arms', 62, 172, 74, 72),
+    pair('hands', 108, 214, 68, 68),
+    one('tummy', 197, 84, 66),
+    pair('legs', 27, 274, 56, 80),
+    pair('feet', 38, 326, 72, 46),
+  ],
+  shapes: [
+    ...FACE_SHAPES.map(
+      ([, outline]) => ['head', placeOutline(outline, 0, HEAD_ON_BODY.y, HEAD_ON_BODY.scale)] as const,
+    ),
+    ...both('hands', ovalOutline(112, 217, 30)),
+    ...both('arms', BODY.sleeve),
+    ...both('arms', BODY.arm),
+    ['tummy', BODY.trunk],
+    ...both('feet', BODY.foot),
+    ['legs', BODY.shorts],
+    ...both('legs', BODY.leg),
   ],
 };
 
 // On the whole figure, a small phone would leave less than a fingertip between her nose and her mouth.
 const FACE: Chart = {
-  art: art([-78, -353, 156, 142], FIGURE.art.markup),
+  art: art([-102, -166, 204, 180], drawHead()),
   parts: [
-    one('hair', [0, -316, 150, 68], [0, -319, 156, 66]),
-    pair('eyes', [26.5, -265, 28, 28], [30, -266, 30, 40]),
-    pair('ears', [57, -261, 26, 30], [61.5, -261, 33, 50]),
-    one('nose', [0, -251.5, 22, 20], [0, -258, 30, 30]),
-    one('mouth', [0, -232.5, 38, 25], [0, -227, 64, 32]),
+    one('hair', -116, 196, 92),
+    pair('eyes', 31, -54, 36, 38),
+    pair('ears', 77, -44, 36, 44),
+    one('nose', -39, 30, 26),
+    pair('cheeks', 46, -25, 38, 32),
+    one('mouth', -11, 48, 32),
   ],
+  shapes: FACE_SHAPES,
 };
 
 export const CHARTS: readonly Chart[] = [FIGURE, FACE];
 
-/** Where a box of the drawing falls when the drawing is shown in this area. */
-export function onScreen(box: Box, { art: drawing }: Chart, area: Box): Box {
+const NEAR = [0, 8, 16, 24, 32];
+
+/** Finds the part that is drawn at a point or, just off the figure, the nearest one. */
+export function partFinder({ shapes }: Chart): (at: Point) => PartId | undefined {
+  const polygons = shapes.map(([id, outline]) => ({ id, polygon: polygonOf(outline) }));
+  const drawnAt = (at: Point): PartId | undefined =>
+    polygons.find(({ polygon }) => encloses(polygon, at))?.id;
+  return (at) => {
+    const found = NEAR.flatMap((gap) => ringAround(at, gap === 0 ? 1 : 12, gap)).find(drawnAt);
+    return found && drawnAt(found);
+  };
+}
+
+/** Where the drawing lies in this area, and how many points each of its units takes. */
+export function frameOf({ art: drawing }: Chart, area: Box): Box & { readonly scale: number } {
   const frame = fitInside(drawing.box, area);
-  const scale = frame.width / drawing.box.width;
+  return { ...frame, scale: frame.width / drawing.box.width };
+}
+
+/** Where a box of the drawing falls when the drawing is shown in this area. */
+export function onScreen(box: Box, chart: Chart, area: Box): Box {
+  const { x, y, scale } = frameOf(chart, area);
   return {
-    x: frame.x + (box.x - drawing.box.x) * scale,
-    y: frame.y + (box.y - drawing.box.y) * scale,
+    x: x + (box.x - chart.art.box.x) * scale,
+    y: y + (box.y - chart.art.box.y) * scale,
     width: box.width * scale,
     height: box.height * scale,
   };
+}
+
+export function onChart(at: Point, chart: Chart, area: Box): Point {
+  const { x, y, scale } = frameOf(chart, area);
+  return { x: chart.art.box.x + (at.x - x) / scale, y: chart.art.box.y + (at.y - y) / scale };
 }

@@ -15,10 +15,10 @@ import {
   stroke,
 } from '@/kit';
 
-import { type BodyPart, type Chart, CHARTS } from './chart';
+import { type Chart, CHARTS } from './chart';
 import { askLines, tellLines } from './lines';
 
-export type PartItem = Hearable & Pick<BodyPart, 'spots'> & { readonly chart: Chart };
+export type PartItem = Hearable & Chart['parts'][number] & { readonly chart: Chart };
 
 /** An oval that just fits the box, in the box's own units. */
 export function ringIn({ x, y, width, height }: Box, pen: number): Art {
@@ -42,7 +42,7 @@ function CloseUp({
   readonly mark: Box;
   readonly box: Box;
 }): ReactElement {
-  const side = Math.max(mark.width, mark.height) * 0.8 + 50;
+  const side = Math.max(mark.width, mark.height) * 0.9 + 50;
   const markup = chart.art.markup + ringIn(mark, side / 40).markup;
   return (
     <View style={[placeAt(box), styles.window, { borderRadius: box.width / 4 }]}>
@@ -52,14 +52,14 @@ function CloseUp({
 }
 
 export const PARTS: readonly PartItem[] = CHARTS.flatMap((chart) =>
-  chart.parts.map(({ id, spots }) => ({
+  chart.parts.map(({ id, marks }) => ({
     id,
-    spots,
+    marks,
     chart,
     label: tellLines[id],
     tell: [tellLines[id]],
     ask: [askLines[id]],
-    draw: (box: Box) => <CloseUp chart={chart} mark={spots[0].mark} box={box} />,
+    draw: (box: Box) => <CloseUp chart={chart} mark={marks[0]} box={box} />,
   })),
 );
 

@@ -1,10 +1,10 @@
 import { type ReactElement, useMemo } from 'react';
 
-import { Companions, Drawing, type Move, Moving, TIMING, usePrompt, useStage } from '@/kit';
+import { Companions, Drawing, GestureHint, type Move, Moving, TIMING, usePrompt, useStage } from '@/kit';
 
 import { drawBay } from './art/bay';
-import { drawCar, drawCoating } from './art/car';
 import { TOOLS } from './art/tools';
+import { CoatedCar } from './components/CoatedCar';
 import { Tool } from './components/Tool';
 import { layOutWash } from './layout';
 import { stepLines } from './lines';
@@ -41,8 +41,7 @@ export function CarWash(): ReactElement {
         move={done && !stepAfter(step) ? LEAVE : ARRIVE}
         testID="coated-car"
       >
-        <Drawing art={useMemo(() => drawCar(car), [car])} />
-        <Drawing art={drawCoating(wash)} />
+        <CoatedCar wash={wash} width={layout.car.width} />
       </Moving>
       <Companions
         box={layout.guides}
@@ -52,6 +51,7 @@ export function CarWash(): ReactElement {
         {...prompt.guides}
       />
       <Tool wash={wash} work={work} layout={layout} />
+      <GestureHint gesture={!done && { rub: layout.car }} firstVisit="car-wash" />
     </>
   );
 }

@@ -31,6 +31,11 @@ export function stepsHad({ step, done }: Wash, patch: Point): number {
   return STEPS.indexOf(step) + (done.has(patch) ? 1 : 0);
 }
 
+/** The mud stays under the soap and the lather until the scrubbing is done. */
+export function isMuddy(wash: Wash): boolean {
+  return wash.car.patches.some((patch) => stepsHad(wash, patch) < 2);
+}
+
 function distanceToStroke(point: Point, from: Point, to: Point): number {
   const [across, down] = [to.x - from.x, to.y - from.y];
   const along = ((point.x - from.x) * across + (point.y - from.y) * down) / (across ** 2 + down ** 2 || 1);

@@ -1,13 +1,4 @@
-import {
-  pick,
-  pickAnother,
-  touches,
-  useCelebration,
-  useDirector,
-  useLater,
-  useLiveState,
-  useThrottle,
-} from '@/kit';
+import { pick, pickAnother, useCelebration, useDirector, useLater, useLiveState, useThrottle } from '@/kit';
 
 import { CARS } from './cars';
 import { doneLines } from './lines';
@@ -27,7 +18,7 @@ export function useWash(): Washing {
   const [wash, show, washNow] = useLiveState(() => begin(pick(CARS, Math.random)));
   const throttleSound = useThrottle(SOUND_MS);
   const { effect, speak } = useDirector();
-  const { celebrate } = useCelebration();
+  const { celebrate } = useCelebration({ keepsTouches: true });
   const later = useLater();
 
   const finish = ({ car, step }: Wash): void => {
@@ -35,10 +26,7 @@ export function useWash(): Washing {
     if (!next) return celebrate(() => show(begin(pickAnother(CARS, car, Math.random))), doneLines[step]);
     effect('right');
     speak(doneLines[step]);
-    later.after(NEXT_TOOL_MS, () => {
-      touches.settle();
-      show(begin(car, next));
-    });
+    later.after(NEXT_TOOL_MS, () => show(begin(car, next)));
   };
   const work: Washing['work'] = (change) => {
     const next = change(washNow());

@@ -5,6 +5,7 @@ import {
   fitInside,
   gridCells,
   PAIR_SHAPE,
+  SIDE_EDGE,
   SPACE,
   type Stage,
   TOUCH,
@@ -63,8 +64,9 @@ function sideways(stage: Stage): ColouringLayout {
   const left = safe.x + side * 1.3;
   const sheet = fitInside(SHEET, { ...board, x: left, width: paints.x - left - SPACE.xs });
   const button = (row: number): Box => ({
-    ...leftCorner,
+    x: Math.max(safe.x, SIDE_EDGE),
     y: leftCorner.y + side * (1.1 + row * 0.9),
+    width: side * 0.9,
     height: side * 0.9,
   });
   const clear = button(1);

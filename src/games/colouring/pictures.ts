@@ -1,7 +1,6 @@
-import type { Box } from '@/kit/pure';
+import { type Box, ovalOutline, placeOutline } from '@/kit/pure';
 
 import type { pictureLines } from './lines';
-import { placed, round } from './outline';
 
 export type PictureId = keyof typeof pictureLines;
 
@@ -25,7 +24,7 @@ function bothSides(outline: string): string {
 }
 
 function otherSide(outline: string): string {
-  return placed(outline, SHEET.width, 0, -1, 1);
+  return placeOutline(outline, SHEET.width, 0, -1, 1);
 }
 
 function tuft(x: number, y: number): string {
@@ -35,7 +34,7 @@ function tuft(x: number, y: number): string {
 function sunshine(x: number, y: number): string {
   const ray = (index: number): string => {
     const angle = (index * Math.PI) / 5;
-    return placed('M34 34L40 40', x, y, Math.cos(angle), Math.sin(angle));
+    return placeOutline('M34 34L40 40', x, y, Math.cos(angle), Math.sin(angle));
   };
   return `M${x - 8} ${y + 7}q8 9 16 0${Array.from({ length: 10 }, (_, index) => ray(index)).join('')}`;
 }
@@ -46,17 +45,17 @@ const PANE =
 const house: LineDrawing = {
   regions: {
     sky: WHOLE_SHEET,
-    sun: round(54, 54, 27),
+    sun: ovalOutline(54, 54, 27),
     lawn: `M4 218Q80 196 150 212Q230 228 296 204${TO_THE_FOOT}`,
     path: 'M126 244L174 244Q178 274 206 296L112 296Q130 272 126 244Z',
     chimney: 'M190 52Q190 46 196 46L228 46Q234 46 234 52L234 128L190 100Z',
     wall: 'M62 136L238 136L238 240Q238 248 230 248L70 248Q62 248 62 240Z',
     roof: 'M142 60Q150 54 158 60L254 132Q264 145 248 146L52 146Q36 145 46 132Z',
-    attic: round(150, 108, 23),
+    attic: ovalOutline(150, 108, 23),
     door: 'M126 248L126 196Q126 170 150 170Q174 170 174 196L174 248Z',
     leftWindow: PANE,
     rightWindow: otherSide(PANE),
-    bush: placed(PUFF, 258, 250, 0.72, 1.05),
+    bush: placeOutline(PUFF, 258, 250, 0.72, 1.05),
   },
   pen: `${sunshine(54, 54)}${bothSides('M94.5 160L94.5 203M72 181L117 181')}M214 36q-6-10 6-13t14-8M246 70q7-8 13 0q6-8 13 0${tuft(34, 268)}${tuft(78, 282)}`,
   eyes: [
@@ -79,12 +78,12 @@ const fish: LineDrawing = {
     back: 'M78 138C88 108 110 86 136 78Q120 138 136 198C110 190 88 168 78 138Z',
     stripe: 'M136 78Q162 70 190 76Q166 138 190 200Q162 206 136 198Q120 138 136 78Z',
     face: 'M190 76C228 84 254 112 260 138C254 164 228 192 190 200Q166 138 190 76Z',
-    bubble: round(260, 58, 24),
-    starfish: placed(STAR, 60, 248, 1),
+    bubble: ovalOutline(260, 58, 24),
+    starfish: placeOutline(STAR, 60, 248, 1),
     shell:
       'M232 282L208 254C198 240 210 226 222 232C224 214 244 212 248 224C256 212 276 218 274 234C288 232 294 248 284 258L258 282Z',
   },
-  pen: `M224 156q12 11 25-1M248 52q3-8 11-9${round(277, 104, 7)}${round(48, 44, 9)}${round(70, 24, 5)}M32 114l26 12M32 162l26-12M130 48l8 18M156 48l6 14M104 122q-9 7 0 14M104 142q-9 7 0 14M238 272l-12-28M246 270l2-32M254 272l14-26M53 254q7 7 14 0M124 282h1M150 274h1M176 284h1`,
+  pen: `M224 156q12 11 25-1M248 52q3-8 11-9${ovalOutline(277, 104, 7)}${ovalOutline(48, 44, 9)}${ovalOutline(70, 24, 5)}M32 114l26 12M32 162l26-12M130 48l8 18M156 48l6 14M104 122q-9 7 0 14M104 142q-9 7 0 14M238 272l-12-28M246 270l2-32M254 272l14-26M53 254q7 7 14 0M124 282h1M150 274h1M176 284h1`,
   eyes: [
     [220, 124, 9],
     [52, 245, 3],
@@ -103,12 +102,12 @@ const butterfly: LineDrawing = {
     rightLowWing: otherSide(LOW_WING),
     leftHighWing: HIGH_WING,
     rightHighWing: otherSide(HIGH_WING),
-    leftSpot: round(58, 90, 23),
-    rightSpot: round(242, 90, 23),
-    body: round(150, 172, 23, 62),
-    head: round(150, 100, 29),
+    leftSpot: ovalOutline(58, 90, 23),
+    rightSpot: ovalOutline(242, 90, 23),
+    body: ovalOutline(150, 172, 23, 62),
+    head: ovalOutline(150, 100, 29),
   },
-  pen: `${bothSides(`M140 72Q136 46 120 36C108 30 104 46 114 48${round(78, 210, 11)}${round(106, 194, 6)}`)}M141 109q9 9 18 0M129 158q21 10 42 0M129 196q21 10 42 0${tuft(44, 282)}${tuft(140, 284)}${tuft(254, 282)}`,
+  pen: `${bothSides(`M140 72Q136 46 120 36C108 30 104 46 114 48${ovalOutline(78, 210, 11)}${ovalOutline(106, 194, 6)}`)}M141 109q9 9 18 0M129 158q21 10 42 0M129 196q21 10 42 0${tuft(44, 282)}${tuft(140, 284)}${tuft(254, 282)}`,
   eyes: [
     [139, 96, 4.2],
     [161, 96, 4.2],
@@ -118,8 +117,8 @@ const butterfly: LineDrawing = {
 const boat: LineDrawing = {
   regions: {
     sky: WHOLE_SHEET,
-    sun: round(246, 54, 27),
-    cloud: placed(PUFF, 58, 54, 1),
+    sun: ovalOutline(246, 54, 27),
+    cloud: placeOutline(PUFF, 58, 54, 1),
     sea: `M4 186Q40 176 76 186Q150 196 224 186Q260 176 296 186${TO_THE_FOOT}`,
     smallSail: 'M138 66L138 172L58 172Q84 110 138 66Z',
     sailTop: 'M152 44Q198 74 220 126L152 126Z',
@@ -127,7 +126,7 @@ const boat: LineDrawing = {
     hull: 'M54 186L240 186Q250 186 247 196C240 226 224 246 204 256L90 256C70 246 54 226 47 196Q44 186 54 186Z',
     waves: `M4 250Q28 232 52 248Q77 262 101 248Q126 232 150 248Q174 262 199 248Q223 232 248 248Q272 262 296 246${TO_THE_FOOT}`,
   },
-  pen: `${sunshine(246, 54)}M145 186V18l26 9l-26 9${round(104, 212, 9)}${round(147, 212, 9)}${round(190, 212, 9)}M40 276q9-8 18 0t18 0M214 278q9-8 18 0t18 0M18 122q7-8 13 0q6-8 13 0`,
+  pen: `${sunshine(246, 54)}M145 186V18l26 9l-26 9${ovalOutline(104, 212, 9)}${ovalOutline(147, 212, 9)}${ovalOutline(190, 212, 9)}M40 276q9-8 18 0t18 0M214 278q9-8 18 0t18 0M18 122q7-8 13 0q6-8 13 0`,
   eyes: [
     [237, 50, 3.2],
     [255, 50, 3.2],

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   type Box,
@@ -55,11 +55,11 @@ export function Basket({ box, round, from }: BasketProps): ReactElement {
     const fruit = found[place];
     if (!fruit) return null;
     const picture = (
-      <Moving to={{ rotate: tilt }}>
+      <View style={[StyleSheet.absoluteFill, { transform: [{ rotate: `${tilt}deg` }] }]}>
         <Moving move={celebrating ? jumpFor(place) : undefined} unit={bed.height}>
           <Picture source={fruit.picture} />
         </Moving>
-      </Moving>
+      </View>
     );
     return answered && place === found.length - 1 ? (
       <Flight key={place} from={{ ...from, x: from.x - box.x, y: from.y - box.y }} to={bed} ms={FLIGHT_MS}>
@@ -76,11 +76,11 @@ export function Basket({ box, round, from }: BasketProps): ReactElement {
   return (
     <ReactingTappable box={box} label={LABEL} testID={`basket-${found.length}`} onTap={nudge}>
       {(pressed) => (
-        <Moving to={{ scale: pressed ? 0.96 : 1 }} ms={80}>
+        <View style={[StyleSheet.absoluteFill, { transform: [{ scale: pressed ? 0.96 : 1 }] }]}>
           <Drawing art={BASKET_BACK} />
           {heap}
           <Drawing art={BASKET_FRONT} />
-        </Moving>
+        </View>
       )}
     </ReactingTappable>
   );

@@ -4,6 +4,7 @@ import {
   fitInside,
   type GameLayout,
   gridCells,
+  inset,
   layOutGame,
   type Size,
   type Stage,
@@ -36,6 +37,10 @@ export function layOutFruit(stage: Stage): FruitLayout {
 
 export function fruitBoxes(count: number, counter: Box): Box[] {
   return gridCells(count, counter, { columns: count, gap: count < 4 ? counter.width * 0.04 : 0 });
+}
+
+export function seatOnPlate(plate: Box): Box {
+  return inset({ ...plate, y: plate.y - plate.width * 0.045 }, plate.width * 0.07);
 }
 
 /** Across, down and tilt for each fruit in the order that they land: three along the rim, then two heaped behind. */

@@ -17,6 +17,8 @@ import {
 
 import { ALPHABETS, type Letter } from './alphabets';
 import { askLines, inviteLines, tellLines } from './lines';
+import { menuLines } from './menuLines';
+import { SAMPLE_LETTERS } from './samples';
 
 function LetterFace({ letter, box }: { readonly letter: Letter; readonly box: Box }): ReactElement {
   const { x, y, width, height } = box;
@@ -56,6 +58,8 @@ export function Letters(): ReactElement {
   return (
     <ListenOrFind
       family="orange"
+      names={menuLines}
+      samples={SAMPLE_LETTERS}
       listen={<ListenBoard key={language} items={letters} family="blue" invitation={inviteLines.touch} />}
       find={
         <FindGame<Hearable>

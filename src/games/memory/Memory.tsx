@@ -1,14 +1,14 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 
 import {
   Companions,
   createDeck,
-  FADE_IN,
   type GameProps,
+  GestureHint,
   layOutGame,
   Meadow,
-  Moving,
   PictureMenu,
+  Round,
   useCelebration,
   useDirector,
   useLater,
@@ -21,16 +21,30 @@ import { drawBoard, PAIR } from './art';
 import { Card } from './Card';
 import { chooserArea, layOutCards } from './layout';
 import { lines, pairLines } from './lines';
+import { menuLines } from './menuLines';
 import { PICTURES } from './pictures';
-import { type Board, boardFrom, BOARDS, deal, isFaceUp, isFinished, MISMATCH_MS, turnOver } from './rules';
-import { useStrings } from './strings';
+import {
+  type Board,
+  boardFrom,
+  BOARDS,
+  deal,
+  isFaceUp,
+  isFinished,
+  MISMATCH_MS,
+  type Table,
+  turnOver,
+} from './rules';
 
 const nextPairLine = createDeck(Object.values(pairLines), Math.random);
-const CHOICES = BOARDS.map((name) => ({ name, picture: drawBoard(name), family: 'purple' as const }));
+const CHOICES = BOARDS.map((id) => ({
+  id,
+  name: menuLines[id],
+  picture: drawBoard(id),
+  family: 'purple' as const,
+}));
 
 export function Memory({ progress, saveProgress }: GameProps): ReactElement {
   const stage = useStage();
-  const t = useStrings();
   const { guides, bubble } = layOutGame(stage);
   const { speak, effect } = useDirector();
   const { poses, celebrate } = useCelebration();
@@ -38,6 +52,10 @@ export function Memory({ progress, saveProgress }: GameProps): ReactElement {
   const board = boardFrom(progress.lastLevel);
   const [table, setTable, now] = useLiveState(() => deal(board, Math.random));
   const [deals, setDeals] = useState(0);
+  /** Each board is kept as it was left, so that a stray change of board loses nothing. */
+  const putAside = useRef<Partial<Record<Board, Table>>>({});
+  const cards = layOutCards(stage, board);
+  const faceDown = cards.find((_, place) => !isFaceUp(table, place));
 
   const [alone] = table.turned.length === 1 ? table.turned.map((place) => table.cards[place]) : [];
   const task = alone
@@ -46,17 +64,18 @@ export function Memory({ progress, saveProgress }: GameProps): ReactElement {
   // One key for the whole deal: a mismatch is how the game is played, so it is no miss and nothing is said again.
   const prompting = usePrompt(isFinished(table) ? null : { key: deals, ...task });
 
-  function dealAgain(next: Board): void {
+  function show(next: Table): void {
     later.cancel();
-    setTable(deal(next, Math.random));
+    setTable(next);
     setDeals((count) => count + 1);
   }
 
   function choose(next: Board): void {
     effect('tap');
     if (next === board) return;
+    putAside.current[board] = isFinished(now()) ? undefined : { ...now(), turned: [] };
     saveProgress({ lastLevel: next });
-    dealAgain(next);
+    show(putAside.current[next] ?? deal(next, Math.random));
   }
 
   function turn(place: number): void {
@@ -69,15 +88,15 @@ export function Memory({ progress, saveProgress }: GameProps): ReactElement {
     effect('right');
     speak(nextPairLine());
     // A board chosen during the celebration has been dealt already.
-    if (isFinished(next)) celebrate(() => now() === next && dealAgain(board));
+    if (isFinished(next)) celebrate(() => now() === next && show(deal(board, Math.random)));
   }
 
   return (
     <>
       <Meadow family="purple" />
       <Companions box={guides} bubbleBox={bubble} {...prompting.guides} {...poses} />
-      <Moving key={deals} move={FADE_IN}>
-        {layOutCards(stage, board).map((box, place) => (
+      <Round turn={deals}>
+        {cards.map((box, place) => (
           <Card
             key={place}
             box={box}
@@ -87,13 +106,15 @@ export function Memory({ progress, saveProgress }: GameProps): ReactElement {
             onTap={() => turn(place)}
           />
         ))}
-      </Moving>
+      </Round>
       <PictureMenu
-        choices={CHOICES.map((choice) => ({ ...choice, label: t(choice.name) }))}
+        choices={CHOICES}
         area={chooserArea(stage)}
-        chosen={board}
+        marked={board}
+        shortTapOnly
         onChoose={choose}
       />
+      <GestureHint gesture={faceDown && { tap: faceDown }} />
     </>
   );
 }

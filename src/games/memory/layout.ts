@@ -1,4 +1,4 @@
-import { type Box, gridCells, inset, layOutGame, SPACE, type Stage } from '@/kit/pure';
+import { type Box, gridCells, inset, layOutGame, SIDE_EDGE, SPACE, type Stage } from '@/kit/pure';
 
 import { type Board, SHAPES } from './rules';
 
@@ -11,10 +11,11 @@ export function layOutCards(stage: Stage, board: Board): Box[] {
   });
 }
 
-/** The boards to choose from stand under the sound button, or beside it on an upright screen. */
-export function chooserArea({ safe, leftCorner, rightCorner, portrait }: Stage): Box {
+/** The boards to choose from stand under the sound button, clear of the side edge, or beside it on an upright screen. */
+export function chooserArea({ width, safe, leftCorner, rightCorner, portrait }: Stage): Box {
   const side = rightCorner.width;
-  return portrait
-    ? { ...leftCorner, x: leftCorner.x + side, width: safe.width - 2 * side }
-    : inset({ ...rightCorner, y: rightCorner.y + side, height: safe.height - side }, side * 0.08, 0);
+  if (portrait) return { ...leftCorner, x: leftCorner.x + side, width: safe.width - 2 * side };
+  const x = rightCorner.x - SPACE.s;
+  const right = Math.min(rightCorner.x + side - SPACE.s, width - SIDE_EDGE);
+  return { x, y: rightCorner.y + side, width: right - x, height: safe.height - side };
 }

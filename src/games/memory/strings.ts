@@ -13,9 +13,6 @@ export const useStrings = declareStrings('memory', {
     rainbow: 'Rainbow',
     boat: 'Boat',
     hidden: 'Card {{number}}',
-    '2x2': 'Four cards',
-    '2x3': 'Six cards',
-    '3x4': 'Twelve cards',
   },
   tr: {
     apple: 'Elma',
@@ -29,8 +26,5 @@ export const useStrings = declareStrings('memory', {
     rainbow: 'Gökkuşağı',
     boat: 'Yelkenli',
     hidden: 'Kart {{number}}',
-    '2x2': 'Dört kart',
-    '2x3': 'Altı kart',
-    '3x4': 'On iki kart',
   },
 });

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 
-import { Companions, FADE_IN, layOutGame, Moving, useStage } from '@/kit';
+import { Companions, layOutGame, Round, useStage } from '@/kit';
 
 type SceneProps = Omit<ComponentProps<typeof Companions>, 'box'> & {
   /** The children fade in afresh when it changes. */
@@ -9,14 +9,12 @@ type SceneProps = Omit<ComponentProps<typeof Companions>, 'box'> & {
 };
 
 /** The guides in their corner, and a mode's pieces. */
-export function Scene({ turn, children, ...companions }: SceneProps): ReactElement {
+export function Scene({ turn = 0, children, ...companions }: SceneProps): ReactElement {
   const { guides, bubble } = layOutGame(useStage());
   return (
     <>
       <Companions box={guides} bubbleBox={bubble} {...companions} />
-      <Moving key={turn} move={FADE_IN}>
-        {children}
-      </Moving>
+      <Round turn={turn}>{children}</Round>
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import {
@@ -11,9 +10,11 @@ import {
   useLiveState,
 } from '@/kit';
 
-import { widened } from './rules';
-
-export type ModeProps = { readonly reach: number; readonly onRoundDone: () => void };
+export type ModeProps = {
+  readonly reach: number;
+  /** Only for a mode in which a miss is possible: Count and Place end well whatever is touched. */
+  readonly onRoundDone: (misses: number) => void;
+};
 
 type Rounds<Task, Item> = {
   readonly task: Task;
@@ -31,7 +32,7 @@ type Rounds<Task, Item> = {
 
 /** The rounds of a mode in which pieces are taken one by one. */
 export function useRounds<Task, Item>(
-  { reach, onRoundDone }: ModeProps,
+  reach: number,
   makeTask: (reach: number, last?: Task) => Task,
 ): Rounds<Task, Item> {
   const { celebrating, poses, celebrate } = useCelebration();
@@ -40,19 +41,16 @@ export function useRounds<Task, Item>(
     taken: [] as Item[],
     turn: 0,
   }));
+  const startNext = useLatestCallback(() =>
+    setRound({ task: makeTask(reach, round.task), taken: [], turn: round.turn + 1 }),
+  );
   return {
     ...round,
     celebrating,
     poses,
     takenNow: () => now().taken,
     take: (item) => setRound({ ...now(), taken: [...now().taken, item] }),
-    finish(line) {
-      onRoundDone();
-      celebrate(
-        () => setRound({ task: makeTask(widened(reach), round.task), taken: [], turn: round.turn + 1 }),
-        line,
-      );
-    },
+    finish: (line) => celebrate(startNext, line),
   };
 }
 
@@ -63,12 +61,8 @@ export function useQuestions<Item extends Findable>(
   { reach, onRoundDone }: ModeProps,
   items: () => Item[],
 ): FindQuestion<Item> {
-  const round = useFindQuestion<Item>({
+  return useFindQuestion<Item>({
     deal: (last) => makeQuestion(items().slice(0, reach), CHOICES, last, Math.random),
+    onRoundDone,
   });
-  const done = useLatestCallback(onRoundDone);
-  useEffect(() => {
-    if (round.celebrating) done();
-  }, [done, round.celebrating]);
-  return round;
 }

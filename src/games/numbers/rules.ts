@@ -11,9 +11,10 @@ export function reachFrom(saved: string | null): number {
   return Math.max(FIRST_REACH, NUMBERS.find((amount) => String(amount) === saved) ?? 0);
 }
 
-/** Each finished round brings in one more number. */
-export function widened(reach: number): number {
-  return Math.min(reach + 1, NUMBERS.length);
+/** After a round that could have been missed: a clean one brings in a number, and two misses take one away. */
+export function reachAfter(reach: number, misses: number): number {
+  if (misses === 1) return reach;
+  return clamp(reach + (misses === 0 ? 1 : -1), FIRST_REACH, NUMBERS.length);
 }
 
 /** How many to count or to place. */

@@ -4,6 +4,7 @@ import {
   Companions,
   createDeck,
   Drawing,
+  GestureHint,
   Meadow,
   TIMING,
   useDirector,
@@ -50,6 +51,7 @@ export function Piano(): ReactElement {
       <Drawing art={cabinet} box={{ ...layout.body, height: cabinet.box.height }} />
       <Companions box={layout.guides} ela={pose} bobi={pose && 'wag'} {...prompt.guides} />
       <Keyboard layout={layout} onNote={listen} />
+      <GestureHint gesture={{ tap: layout.keys[2] ?? layout.keyboard }} />
     </>
   );
 }

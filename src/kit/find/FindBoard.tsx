@@ -6,9 +6,10 @@ import { type Box, inset } from '@/utils/geometry';
 import { gridCells } from '@/utils/grid';
 
 import { layOutGame } from '../game/gameLayout';
+import { GestureHint } from '../game/GestureHint';
+import { Round } from '../game/MovingOnDemand';
 import { Companions } from '../guides/Companions';
-import { FADE_IN, HOP, WOBBLE } from '../motion/moves';
-import { Moving } from '../motion/Moving';
+import { HOP, WOBBLE } from '../motion/moves';
 import { useStage } from '../screen/stage';
 import { ItemCard, ReactingTappable } from './ReactingTappable';
 import { type Findable, type FindQuestion, type FindRules, useFindQuestion } from './useFindQuestion';
@@ -22,15 +23,19 @@ type FindBoardProps<Item extends Findable> = {
   readonly round: FindQuestion<Item>;
   /** One for each choice. */
   readonly boxes: readonly Box[];
+  /** Where a piece waits that may be dragged to the answer. The paw then shows that drag, on a first visit too. */
+  readonly dragFrom?: Box;
+  readonly firstVisit?: string;
   /** Draws a choice in its own points. */
   readonly children: (item: Item, box: Box, pressed: boolean) => ReactNode;
 };
 
 /** The question's choices, each with the handle `choice-<id>`. */
 export function FindBoard<Item extends Findable>(props: FindBoardProps<Item>): ReactElement {
-  const { round, boxes, children } = props;
+  const { round, boxes, dragFrom, firstVisit, children } = props;
+  const to = !round.answered && boxes[round.question.choices.indexOf(round.question.answer)];
   return (
-    <Moving key={round.turn} move={FADE_IN}>
+    <Round turn={round.turn}>
       {boxes.map((box, place) => {
         const item = round.question.choices[place];
         return (
@@ -47,7 +52,11 @@ export function FindBoard<Item extends Findable>(props: FindBoardProps<Item>): R
           )
         );
       })}
-    </Moving>
+      <GestureHint
+        gesture={to && (dragFrom ? { drag: dragFrom, to } : { tap: to })}
+        firstVisit={firstVisit}
+      />
+    </Round>
   );
 }
 

@@ -1,5 +1,3 @@
-import ear from '@assets/pictures/ear-light-skin-tone.webp';
-import lens from '@assets/pictures/magnifying-glass-tilted-left.webp';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import type { PictureSource } from '@/components/Picture';
@@ -7,18 +5,19 @@ import type { Family } from '@/constants/colors';
 import { gridCells } from '@/utils/grid';
 
 import { layOutGame } from '../game/gameLayout';
+import { GestureHint } from '../game/GestureHint';
 import { Meadow } from '../game/Meadow';
 import { Modes } from '../game/Modes';
 import { MoreArrow } from '../game/MoreArrow';
 import { usePages } from '../game/usePages';
 import { Companions } from '../guides/Companions';
-import { declareStrings } from '../i18n/strings';
 import { HOP, type Move } from '../motion/moves';
 import { useThrottledValue } from '../screen/throttle';
 import { useStage } from '../screen/stage';
 import type { Utterance } from '../sound/director';
 import { useDirector } from '../sound/useDirector';
 import type { Line } from '../voice/line';
+import { drawFinding, drawListening, type Samples } from './menuPictures';
 import { ItemCard, ReactingTappable } from './ReactingTappable';
 import type { Findable } from './useFindQuestion';
 import { type Prompting, usePrompt } from './usePrompt';
@@ -33,23 +32,35 @@ export type Hearable = Findable & {
 const MOST_ON_A_PAGE = 12;
 const LARGEST_CARD = 106;
 
-const useStrings = declareStrings('listen-or-find', {
-  en: { listen: 'Touch and listen', find: 'Find it' },
-  tr: { listen: 'Dokun ve dinle', find: 'Bul bakalım' },
-});
-
-type ListenOrFindProps = { readonly family: Family; readonly listen: ReactNode; readonly find: ReactNode };
+type ListenOrFindProps = {
+  readonly family: Family;
+  readonly names: Readonly<Record<'listen' | 'find', Line>>;
+  readonly samples: Samples;
+  readonly listen: ReactNode;
+  readonly find: ReactNode;
+};
 
 /** The frame of a learning game: a meadow, and a menu of its two ways to play. */
-export function ListenOrFind({ family, listen, find }: ListenOrFindProps): ReactElement {
-  const t = useStrings();
+export function ListenOrFind({ family, names, samples, listen, find }: ListenOrFindProps): ReactElement {
   return (
     <>
       <Meadow family={family} />
       <Modes
         modes={[
-          { name: 'listen', picture: ear, family: 'purple', label: t('listen'), view: listen },
-          { name: 'find', picture: lens, family: 'green', label: t('find'), view: find },
+          {
+            id: 'listen',
+            draw: (box) => drawListening(samples, box),
+            family: 'purple',
+            name: names.listen,
+            view: listen,
+          },
+          {
+            id: 'find',
+            draw: (box) => drawFinding(samples, box),
+            family: 'green',
+            name: names.find,
+            view: find,
+          },
         ]}
       />
     </>
@@ -119,6 +130,7 @@ export function ListenBoard({ items, family, invitation }: ListenBoardProps): Re
       })}
       {count > 1 && <MoreArrow onTap={turn} />}
       <Companions box={guides} bubbleBox={bubble} {...listening.guides} />
+      <GestureHint gesture={{ tap: boxes[0] ?? area }} />
     </>
   );
 }

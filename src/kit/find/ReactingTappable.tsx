@@ -4,10 +4,10 @@ import { Tile } from '@/components/Tile';
 import type { Family } from '@/constants/colors';
 import { type Box, inset, type Size } from '@/utils/geometry';
 
+import { MovingOnDemand } from '../game/MovingOnDemand';
 import type { Wanted } from '../guides/Bubble';
 import type { Label } from '../i18n/strings';
 import type { Move } from '../motion/moves';
-import { Moving } from '../motion/Moving';
 import { useMove } from '../motion/useMove';
 import { Tappable } from '../touch/Tappable';
 
@@ -29,7 +29,7 @@ export function ReactingTappable({ onTap, children, ...target }: ReactingTappabl
   };
   return (
     <Tappable {...target} onTap={tap}>
-      {(pressed) => <Moving move={move}>{children(pressed)}</Moving>}
+      {(pressed) => <MovingOnDemand move={move}>{children(pressed)}</MovingOnDemand>}
     </Tappable>
   );
 }

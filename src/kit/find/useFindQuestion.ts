@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { nextPraise, useCelebration } from '../game/useCelebration';
 import type { Wanted } from '../guides/Bubble';
@@ -25,6 +26,8 @@ export type FindRules<Item extends Findable> = {
   readonly deal: (last: Question<Item> | undefined, solved: number) => Question<Item>;
   /** Said when a round is complete. */
   readonly cheer?: Line;
+  /** Hears how many misses the round had, as it is completed. */
+  readonly onRoundDone?: (misses: number) => void;
   /** The bubble shows the answer from the start. */
   readonly alwaysShown?: boolean;
 };
@@ -48,24 +51,37 @@ const PRAISE_MS = 1800;
 
 /** Question after question, with a celebration at every fifth. */
 export function useFindQuestion<Item extends Findable>(rules: FindRules<Item>): FindQuestion<Item> {
-  const { deal, cheer, alwaysShown } = rules;
+  const { cheer, alwaysShown, onRoundDone } = rules;
+  const deal = useLatestCallback(rules.deal);
   const { speak, effect } = useDirector();
   const { celebrating, poses, celebrate } = useCelebration();
   const later = useLater();
   const [{ question, turn, answered, found }, setPlay] = useState(() => ({
-    question: deal(undefined, 0),
+    question: rules.deal(undefined, 0),
     turn: 0,
     answered: false,
     found: [] as readonly Item[],
   }));
   // Two fingers can lift before React has drawn the first one's answer.
   const answeredTurn = useRef(-1);
+  const misses = useRef(0);
   const { answer } = question;
   const prompting = usePrompt(answered ? null : { key: turn, say: answer.ask, wanted: answer, alwaysShown });
 
   function askNext(kept: readonly Item[]): void {
-    touches.settle();
+    touches.nextRound();
     setPlay({ question: deal(question, turn + 1), turn: turn + 1, answered: false, found: kept });
+  }
+
+  function finishRound(): void {
+    onRoundDone?.(misses.current);
+    misses.current = 0;
+    celebrate(() => askNext([]), cheer);
+  }
+
+  function miss(): void {
+    misses.current++;
+    prompting.miss();
   }
 
   function accept(): void {
@@ -74,9 +90,7 @@ export function useFindQuestion<Item extends Findable>(rules: FindRules<Item>): 
     setPlay({ question, turn, answered: true, found: gathered });
     effect('right');
     speak(answer.praise ?? nextPraise());
-    later.after(PRAISE_MS, () =>
-      gathered.length < FINDS_IN_A_ROUND ? askNext(gathered) : celebrate(() => askNext([]), cheer),
-    );
+    later.after(PRAISE_MS, () => (gathered.length < FINDS_IN_A_ROUND ? askNext(gathered) : finishRound()));
   }
 
   return {
@@ -89,7 +103,7 @@ export function useFindQuestion<Item extends Findable>(rules: FindRules<Item>): 
     choose(item) {
       if (answeredTurn.current === turn) return 'ignored';
       const right = item.id === answer.id;
-      (right ? accept : prompting.miss)();
+      (right ? accept : miss)();
       return right ? 'right' : 'miss';
     },
   };

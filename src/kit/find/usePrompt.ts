@@ -19,6 +19,8 @@ export type Prompt = {
   readonly wanted?: Wanted;
   /** For a task that the words alone do not give. */
   readonly alwaysShown?: boolean;
+  /** The menu has just said it, so it is only repeated. */
+  readonly saidAlready?: boolean;
 };
 
 export type Prompting = {
@@ -39,7 +41,7 @@ export function usePrompt(prompt: Prompt | null): Prompting {
   const [missed, setMissed] = useState({ key, times: 0 });
   if (missed.key !== key) setMissed({ key, times: 0 });
 
-  const ask = useLatestCallback(() => prompt && speakNext(...prompt.say));
+  const ask = useLatestCallback(() => prompt && !prompt.saidAlready && speakNext(...prompt.say));
   useEffect(() => {
     if (heard) ask();
   }, [key, heard, ask]);

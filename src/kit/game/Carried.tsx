@@ -6,10 +6,10 @@ import { atOrigin, type Box, boxAround, centreOf, inset, type Point } from '@/ut
 import type { Label } from '../i18n/strings';
 import { Flight } from '../motion/Flight';
 import { type Move, WOBBLE } from '../motion/moves';
-import { Moving } from '../motion/Moving';
 import { useMove } from '../motion/useMove';
 import { Draggable } from '../touch/Draggable';
 import { placeDroppedOn } from '../touch/nearest';
+import { MovingOnDemand } from './MovingOnDemand';
 
 type CarriedProps = {
   /** Where it waits. */
@@ -26,7 +26,7 @@ type CarriedProps = {
   readonly seat?: Box;
   /** Gives the move that the piece answers with, if any. */
   readonly onTap: () => Move | undefined;
-  readonly onCarry?: () => void;
+  readonly onPickUp?: () => void;
   /** Whether that place takes it. One that is refused wobbles on its way back. */
   readonly onDrop: (place: number) => boolean;
 };
@@ -61,10 +61,10 @@ export function Carried(props: CarriedProps): ReactElement {
     return taken;
   };
   return (
-    <Draggable {...target} onTap={tap} onDrop={drop}>
-      <Moving move={move}>
+    <Draggable {...target} onTap={tap} onDrop={drop} onDemand>
+      <MovingOnDemand move={move}>
         <Picture source={picture} box={shown} />
-      </Moving>
+      </MovingOnDemand>
     </Draggable>
   );
 }

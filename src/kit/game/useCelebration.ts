@@ -20,8 +20,13 @@ export type Celebration = {
   readonly celebrate: (thenGoOn: () => void, line?: Line) => void;
 };
 
+type CelebrationOptions = {
+  /** For a game with no wrong touch, where a child who taps on through the celebration should be heard at once. */
+  readonly keepsTouches?: boolean;
+};
+
 /** The end of a round: the same small size in every game, every time. */
-export function useCelebration(): Celebration {
+export function useCelebration({ keepsTouches }: CelebrationOptions = {}): Celebration {
   const [celebrating, setCelebrating] = useState(false);
   const { effect, speakNext } = useDirector();
   const later = useLater();
@@ -34,7 +39,7 @@ export function useCelebration(): Celebration {
       speakNext(line);
       later.after(TIMING.celebration, () => {
         setCelebrating(false);
-        touches.settle();
+        if (!keepsTouches) touches.nextRound();
         thenGoOn();
       });
     },

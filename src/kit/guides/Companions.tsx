@@ -75,6 +75,8 @@ export type CompanionsProps = {
   readonly box: Box;
   /** A place for each, where they do not stand together. */
   readonly apart?: { readonly ela: Box; readonly bobi: Box };
+  /** For a screen on which Ela is pictured already. */
+  readonly withoutEla?: boolean;
   readonly ela?: ElaPose;
   readonly bobi?: BobiPose;
   readonly scarf?: string;
@@ -103,9 +105,11 @@ export function Companions(props: CompanionsProps): ReactElement {
       <GuideButton box={boxes.bobi} label={t('bobi')} testID="guide-dog" onTap={onTap ?? answerAsBobi}>
         {(within) => <Bobi box={within} pose={bobiPose} scarf={scarf} still={still} {...bobiExtras} />}
       </GuideButton>
-      <GuideButton box={boxes.ela} label={t('ela')} testID="guide-girl" onTap={onTap ?? answerAsEla}>
-        {(within) => <Ela box={within} pose={elaPose} still={still} {...elaExtras} />}
-      </GuideButton>
+      {!props.withoutEla && (
+        <GuideButton box={boxes.ela} label={t('ela')} testID="guide-girl" onTap={onTap ?? answerAsEla}>
+          {(within) => <Ela box={within} pose={elaPose} still={still} {...elaExtras} />}
+        </GuideButton>
+      )}
       {wanted && <Bubble key={wanted.id} box={bubbleBox ?? bubbleBoxIn(box)} wanted={wanted} />}
     </>
   );

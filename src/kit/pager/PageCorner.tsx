@@ -7,7 +7,7 @@ import { boxAround } from '@/utils/geometry';
 
 import { useStage } from '../screen/stage';
 import type { Stage } from '../screen/stageLayout';
-import { Tappable, type TappableProps } from '../touch/Tappable';
+import { Tappable } from '../touch/Tappable';
 import { usePagerStrings } from './strings';
 
 const FOLD = [
@@ -27,9 +27,9 @@ export function cornerSide({ unit, safe, width }: Stage): number {
   return 88 * Math.sqrt(unit) + (width - safe.width) / 4;
 }
 
-type PageCornerProps = Pick<TappableProps, 'onTap' | 'onMove' | 'onEnd'> & { readonly step: 1 | -1 };
+type PageCornerProps = { readonly step: 1 | -1; readonly onTap: () => void };
 
-export function PageCorner({ step, ...handlers }: PageCornerProps): ReactElement {
+export function PageCorner({ step, onTap }: PageCornerProps): ReactElement {
   const stage = useStage();
   const t = usePagerStrings();
   const name = step === 1 ? 'next' : 'previous';
@@ -38,7 +38,7 @@ export function PageCorner({ step, ...handlers }: PageCornerProps): ReactElement
   const box = { x: step === 1 ? stage.width - side : 0, y, width: side, height: side };
   const tip = { x: step === 1 ? side : 0, y: stage.height - y };
   return (
-    <Tappable {...handlers} box={box} label={t(name)} testID={`turn-${name}`}>
+    <Tappable onTap={onTap} ignoresSwipes box={box} label={t(name)} testID={`turn-${name}`}>
       {(pressed) => <Drawing art={foldArt(step)} box={boxAround(tip, side * (pressed ? 2.4 : 2))} />}
     </Tappable>
   );

@@ -73,12 +73,12 @@ function SizedPager<Page>(props: PagerProps<Page>): ReactElement {
     offset.set(-index * width + (hasNeighbour ? travel : travel / 4));
   }
 
-  function letGo(finger: Finger, swiped: boolean): void {
+  function letGo(finger: Finger, ending: Ending): void {
     if (pull.current?.id === finger.id) {
       pull.current = null;
       rest();
     }
-    if (swiped) turn(stepOf(finger));
+    if (ending !== 'cancel') turn(stepOf(finger, performance.now() - finger.downAt));
   }
 
   /** A tap fades the page over: sliding pictures past the eye again and again would flash. */
@@ -94,14 +94,8 @@ function SizedPager<Page>(props: PagerProps<Page>): ReactElement {
       : { ...fade(distance), transform: [{ translateX: 0 }] };
   }
 
-  const surface = useTouchTarget({
-    onMove: follow,
-    onEnd: (finger, ending) => letGo(finger, ending !== 'cancel'),
-  });
-  const fromCorner = {
-    onMove: follow,
-    onEnd: (finger: Finger, ending: Ending) => letGo(finger, ending === 'lift'),
-  };
+  // A swipe that begins on a corner or a button enters the page, and goes the way that the finger does.
+  const surface = useTouchTarget({ backdrop: true, onEnter: follow, onMove: follow, onEnd: letGo });
 
   return (
     <View ref={surface} testID={testID} collapsable={false} style={StyleSheet.absoluteFill}>
@@ -118,8 +112,8 @@ function SizedPager<Page>(props: PagerProps<Page>): ReactElement {
         style={{ width, height }}
         renderItem={({ item, index: place }) => <View style={styles.page}>{renderPage(item, place)}</View>}
       />
-      {index > 0 && <PageCorner step={-1} onTap={() => paced(() => turnByTap(-1))} {...fromCorner} />}
-      <PageCorner step={1} onTap={() => paced(() => turnByTap(1))} {...fromCorner} />
+      {index > 0 && <PageCorner step={-1} onTap={() => paced(() => turnByTap(-1))} />}
+      <PageCorner step={1} onTap={() => paced(() => turnByTap(1))} />
     </View>
   );
 }

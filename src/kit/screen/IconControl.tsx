@@ -6,8 +6,9 @@ import type { Box } from '@/utils/geometry';
 
 import type { Label } from '../i18n/strings';
 import { Tappable } from '../touch/Tappable';
+import type { TargetRules } from '../touch/target';
 
-type IconControlProps = {
+type IconControlProps = Pick<TargetRules, 'ignoresSwipes' | 'shortTapOnly'> & {
   readonly box: Box;
   readonly icon: IconName;
   readonly label: Label;

@@ -5,6 +5,7 @@ import { type Box, distance, placeAt, type Point } from '@/utils/geometry';
 
 import type { Label } from '../i18n/strings';
 import { Following, useDragOffset } from './Following';
+import type { Ending } from './target';
 import { useButtonRole } from './useButtonRole';
 import { usePressed } from './usePressed';
 import { useTouchTarget } from './useTouchTarget';
@@ -30,9 +31,11 @@ type DraggableProps = {
   /** The finger's place on the screen, at each move while it carries the piece. Set no state in it. */
   readonly onCarry?: (at: Point) => void;
   /** Return true to keep the drop; otherwise the piece glides home. A short slide that is not kept is a tap. */
-  readonly onDrop: (at: Point) => boolean;
+  readonly onDrop: (at: Point, ending: Ending) => boolean;
   /** Stays behind while the piece is carried, such as the tile it sat on. */
   readonly base?: (held: boolean) => ReactNode;
+  /** Mounts the animated view at the first touch, which keeps a game quick to open. That remounts the children, once. */
+  readonly onDemand?: boolean;
   readonly children: ReactNode;
 };
 
@@ -50,9 +53,12 @@ export function Draggable(props: DraggableProps): ReactElement {
     onCarry,
     onDrop,
     base,
+    onDemand,
     children,
   } = props;
   const { pressed: held, land, lift } = usePressed();
+  const [follows, setFollows] = useState(!onDemand);
+  if (held && !follows) setFollows(true);
   const carrier = useRef<number | null>(null);
   const offset = useDragOffset();
   // A kept piece goes home only once its owner has drawn the drop, or it would be seen to jump back first.
@@ -80,7 +86,7 @@ export function Draggable(props: DraggableProps): ReactElement {
     onEnd({ id, at }, ending) {
       lift();
       const wasCarrying = carrier.current === id;
-      const kept = wasCarrying && ending !== 'cancel' && onDrop(at);
+      const kept = wasCarrying && ending !== 'cancel' && onDrop(at, ending);
       if (wasCarrying) {
         carrier.current = null;
         if (kept) setKeptDrops((count) => count + 1);
@@ -100,9 +106,13 @@ export function Draggable(props: DraggableProps): ReactElement {
       {...button}
     >
       {base?.(held)}
-      <Following offset={offset} scale={held ? HELD_SCALE : 1}>
-        {children}
-      </Following>
+      {follows ? (
+        <Following offset={offset} scale={held ? HELD_SCALE : 1}>
+          {children}
+        </Following>
+      ) : (
+        children
+      )}
     </View>
   );
 }

@@ -1,10 +1,10 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
+  makeMutable,
   ReduceMotion,
   type SharedValue,
   useAnimatedStyle,
-  useSharedValue,
   withSpring,
   withTiming,
 } from 'react-native-reanimated';
@@ -23,19 +23,24 @@ export type DragOffset = {
   readonly glideTo: (offset: Point, ms?: number) => void;
 };
 
+function createDragOffset(): DragOffset {
+  // Made at first use: a shared value is costly, and most pieces are never dragged.
+  let made: SharedValue<Point> | undefined;
+  const shared = (): SharedValue<Point> => (made ??= makeMutable<Point>({ x: 0, y: 0 }));
+  return {
+    get shared() {
+      return shared();
+    },
+    moveTo: ({ x, y }) => shared().set({ x, y }),
+    glideTo({ x, y }, ms = TIMING.ease) {
+      const reduceMotion = useReduceMotion.getState() ? ReduceMotion.Always : ReduceMotion.Never;
+      shared().set(withTiming({ x, y }, { duration: ms, reduceMotion }));
+    },
+  };
+}
+
 export function useDragOffset(): DragOffset {
-  const shared = useSharedValue<Point>({ x: 0, y: 0 });
-  return useMemo(
-    () => ({
-      shared,
-      moveTo: ({ x, y }) => shared.set({ x, y }),
-      glideTo({ x, y }, ms = TIMING.ease) {
-        const reduceMotion = useReduceMotion.getState() ? ReduceMotion.Always : ReduceMotion.Never;
-        shared.set(withTiming({ x, y }, { duration: ms, reduceMotion }));
-      },
-    }),
-    [shared],
-  );
+  return useState(createDragOffset)[0];
 }
 
 type FollowingProps = {

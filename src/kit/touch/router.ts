@@ -1,4 +1,5 @@
-import { type Box, distance, distanceToBox, type Point, pointsAlong } from '@/utils/geometry';
+import { SIDE_EDGE } from '@/constants/sizes';
+import { distance, distanceToBox, type Point, pointsAlong } from '@/utils/geometry';
 
 import { createEchoGuard } from './echoGuard';
 import {
@@ -14,13 +15,13 @@ export type { Ending, Finger, Target, TouchHandlers } from './target';
 
 /** A tap may slide this far, or anywhere within its target. */
 const TAP_SLIDE = 56;
+const SLIDE_BEFORE_SWIPE = 44;
 const LONGEST_TAP_MS = 8000;
 const LONGEST_SHORT_TAP_MS = 1000;
 /** A finger that was down this long before another one tapped is holding the phone. */
 const RESTING_LEAD_MS = 250;
 /** So is one that stays this long beside a control, or this near a side edge. */
 export const HOLDING_AFTER_MS = 1500;
-export const SIDE_EDGE = 24;
 /** A finger that has gone further than this from where it landed is making a stroke. */
 const STROKE_AFTER = 20;
 const STROKE_STEP = 10;
@@ -63,7 +64,8 @@ type Contact = {
   dropped: boolean;
 };
 
-function isWithinTap({ start, at }: Finger, box: Box): boolean {
+function isWithinTap({ start, at }: Finger, { target, box }: MeasuredTarget): boolean {
+  if (target.ignoresSwipes) return distance(start, at) <= SLIDE_BEFORE_SWIPE;
   return distance(start, at) <= TAP_SLIDE || distanceToBox(at, box) === 0;
 }
 
@@ -87,23 +89,27 @@ export function createTouchRouter(
     if (target && targets.has(target)) target.onEnd?.(contact.finger, ending);
   }
 
+  function isAtEdge({ x }: Point): boolean {
+    return Math.min(x, screenWidth() - x) <= SIDE_EDGE;
+  }
+
   function isHolding({ finger: { start, downAt }, grip, stroking }: Contact): boolean {
     if (stroking || now() - downAt <= HOLDING_AFTER_MS) return false;
-    const atEdge = Math.min(start.x, screenWidth() - start.x) <= SIDE_EDGE;
-    return atEdge || !grip || distanceToBox(start, grip.box) > 0;
+    return isAtEdge(start) || !grip || distanceToBox(start, grip.box) > 0;
   }
 
   function endingOf({ finger, grip, holding, resting }: Contact): Ending {
     if (holding || !grip?.target.measure()) return 'cancel';
+    if (grip.target.shortTapOnly && isAtEdge(finger.start)) return 'lift';
     const longest = grip.target.shortTapOnly ? LONGEST_SHORT_TAP_MS : LONGEST_TAP_MS;
     const tapped = !grip.entered && !resting && now() - finger.downAt <= longest;
-    return tapped && isWithinTap(finger, grip.box) ? 'tap' : 'lift';
+    return tapped && isWithinTap(finger, grip) ? 'tap' : 'lift';
   }
 
   function mayEnter({ finger, grip, stroking, dropped }: Contact): boolean {
     if (!stroking || dropped) return false;
     if (!grip || !targets.has(grip.target) || grip.target.onEnter) return true;
-    return !grip.target.onMove && !isWithinTap(finger, grip.box);
+    return !grip.target.onMove && !isWithinTap(finger, grip);
   }
 
   /** Moves the finger one step, onto whichever of these targets lies there. */

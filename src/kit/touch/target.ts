@@ -30,7 +30,9 @@ export type TargetRules = {
   readonly onTop?: boolean;
   /** Takes only the touches that reach no other target, as a page or a lawn does. */
   readonly backdrop?: boolean;
-  /** For a control that discards work: a long press on it is no tap. */
+  /** For a control that stands where the child swipes: a swipe is no tap, even if it ends on the control. */
+  readonly ignoresSwipes?: boolean;
+  /** For a control that discards work: a long press on it, or a touch at a side edge, is no tap. */
   readonly shortTapOnly?: boolean;
 };
 

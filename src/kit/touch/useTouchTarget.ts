@@ -9,7 +9,7 @@ type TargetOptions = TouchHandlers & TargetRules & { readonly enabled?: boolean 
 
 /** Makes the view that takes the returned ref a target for fingers, wherever it has moved to. */
 export function useTouchTarget(options: TargetOptions): RefObject<View | null> {
-  const { onTop, backdrop, shortTapOnly } = options;
+  const { onTop, backdrop, ignoresSwipes, shortTapOnly } = options;
   const view = useRef<View>(null);
   const isShowingNow = use(IsShowingNow);
   const latest = useRef(options);
@@ -21,6 +21,7 @@ export function useTouchTarget(options: TargetOptions): RefObject<View | null> {
       touches.add({
         onTop,
         backdrop,
+        ignoresSwipes,
         shortTapOnly,
         measure: () =>
           latest.current.enabled !== false && isShowingNow()
@@ -36,7 +37,7 @@ export function useTouchTarget(options: TargetOptions): RefObject<View | null> {
           return latest.current.onMove;
         },
       }),
-    [isShowingNow, onTop, backdrop, shortTapOnly],
+    [isShowingNow, onTop, backdrop, ignoresSwipes, shortTapOnly],
   );
   return view;
 }

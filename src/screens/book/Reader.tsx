@@ -79,6 +79,7 @@ export function Reader({ pages, onFinish }: ReaderProps): ReactElement {
           icon="refresh"
           label={t('replay')}
           testID="replay"
+          ignoresSwipes
           onTap={narrate}
         />
       ) : text ? (

@@ -6,6 +6,7 @@ import { GAMES } from '@/games';
 import { Companions } from '@/kit/guides/Companions';
 import { ChildScreen } from '@/kit/screen/ChildScreen';
 import { useStage } from '@/kit/screen/stage';
+import { useDirector } from '@/kit/sound/useDirector';
 import { Tappable } from '@/kit/touch/Tappable';
 
 import { usePlaceName } from '../garden/usePlaceName';
@@ -15,6 +16,7 @@ import { drawTentInside } from './tentInside';
 
 export function PlayTentScreen(): ReactElement {
   const go = useGo();
+  const { effect } = useDirector();
   const stage = useStage();
   const inside = useMemo(() => drawTentInside(stage, stage.unit), [stage]);
   const { tiles, ...guides } = layOutTent(stage, GAMES.length);
@@ -26,13 +28,13 @@ export function PlayTentScreen(): ReactElement {
         const box = tiles[index];
         return (
           box && (
-            // On touch-down: small children press long, and a game that waits for the lift seems broken to them.
             <Tappable
               key={id}
               box={box}
               label={name}
               testID={`tile-${id}`}
-              onDown={() => go.open('Game', { id })}
+              onDown={() => effect('tap')}
+              onTap={() => go.open('Game', { id })}
             >
               {(pressed) => <Tile size={box} family={family} picture={picture} pressed={pressed} />}
             </Tappable>

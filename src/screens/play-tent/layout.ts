@@ -1,27 +1,47 @@
+import { TOUCH } from '@/constants/sizes';
 import { BOBI_SHAPE, ELA_SHAPE } from '@/kit/guides/poses';
 import type { Stage } from '@/kit/screen/stageLayout';
-import { type Box, inset, type Size } from '@/utils/geometry';
+import { type Box, centreOf, inset, type Size } from '@/utils/geometry';
 import { gridCells } from '@/utils/grid';
 
 export type TentLayout = { readonly tiles: readonly Box[]; readonly ela: Box; readonly bobi: Box };
 
 const LARGEST_TILE = 200;
+const COLUMNS = { sideways: 5, upright: 3 };
 
-/** The tiles in the middle, with a guide standing at each side. */
-export function layOutTent(
-  { safe, board, leftCorner, portrait, unit }: Stage,
-  tileCount: number,
-): TentLayout {
-  const wing = portrait ? board.width / 3 : Math.max(leftCorner.width, safe.width * 0.13 - 4);
+/** Where a cutout leaves too little between the corner buttons: the top row is one tile shorter. */
+function tilesUnderCorners({ safe, board }: Stage, count: number): Box[] {
+  const side = TOUCH.tile;
+  const top = centreOf(board).y - side * 1.5;
+  const inTopRow = COLUMNS.sideways - 1;
+  const rows = (tiles: number, y: number, columns: number): Box[] =>
+    gridCells(tiles, { ...safe, y, height: side * Math.ceil(tiles / columns) }, { columns, largest: side });
+  return [...rows(inTopRow, top, inTopRow), ...rows(count - inTopRow, top + side, COLUMNS.sideways)];
+}
+
+function layOutTiles(stage: Stage, count: number): Box[] {
+  const { safe, board, leftCorner, portrait, unit } = stage;
+  const wing = Math.max(leftCorner.width, safe.width * 0.13 - 4);
   const area = portrait ? board : inset({ ...board, x: safe.x, width: safe.width }, wing, 0);
-  const tiles = gridCells(tileCount, area, {
-    columns: portrait ? 3 : 5,
-    largest: LARGEST_TILE,
-    gap: 8 * (unit - 1),
-  });
+  const columns = portrait ? COLUMNS.upright : COLUMNS.sideways;
+  const tiles = gridCells(count, area, { columns, largest: LARGEST_TILE, gap: 8 * (unit - 1) });
+  return portrait || tiles.every(({ width }) => width >= TOUCH.tile)
+    ? tiles
+    : tilesUnderCorners(stage, count);
+}
+
+/** The tiles in the middle, fourteen at most, with a guide standing at each side, as large as the room allows. */
+export function layOutTent(stage: Stage, tileCount: number): TentLayout {
+  const { safe, leftCorner } = stage;
+  const tiles = layOutTiles(stage, tileCount);
   const floor = safe.y + safe.height;
-  const headroom = portrait ? floor - (tiles.at(-1)?.y ?? 0) : safe.height - leftCorner.height;
-  const scale = Math.min(wing / ELA_SHAPE.width, headroom / ELA_SHAPE.height);
+  // A guide may stand beside the whole grid, or below the rows that are longer than the last.
+  const rooms = [leftCorner, ...tiles].map(({ y, height }) => {
+    const beside = tiles.filter((tile) => tile.y + tile.height > y + height + 1);
+    const wing = Math.min(safe.width / 3, ...beside.map(({ x }) => x - safe.x));
+    return { wing, scale: Math.min(wing / ELA_SHAPE.width, (floor - y - height) / ELA_SHAPE.height) };
+  });
+  const { wing, scale } = rooms.reduce((best, room) => (room.scale > best.scale ? room : best));
   const stand = (centre: number, shape: Size): Box => {
     const [width, height] = [shape.width * scale, shape.height * scale];
     return { x: centre - width / 2, y: floor - height, width, height };

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
 import { BOOKS } from '@/books';
 import { Drawing } from '@/components/Drawing';
@@ -39,9 +39,6 @@ export function StoryTreeScreen(): ReactElement {
   const { shown, count, turn } = usePages([...BOOKS, ...useReadyItems('book')], COVERS_PER_PAGE);
   const layout = useMemo(() => layOutTree(stage, shown.length), [stage, shown.length]);
   const tree = useMemo(() => drawTree(stage, layout), [stage, layout]);
-
-  // The reader is one touch away.
-  useEffect(() => void import('../book/BookScreen').catch(() => undefined), []);
 
   return (
     <ChildScreen name="tree" announce={usePlaceName('tree')} onBack={go.back}>

@@ -11,6 +11,7 @@ import type { Stage } from '@/kit/screen/stageLayout';
 import { useSounding } from '@/kit/sound/director';
 import { useForeground } from '@/kit/stores/foreground';
 import { useSoundOn } from '@/kit/stores/settings';
+import { touches } from '@/kit/touch/touches';
 import { type Box, boxAround } from '@/utils/geometry';
 
 import { useVideoStrings } from './strings';
@@ -63,6 +64,8 @@ export function Player({ uri, onEnd, onFault }: PlayerProps): ReactElement {
   );
 
   function toggle(): void {
+    // The second half of a double tap would undo the first.
+    touches.settle();
     if (playing) player.pause();
     else if (started.current) player.play();
   }

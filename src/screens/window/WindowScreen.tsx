@@ -71,6 +71,7 @@ function Gallery({ pictures }: { readonly pictures: readonly ReadyItem[] }): Rea
           icon="refresh"
           label={t('replay')}
           testID="replay"
+          ignoresSwipes
           onTap={() => speak({ uri: caption })}
         />
       ) : null}

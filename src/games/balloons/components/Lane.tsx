@@ -1,4 +1,5 @@
 import { type ReactElement, useEffect, useState } from 'react';
+import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import {
@@ -8,7 +9,10 @@ import {
   Drawing,
   type Move,
   Moving,
+  MovingOnDemand,
+  placeAt,
   Tappable,
+  useLiveState,
   useReduceMotion,
   useShowing,
 } from '@/kit';
@@ -40,7 +44,7 @@ export function Lane({ index, lane, onPop }: LaneProps): ReactElement {
   const calm = useReduceMotion();
   const showing = useShowing();
   const [balloon, setBalloon] = useState(() => blowUp(index + 1, nextColour(), Math.random));
-  const [lastPopped, setLastPopped] = useState<number>();
+  const [lastPopped, setLastPopped, poppedNow] = useLiveState<number | undefined>(() => undefined);
   const { number, colour, lifeMs } = balloon;
   const popped = lastPopped === number;
   const { box, move } = flightOf(balloon, lane, calm);
@@ -54,6 +58,8 @@ export function Lane({ index, lane, onPop }: LaneProps): ReactElement {
   }, [showing, number, popped, lifeMs, calm, box.y, replace]);
 
   const pop = (): void => {
+    // A stroke can enter twice before React has drawn the first pop.
+    if (poppedNow() === number) return;
     setLastPopped(number);
     onPop(colour);
   };
@@ -61,11 +67,20 @@ export function Lane({ index, lane, onPop }: LaneProps): ReactElement {
   const skin = { ...atOrigin(box), height: box.width * 1.15 };
   return (
     <Moving key={number} box={box} move={move}>
-      <Tappable box={skin} label={t(colour)} testID={`balloon-${number}`} enabled={!popped} onDown={pop}>
+      <Tappable
+        box={skin}
+        label={t(colour)}
+        testID={`balloon-${number}`}
+        enabled={!popped}
+        onDown={pop}
+        onEnter={pop}
+      >
         {() => (
-          <Moving box={atOrigin(box)} move={popped ? gone : undefined}>
-            <Drawing art={drawBalloon(colour)} />
-          </Moving>
+          <View style={placeAt(atOrigin(box))}>
+            <MovingOnDemand move={popped ? gone : undefined}>
+              <Drawing art={drawBalloon(colour)} />
+            </MovingOnDemand>
+          </View>
         )}
       </Tappable>
       {popped && !calm && (

@@ -1,33 +1,64 @@
 import fc from 'fast-check';
+import sharp from 'sharp';
 
-import { centreOf, distanceToBox, inset, layOutGame, overlaps, TOUCH } from '@/kit/pure';
+import { centreOf, layOutGame, ringAround, svgDocument, TOUCH } from '@/kit/pure';
 
 import { anyStage } from '../../../../jest/stages';
-import { CHARTS, onScreen } from '../chart';
+import { CHARTS, frameOf, partFinder } from '../chart';
 import { tellLines } from '../lines';
 
-const spotsOn = (chart: (typeof CHARTS)[number]) => chart.parts.flatMap(({ spots }) => spots);
+const [FIGURE, FACE] = CHARTS;
 
-test('each part is on exactly one picture', () => {
+test('each part is asked for on exactly one picture', () => {
   const ids = CHARTS.flatMap(({ parts }) => parts.map(({ id }) => id));
   expect(ids.sort()).toEqual(Object.keys(tellLines).sort());
 });
 
-test('a touch on a part reaches that part and no other', () => {
-  for (const spots of CHARTS.map(spotsOn)) {
-    for (const spot of spots) {
-      expect(distanceToBox(centreOf(spot.mark), spot.reach)).toBe(0);
-      expect(spots.filter(({ reach }) => overlaps(inset(spot.reach, 0.01), reach))).toEqual([spot]);
+test('the middle of each ring is the part that it rings', () => {
+  for (const chart of CHARTS) {
+    for (const { id, marks } of chart.parts) {
+      for (const mark of marks) expect(partFinder(chart)(centreOf(mark))).toBe(id);
     }
   }
 });
 
-test('every part is large enough for a small finger on any screen', () => {
-  fc.assert(
-    fc.property(anyStage, fc.constantFrom(...CHARTS), (stage, chart) => {
-      const boxes = spotsOn(chart).map(({ reach }) => onScreen(reach, chart, layOutGame(stage).area));
-      const sides = boxes.flatMap(({ width, height }) => [width, height]);
-      expect(Math.min(...sides)).toBeGreaterThanOrEqual(TOUCH.control);
-    }),
-  );
+test('a temple is hair, a cheek a cheek, a forehead her head and a shoulder an arm', () => {
+  const onFace = [
+    [72, -72],
+    [-46, -28],
+    [18, -84],
+  ].map(([x, y]) => partFinder(FACE)({ x, y }));
+  expect(onFace).toEqual(['hair', 'cheeks', 'head']);
+  expect(partFinder(FIGURE)({ x: -36, y: 145 })).toBe('arms');
+  expect(partFinder(FIGURE)({ x: -140, y: 20 })).toBeUndefined();
+});
+
+test('wherever the face is painted brown, a touch is on her hair', async () => {
+  const { x, y, width, height } = FACE.art.box;
+  const pixels = await sharp(Buffer.from(svgDocument(FACE.art)))
+    .resize(width, height)
+    .raw()
+    .toBuffer();
+  const isHair = (index) => pixels.toString('hex', index * 4, index * 4 + 4) === '6b4231ff';
+  const partAt = partFinder(FACE);
+  const found = [];
+  for (let index = 0; index < width * height; index += 7) {
+    if (isHair(index))
+      found.push(partAt({ x: x + (index % width) + 0.5, y: y + Math.floor(index / width) + 0.5 }));
+  }
+  expect(found.length).toBeGreaterThan(1000);
+  expect(new Set(found)).toEqual(new Set(['hair']));
+});
+
+test('every part takes a circle nine tenths as wide as a control, on the smallest screen', () => {
+  for (const chart of CHARTS) {
+    const scales = fc.sample(anyStage, 100).map((stage) => frameOf(chart, layOutGame(stage).area).scale);
+    const radius = (TOUCH.control * 0.45) / Math.min(...scales);
+    const partAt = partFinder(chart);
+    for (const { id, marks } of chart.parts) {
+      const middles = [0, 3, 8, 14, 20].flatMap((gap) => ringAround(centreOf(marks[0]), 12, gap));
+      const holds = (middle) => ringAround(middle, 8, radius).every((at) => partAt(at) === id);
+      expect([id, middles.some(holds)]).toEqual([id, true]);
+    }
+  }
 });

@@ -1,18 +1,10 @@
-import {
-  type Art,
-  circlePath,
-  COLORS,
-  dot,
-  oval,
-  type Point,
-  shape,
-  slab,
-  softShape,
-  stroke,
-} from '@/kit/pure';
+import { type Art, circlePath, COLORS, dot, group, oval, shape, slab, softShape, stroke } from '@/kit/pure';
 
 import { type Car, CAR_BOX } from '../cars';
-import { stepsHad, type Wash } from '../rules';
+
+const SIDE = 'M14 112q0-32 36-32H246q60 2 60 44v16q0 14-14 14H28q-14 0-14-14z';
+const MUD = '#8F6238';
+const WET_MUD = '#74492A';
 
 function wheel(x: number): string {
   return dot(x, 146, 30, '#5E5560') + dot(x, 146, 17, '#F3EDE4') + dot(x, 146, 7, '#C9BFB4');
@@ -22,7 +14,7 @@ export function drawCar({ paint, cabin, windows }: Car): Art {
   const shapes = [
     oval(160, 173, 150, 7, COLORS.ink, 0.12),
     shape(cabin, paint.base),
-    shape('M14 112q0-32 36-32H246q60 2 60 44V150H14z', paint.base),
+    shape(SIDE, paint.base),
     shape('M14 132H306v8q0 14-14 14H28q-14 0-14-14z', paint.deep),
     softShape(windows, '#DDF2FB', 5),
     shape('M46 154a38 42 0 1 1 76 0zM194 154a38 42 0 1 1 76 0z', paint.deep),
@@ -40,74 +32,42 @@ export function drawCar({ paint, cabin, windows }: Car): Art {
   return { box: CAR_BOX, markup: shapes.join('') };
 }
 
-type Layer = {
-  /** The counts of steps after which a patch shows this layer. */
-  readonly after: readonly number[];
-  /** `odd` is 0, 1 or 2, and keeps neighbouring patches from looking alike. */
-  readonly path: (patch: Point, odd: number) => string;
-  readonly colour: string;
-  readonly opacity?: number;
-};
-
-function splash({ x, y }: Point, odd: number): string {
-  const side = odd - 1;
-  return (
-    circlePath(x + side * 3, y + side * 4, 8 + odd * 2.5) +
-    circlePath(x + 9 - odd * 6, y + 6 - odd * 5, 7) +
-    circlePath(x - 12 + odd * 9, y - 11 + odd * 12, 2.6)
-  );
+/** A smear flung back by the wind, with the drops that flew on from it. */
+function smear(x: number, y: number, size: number): string {
+  const outline =
+    'M24 6q2-11-10-12q-8 0-14-6q-9-7-13-3q-2 3 4 8q-12-5-19-3q-5 4 4 8q9 3 8 5q-12 0-11 5q2 4 15 4q8 0 14 3q20 5 22-9z';
+  const drops = circlePath(-35, -9, 3) + circlePath(-21, -20, 2.4) + circlePath(-33, 10, 2);
+  return group(`translate(${x} ${y}) rotate(14) scale(${size})`, shape(outline + drops, MUD, 0.9));
 }
 
-function suds({ x, y }: Point, odd: number): string {
-  return (
-    circlePath(x - 7, y - 3 + odd * 3, 10) +
-    circlePath(x + 7, y - 7 + odd * 2, 7 + odd) +
-    circlePath(x + 4, y + 10 - odd, 5)
-  );
-}
-
-function lather({ x, y }: Point, odd: number): string {
-  return circlePath(x, y - 2 + odd * 2, 18 + odd) + circlePath(x - 13, y - 11 + odd * 9, 10);
-}
-
-function drop(x: number, y: number): string {
-  return `M${x} ${y - 10}c3 6 6.5 9 6.5 13a6.5 6.5 0 0 1-13 0c0-4 3.5-7 6.5-13`;
-}
-
-const LAYERS: readonly Layer[] = [
-  { after: [0, 1], path: splash, colour: '#94683F', opacity: 0.92 },
-  { after: [1], path: ({ x, y }, odd) => suds({ x: x + 1, y: y + 2 }, odd), colour: '#F3BCD3' },
-  { after: [1], path: suds, colour: '#FFEDF5' },
-  { after: [2], path: ({ x, y }, odd) => lather({ x: x + 1, y: y + 4 }, odd), colour: '#C6E2F2' },
-  { after: [2], path: lather, colour: COLORS.card },
-  {
-    after: [2],
-    path: ({ x, y }, odd) => circlePath(x + 8 - odd * 7, y + odd * 5 - 4, 2.5 + odd * 1.5),
-    colour: '#D9EDF8',
-  },
-  { after: [3], path: ({ x, y }, odd) => drop(x + odd * 2 - 2, y + odd * 5 - 5), colour: '#2F8FD0' },
-  {
-    after: [3],
-    path: ({ x, y }, odd) => circlePath(x + odd * 2 - 4, y + odd * 5 - 2, 2.2),
-    colour: COLORS.card,
-  },
-  {
-    after: [4],
-    path: ({ x, y }, odd) => (odd === 1 ? `M${x} ${y - 11}q1 10 9 11q-8 1-9 11q-1-10-9-11q8-1 9-11` : ''),
-    colour: COLORS.card,
-    opacity: 0.9,
-  },
-];
-
-/** Mud, suds, lather, drops and shine, each as one path however many patches show it. */
-export function drawCoating(wash: Wash): Art {
-  const layers = LAYERS.map(({ after, path, colour, opacity }) => {
-    const outline = wash.car.patches
-      .map((patch, index) =>
-        after.includes(stepsHad(wash, patch)) ? path(patch, (index + (index >> 2)) % 3) : '',
-      )
-      .join('');
-    return outline && shape(outline, colour, opacity);
-  });
-  return { box: CAR_BOX, markup: layers.join('') };
+/** Mud thrown up from the wheels and splashed above them. It is clipped to the body, and leaves the face clean. */
+export function drawMud({ cabin, patches }: Car): Art {
+  const thrownUp =
+    'M0 104q12-14 22-4t17-3q3-17 11-13t4 17q5 9 13-1q8-12 15-2t16 1q9-13 14-7t1 16q4 10 14 7q11-6 18 3t17 1q8-8 16-2t12-6q-1-18 7-17t7 12q7 6 14-3t15 0t12 8q12-2 11 10q0 12 12 15t18 4t30 2V160H0z';
+  const caked =
+    'M0 132q14-9 26-1t20-3q10-18 38-18t42 24q10 7 20 1t22 1t24-3q10-23 40-23t42 30q16 5 46 4V160H0z';
+  const [first = CAR_BOX] = patches;
+  const specks = [
+    [30, 88],
+    [92, 88],
+    [130, 97],
+    [152, 104],
+    [176, 92],
+    [240, 90],
+    [262, 108],
+  ] as const;
+  const onBody = [
+    shape(thrownUp, MUD, 0.94),
+    shape(caked, WET_MUD),
+    smear(first.x + 14, first.y + 14, 0.95),
+    smear(210, 72, 0.7),
+    shape(specks.map(([x, y], index) => circlePath(x, y, 2 + (index % 3))).join(''), MUD),
+  ];
+  const muddyWheel = (x: number): string =>
+    wheel(x) + stroke(`M${x - 23} 153a24 24 0 0 0 40 10M${x - 8} 124a24 24 0 0 1 22 3`, MUD, 9);
+  const body = `<clipPath id="body"><path d="${SIDE}"/><path d="${cabin}"/></clipPath>`;
+  return {
+    box: CAR_BOX,
+    markup: `${body}<g clip-path="url(#body)">${onBody.join('')}</g>${muddyWheel(84)}${muddyWheel(232)}`,
+  };
 }

@@ -6,15 +6,16 @@ import {
   centreOf,
   distance,
   Drawing,
+  type Ending,
   type Finger,
+  Following,
   inset,
-  Moving,
+  MovingOnDemand,
   placeAt,
   type Point,
   Tile,
-  TIMING,
-  type Ending,
   useButtonRole,
+  useDragOffset,
   useLater,
   useThrottle,
   useTouchTarget,
@@ -29,59 +30,70 @@ import type { Washing } from '../useWash';
 
 /** A finger is rubbing once it has moved this far, which a resting palm does not. */
 const RUB_AFTER = 12;
-/** A stroke that ends this near where it began also counts as a tap. */
-const TAP_SLIDE = 44;
 const DAB_MS = 600;
+const HELD_SCALE = 1.25;
 
-type Hold = { readonly at: Point; readonly finger?: number };
+type ToolProps = Washing & { readonly layout: WashLayout };
 
-/** The tool goes to whichever finger last moved, whether that began on the tool or on the car. */
-export function Tool({
-  wash,
-  work,
-  layout: { car, tool },
-}: Washing & { readonly layout: WashLayout }): ReactElement {
+/** The tool goes to whichever finger last moved, whether that began on the tool, on the car or beside it. */
+export function Tool({ wash, work, layout: { car, tool } }: ToolProps): ReactElement {
   const t = useStrings();
-  const [hold, setHold] = useState<Hold>();
+  const offset = useDragOffset();
+  const [atWork, setAtWork] = useState(false);
+  const holder = useRef<number>(undefined);
   const rubbedTo = useRef(new Map<number, Point>());
   const later = useLater();
-  const paced = useThrottle();
+  const throttle = useThrottle();
   const scale = car.width / CAR_BOX.width;
   const onCar = ({ x, y }: Point): Point => ({ x: (x - car.x) / scale, y: (y - car.y) / scale });
   const home = centreOf(tool);
+  const fromHome = ({ x, y }: Point): Point => ({ x: x - home.x, y: y - home.y });
 
   const take = ({ id, at }: Finger): void => {
     later.cancel();
-    setHold({ at, finger: id });
+    if (holder.current === undefined) setAtWork(true);
+    holder.current = id;
+    offset.moveTo(fromHome(at));
+  };
+  const putBack = (): void => {
+    holder.current = undefined;
+    setAtWork(false);
+    offset.glideTo(fromHome(home));
   };
   const dabNear = (at: Point): void => {
     if (isStepDone(wash)) return;
     const patch = nearestLeft(wash, onCar(at));
-    paced(() => setHold({ at: { x: car.x + patch.x * scale, y: car.y + patch.y * scale } }));
-    later.after(DAB_MS, () => setHold(undefined));
+    setAtWork(true);
+    throttle(() => offset.glideTo(fromHome({ x: car.x + patch.x * scale, y: car.y + patch.y * scale })));
+    later.after(DAB_MS, putBack);
     work((now) => dab(now, patch));
+  };
+  const rubTo = (finger: Finger, from: Point): void => {
+    rubbedTo.current.set(finger.id, finger.at);
+    take(finger);
+    work((now) => rub(now, onCar(from), onCar(finger.at)));
   };
   const handlers = {
     // A tool that is at work stays there: jumping to each of many quick taps, it would flicker.
-    onDown: (finger: Finger) => hold === undefined && take(finger),
+    onDown: (finger: Finger) => atWork || take(finger),
     onMove(finger: Finger): void {
       const from = rubbedTo.current.get(finger.id);
-      if (!from && distance(finger.start, finger.at) < RUB_AFTER) return;
-      rubbedTo.current.set(finger.id, finger.at);
-      take(finger);
-      work((now) => rub(now, onCar(from ?? finger.start), onCar(finger.at)));
+      if (from || distance(finger.start, finger.at) >= RUB_AFTER) rubTo(finger, from ?? finger.start);
     },
-    onEnd({ id, start, at }: Finger, ending: Ending): void {
+    onEnd({ id, at }: Finger, ending: Ending): void {
       rubbedTo.current.delete(id);
-      setHold((held) => (held?.finger === id ? undefined : held));
-      if (ending === 'tap' && distance(start, at) <= TAP_SLIDE) dabNear(at);
+      if (holder.current === id) putBack();
+      if (ending === 'tap') dabNear(at);
     },
   };
-  const carView = useTouchTarget(handlers);
+  const carView = useTouchTarget({
+    ...handlers,
+    ignoresSwipes: true,
+    onEnter: (finger) => rubTo(finger, finger.at),
+  });
   const toolView = useTouchTarget(handlers);
   const carButton = useButtonRole(t('car'), () => dabNear(home));
   const toolButton = useButtonRole(t(wash.step), () => dabNear(home));
-  const to = hold ? { x: hold.at.x - home.x, y: hold.at.y - home.y, scale: 1.25 } : {};
 
   return (
     <>
@@ -99,13 +111,18 @@ export function Tool({
         style={placeAt(tool)}
         {...toolButton}
       >
-        <Tile size={tool} family="blue" pressed={hold !== undefined} />
+        <Tile size={tool} family="blue" pressed={atWork} />
       </View>
-      <Moving box={inset(tool, tool.width * 0.14)} to={to} ms={hold?.finger === undefined ? TIMING.ease : 0}>
-        <Moving key={wash.step} move={APPEAR}>
+      <Following
+        offset={offset}
+        box={inset(tool, tool.width * 0.14)}
+        scale={atWork ? HELD_SCALE : 1}
+        testID="held-tool"
+      >
+        <MovingOnDemand key={wash.step} move={wash.step === 'soap' ? undefined : APPEAR}>
           <Drawing art={TOOLS[wash.step]} />
-        </Moving>
-      </Moving>
+        </MovingOnDemand>
+      </Following>
     </>
   );
 }

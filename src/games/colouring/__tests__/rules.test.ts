@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { TOUCH } from '@/kit/pure';
+import { SIDE_EDGE, TOUCH } from '@/kit/pure';
 
 import { anyStage, expectRoomy } from '../../../../jest/stages';
 import { layOutColouring } from '../layout';
@@ -72,18 +72,51 @@ test('an unknown picture, region or colour is ignored alone', () => {
   expect(savedFrom(pages)).toEqual({ house: { roof: 'red' }, fish: {}, butterfly: {}, boat: {} });
 });
 
+function praiseWhileColouring(order, colourAt) {
+  let page = BLANK;
+  return order.map((region, index) => {
+    const before = page;
+    page = fill(page, region, colourAt(index));
+    return praiseFor('house', before, page);
+  });
+}
+
 test('in any order, a picture is praised half way and at the end, and not for colouring over', () => {
   const regions = regionsOf('house');
   fc.assert(
     fc.property(fc.shuffledSubarray(regions, { minLength: regions.length }), (order) => {
-      let page = BLANK;
-      const said = [...order, ...order].map((region) => {
-        const praise = praiseFor('house', page, region);
-        page = fill(page, region, 'green');
-        return praise;
-      });
+      const said = praiseWhileColouring([...order, ...order], (index) => COLOURS[index % 5]);
       expect(said.filter(Boolean)).toEqual(['lovely', 'finished']);
       expect(said[regions.length - 1]).toBe('finished');
+    }),
+  );
+});
+
+test('a page filled with white is not praised for its colours', () => {
+  const said = praiseWhileColouring(regionsOf('house'), (index) => ['red', 'green'][index] ?? 'white');
+  expect(said.filter(Boolean)).toEqual([]);
+});
+
+test('one undo takes back all that one stroke filled', () => {
+  const first = fill(BLANK, 'door', 'pink', 1);
+  const scribbled = ['sky', 'roof', 'wall', 'lawn'].reduce(
+    (page, region) => fill(page, region, 'red', 2),
+    first,
+  );
+  expect(Object.keys(scribbled.fills)).toHaveLength(5);
+  expect(undo(scribbled).fills).toEqual(first.fills);
+});
+
+test('the last clear can be undone after any number of restarts, by way of what was coloured since', () => {
+  const restart = (house) =>
+    openPages(JSON.parse(JSON.stringify(savedFrom({ ...openPages(null), house })))).house;
+  fc.assert(
+    fc.property(anyPage, (page) => {
+      const painted = fill(page, 'roof', 'red');
+      expect(undo(restart(restart(clear(painted)))).fills).toEqual(painted.fills);
+      const since = restart(fill(fill(clear(painted), 'door', 'pink'), 'sky', 'grey'));
+      expect(undo(since).fills).toEqual({ door: 'pink' });
+      expect(undo(undo(undo(since))).fills).toEqual(painted.fills);
     }),
   );
 });
@@ -93,6 +126,7 @@ test('everything is large enough, inside the safe area and apart, on any screen'
     fc.property(anyStage, (stage) => {
       const { sheet, swatches, ...others } = layOutColouring(stage);
       expect(sheet.width).toBeGreaterThanOrEqual(SMALLEST_SHEET);
+      expect(others.clear.x).toBeGreaterThanOrEqual(SIDE_EDGE);
       expect(swatches).toHaveLength(12);
       expectRoomy(stage, [sheet, ...swatches, ...Object.values(others)], TOUCH.control);
     }),

@@ -1,6 +1,16 @@
 import { type ReactElement, useState } from 'react';
 
-import { Companions, IconControl, TIMING, useDirector, usePose, usePrompt, useStage } from '@/kit';
+import {
+  Companions,
+  GestureHint,
+  IconControl,
+  TIMING,
+  useDirector,
+  usePose,
+  usePrompt,
+  useStage,
+  useThrottle,
+} from '@/kit';
 
 import { layOutColouring } from '../layout';
 import { colourLines, lines, pictureLines } from '../lines';
@@ -11,18 +21,24 @@ import { useStrings } from '../strings';
 import { Sheet } from './Sheet';
 import { Swatch } from './Swatch';
 
+/** A fast scribble sounds no oftener than this. */
+const SOUND_MS = 120;
+
 type DeskProps = {
   readonly id: PictureId;
   readonly page: Page;
-  readonly onChange: (change: (page: Page) => Page) => void;
+  /** The page at this very moment: a scribble fills several regions between two renders. */
+  readonly pageNow: () => Page;
+  readonly onChange: (page: Page) => void;
 };
 
 /** One picture and the paints. A finished picture stays, to be looked at or coloured over. */
-export function Desk({ id, page, onChange }: DeskProps): ReactElement {
+export function Desk({ id, page, pageNow, onChange }: DeskProps): ReactElement {
   const t = useStrings();
   const layout = layOutColouring(useStage());
   const { effect, speak, speakNext } = useDirector();
-  const prompt = usePrompt({ key: id, say: [pictureLines[id]] });
+  const prompt = usePrompt({ key: id, say: [pictureLines[id]], saidAlready: true });
+  const throttleSound = useThrottle(SOUND_MS);
   const [pose, strike] = usePose<'clap'>();
   const [colour, setColour] = useState<Colour>('red');
 
@@ -30,20 +46,22 @@ export function Desk({ id, page, onChange }: DeskProps): ReactElement {
     setColour(next);
     speak(colourLines[next]);
   };
-  const paint = (region: string): void => {
-    onChange((now) => fill(now, region, colour));
-    const praise = praiseFor(id, page, region);
-    effect(praise === 'finished' ? 'celebrate' : 'paint');
+  const paint = (region: string, stroke?: number): void => {
+    const painted = fill(pageNow(), region, colour, stroke);
+    const praise = praiseFor(id, pageNow(), painted);
+    onChange(painted);
+    if (praise === 'finished') effect('celebrate');
+    else throttleSound(() => effect('paint'));
     if (!praise) return;
     speakNext(lines[praise]);
     strike('clap', TIMING.celebration);
   };
   const stepBack = (): void => {
-    onChange(undo);
+    onChange(undo(pageNow()));
     effect('flip');
   };
   const wipe = (): void => {
-    onChange(clear);
+    onChange(clear(pageNow()));
     effect('page');
     if (!isBlank(page)) speak(lines.cleared);
   };
@@ -66,9 +84,11 @@ export function Desk({ id, page, onChange }: DeskProps): ReactElement {
         icon="document-outline"
         label={t('clear')}
         testID="clear"
+        shortTapOnly
         onTap={wipe}
       />
       <Companions box={layout.guides} ela={pose} bobi={pose && 'wag'} {...prompt.guides} />
+      <GestureHint gesture={{ tap: layout.sheet }} />
     </>
   );
 }

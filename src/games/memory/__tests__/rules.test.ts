@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { gridCells, TOUCH } from '@/kit/pure';
+import { gridCells, SIDE_EDGE, TOUCH } from '@/kit/pure';
 
 import { anyRandom } from '../../../../jest/seeded';
 import { anyStage } from '../../../../jest/stages';
@@ -56,6 +56,8 @@ test('the cards are full-sized pieces on every screen, clear of the boards to ch
   fc.assert(
     fc.property(anyStage, anyBoard, (stage, board) => {
       const cards = layOutCards(stage, board);
+      const { x, width } = chooserArea(stage);
+      expect(stage.width - x - width).toBeGreaterThanOrEqual(SIDE_EDGE - 0.01);
       expectRoomFor(stage, cards, TOUCH.piece);
       expectRoomFor(stage, [...cards, ...gridCells(3, chooserArea(stage), { gap: 4 })], TOUCH.control);
     }),

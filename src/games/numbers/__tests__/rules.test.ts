@@ -1,14 +1,30 @@
 import fc from 'fast-check';
 
 import { anyRandom, seededRandom } from '../../../../jest/seeded';
-import { fitsRun, makeRun, NUMBERS, pickAmount, reachFrom, type Run, widened } from '../rules';
+import { fitsRun, makeRun, NUMBERS, pickAmount, reachAfter, reachFrom, type Run } from '../rules';
 
 const anyReach = fc.integer({ min: 3, max: 10 });
 
-test('play starts with one to three, and seven rounds bring in the rest', () => {
+test('play starts with one to three, and seven clean rounds bring in the rest', () => {
   const reaches = [reachFrom(null)];
-  for (let round = 0; round < 8; round++) reaches.push(reachFrom(String(widened(reaches.at(-1)!))));
+  for (let round = 0; round < 8; round++) reaches.push(reachFrom(String(reachAfter(reaches.at(-1)!, 0))));
   expect(reaches).toEqual([3, 4, 5, 6, 7, 8, 9, 10, 10]);
+});
+
+test('one miss keeps the range, and two narrow it, though never below three', () => {
+  expect([0, 1, 2, 9].map((misses) => reachAfter(6, misses))).toEqual([7, 6, 5, 5]);
+  expect(reachAfter(3, 5)).toBe(3);
+});
+
+test('random taps in the easiest mode that counts, three cards to order, bring the range down', () => {
+  const random = seededRandom(1);
+  const reaches = [10];
+  for (let round = 0; round < 200; round++) {
+    let misses = 0;
+    for (const left of [3, 2]) while (random() > 1 / left) misses++;
+    reaches.push(reachAfter(reaches.at(-1)!, misses));
+  }
+  expect(Math.max(...reaches.slice(50))).toBeLessThanOrEqual(6);
 });
 
 test.each(['', '0', '1', '11', '4.5', '-6', 'ten'])('a saved reach of "%s" starts small again', (saved) => {

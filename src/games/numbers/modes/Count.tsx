@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import {
   atOrigin,
   Drawing,
+  GestureHint,
   HOP,
   type Move,
   ReactingTappable,
@@ -24,12 +25,14 @@ import { type Heap, makeHeap, THINGS } from '../things';
 const HINT = { id: 'count', picture: MODE_PICTURES.count };
 
 /** Touch each thing once, in any order, and hear the next number. */
-export function Count(props: ModeProps): ReactElement {
+export function Count({ reach }: ModeProps): ReactElement {
   const stage = useStage();
   const t = useStrings();
   const { speak, effect } = useDirector();
-  const { task, taken, turn, poses, takenNow, take, finish } = useRounds<Heap, number>(props, makeHeap);
+  const { task, taken, turn, poses, takenNow, take, finish } = useRounds<Heap, number>(reach, makeHeap);
   const { amount, thing } = task;
+  const tiles = layOutTiles(stage, amount);
+  const uncounted = tiles.find((_, place) => !taken.includes(place));
   const prompting = usePrompt(taken.length < amount ? { key: turn, say: [lines.count], wanted: HINT } : null);
 
   function count(place: number): Move | undefined {
@@ -44,7 +47,7 @@ export function Count(props: ModeProps): ReactElement {
 
   return (
     <Scene turn={turn} {...prompting.guides} {...poses}>
-      {layOutTiles(stage, amount).map((box, place) => {
+      {tiles.map((box, place) => {
         const countedAs = NUMBERS[taken.indexOf(place)];
         return (
           <ReactingTappable
@@ -69,6 +72,7 @@ export function Count(props: ModeProps): ReactElement {
           </ReactingTappable>
         );
       })}
+      <GestureHint gesture={uncounted && { tap: uncounted }} />
     </Scene>
   );
 }

@@ -63,7 +63,7 @@ export function Match(props: ModeProps): ReactElement {
 
   return (
     <Scene {...round.guides}>
-      <FindBoard round={round} boxes={plates}>
+      <FindBoard round={round} boxes={plates} dragFrom={card} firstVisit="numbers-match">
         {(plateful, box, pressed) => plateful.draw(inset(atOrigin(box), pressed ? box.width * 0.03 : 0))}
       </FindBoard>
       <Carried

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
 
-import { Carried, Drawing, placeAt, useDirector, usePrompt, useStage, WOBBLE } from '@/kit';
+import { Carried, Drawing, GestureHint, placeAt, useDirector, usePrompt, useStage, WOBBLE } from '@/kit';
 
 import { drawCard, drawNumeral, SLOT } from '../art';
 import { layOutOrder } from '../layout';
@@ -11,13 +11,16 @@ import { type Amount, fitsRun, makeRun, nextInRun, type Run } from '../rules';
 import { Scene } from '../Scene';
 
 /** Put three to five numerals in a row, smallest first. */
-export function Order(props: ModeProps): ReactElement {
+export function Order({ reach, onRoundDone }: ModeProps): ReactElement {
   const stage = useStage();
   const { speak, effect } = useDirector();
-  const rounds = useRounds<Run, Amount>(props, (reach, last) => makeRun(reach, last, Math.random));
+  const rounds = useRounds<Run, Amount>(reach, (most, last) => makeRun(most, last, Math.random));
   const { task: run, taken, turn, poses, takenNow, take, finish } = rounds;
   const { cards, slots } = layOutOrder(stage, run.inOrder.length);
   const next = nextInRun(run, taken);
+  const from = next && cards[run.jumbled.indexOf(next)];
+  const to = next && slots[run.inOrder.indexOf(next)];
+  const misses = useRef(0);
   const prompting = usePrompt(
     next
       ? {
@@ -31,13 +34,17 @@ export function Order(props: ModeProps): ReactElement {
   function put(amount: Amount, slot?: number): boolean {
     if (takenNow().includes(amount)) return true;
     if (!fitsRun(run, takenNow(), amount, slot)) {
+      misses.current++;
       prompting.miss();
       return false;
     }
     take(amount);
     effect('drop');
     speak(wordLines[amount]);
-    if (!nextInRun(run, takenNow())) finish();
+    if (nextInRun(run, takenNow())) return true;
+    onRoundDone(misses.current);
+    misses.current = 0;
+    finish();
     return true;
   }
 
@@ -66,6 +73,7 @@ export function Order(props: ModeProps): ReactElement {
           )
         );
       })}
+      <GestureHint gesture={from && to && { drag: from, to }} firstVisit="numbers-order" />
     </Scene>
   );
 }

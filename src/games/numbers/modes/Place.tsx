@@ -1,7 +1,17 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
 
-import { Carried, Drawing, placeAt, useDirector, useLater, usePrompt, useStage, WOBBLE } from '@/kit';
+import {
+  Carried,
+  Drawing,
+  GestureHint,
+  placeAt,
+  useDirector,
+  useLater,
+  usePrompt,
+  useStage,
+  WOBBLE,
+} from '@/kit';
 
 import { drawBox, drawHint } from '../art';
 import { layOutPlace, seatInBox } from '../layout';
@@ -12,36 +22,42 @@ import { Scene } from '../Scene';
 import { useStrings } from '../strings';
 import { type Heap, makeHeap, THINGS } from '../things';
 
-/** The round ends when the child has stopped for this long with the right number in the box. */
+/** With the right number in the box, the round ends after this long, or as soon as a spare is touched. */
 const STOPPED_MS = 1200;
 
 /** Put as many in the box as Bobi asks for, and no more. */
-export function Place(props: ModeProps): ReactElement {
+export function Place({ reach }: ModeProps): ReactElement {
   const stage = useStage();
   const t = useStrings();
   const { speak, effect } = useDirector();
   const later = useLater();
-  const { task, taken, turn, celebrating, poses, takenNow, take, finish } = useRounds<Heap, number>(
-    props,
-    makeHeap,
-  );
+  const { task, taken, turn, poses, takenNow, take, finish } = useRounds<Heap, number>(reach, makeHeap);
   const { amount, thing } = task;
   const { things, box } = layOutPlace(stage, supplyFor(amount));
   const wanted = { id: String(amount), picture: drawHint(amount) };
-  const prompting = usePrompt(celebrating ? null : { key: turn, say: [placeLines[amount]], wanted });
+  const full = taken.length === amount;
+  const from = !full && things.find((_, place) => !taken.includes(place));
+  const prompting = usePrompt(full ? null : { key: turn, say: [placeLines[amount]], wanted });
+  const endedTurn = useRef(-1);
+
+  function end(): void {
+    if (endedTurn.current === turn) return;
+    endedTurn.current = turn;
+    finish(totalLines[amount]);
+  }
 
   function put(place: number): boolean {
-    if (celebrating || takenNow().includes(place)) return false;
+    if (takenNow().includes(place)) return true;
     const next = NUMBERS.slice(0, amount)[takenNow().length];
-    if (next) {
-      take(place);
-      effect('drop');
-      speak(wordLines[next]);
-    } else {
-      prompting.miss();
+    if (!next) {
+      end();
+      return false;
     }
-    if (takenNow().length === amount) later.after(STOPPED_MS, () => finish(totalLines[amount]));
-    return next !== undefined;
+    take(place);
+    effect('drop');
+    speak(wordLines[next]);
+    if (next === amount) later.after(STOPPED_MS, end);
+    return true;
   }
 
   return (
@@ -62,6 +78,7 @@ export function Place(props: ModeProps): ReactElement {
           onDrop={() => put(place)}
         />
       ))}
+      <GestureHint gesture={from && { drag: from, to: box }} firstVisit="numbers-place" />
     </Scene>
   );
 }

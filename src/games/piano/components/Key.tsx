@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { type Box, boxAround, Drawing, Moving, placeAt, useButtonRole } from '@/kit';
@@ -19,6 +19,8 @@ type KeyProps = {
 export function Key({ number, sound, box, down, onPress }: KeyProps): ReactElement {
   const t = useStrings();
   const button = useButtonRole(t(sound.note), onPress, down);
+  const [played, setPlayed] = useState(false);
+  if (down && !played) setPlayed(true);
   const { width, height } = box;
   const note = boxAround(
     height > width ? { x: width / 2, y: height * 0.52 } : { x: width * 0.78, y: height / 2 },
@@ -28,9 +30,11 @@ export function Key({ number, sound, box, down, onPress }: KeyProps): ReactEleme
     <View testID={`key-${number}`} style={placeAt(box)} {...button}>
       <Drawing art={drawKey(box, sound, down)} />
       {/* The note lingers, so that quick playing never flashes. */}
-      <Moving box={note} to={{ opacity: down ? 1 : 0 }} ms={down ? 40 : 900}>
-        <Drawing art={drawNote(sound.deep)} />
-      </Moving>
+      {played && (
+        <Moving box={note} to={{ opacity: down ? 1 : 0 }} ms={down ? 40 : 900}>
+          <Drawing art={drawNote(sound.deep)} />
+        </Moving>
+      )}
     </View>
   );
 }

@@ -33,6 +33,7 @@ export function Keyboard({ layout: { keyboard, keys }, onNote }: KeyboardProps):
   const follow = ({ id, at }: Finger): void => hold(id, keyUnder(at, keys, keyOfFinger.current.get(id)));
   const view = useTouchTarget({
     onDown: follow,
+    onEnter: follow,
     onMove: follow,
     onEnd({ id }) {
       hold(id, undefined);

@@ -1,4 +1,4 @@
-import type { Point } from '@/kit/pure';
+import type { Point } from './geometry';
 
 // An outline is an SVG path of absolute M, L, Q and C steps, so every pair of numbers in it is a point.
 const POINT = /(-?[\d.]+) (-?[\d.]+)/g;
@@ -11,13 +11,19 @@ function moved(outline: string, move: (point: Point) => Point): string {
   });
 }
 
-export function placed(outline: string, x: number, y: number, across: number, down: number = across): string {
+export function placeOutline(
+  outline: string,
+  x: number,
+  y: number,
+  across: number,
+  down: number = across,
+): string {
   return moved(outline, (point) => ({ x: x + point.x * across, y: y + point.y * down }));
 }
 
-export function round(x: number, y: number, across: number, down: number = across): string {
+export function ovalOutline(x: number, y: number, across: number, down: number = across): string {
   const circle = 'M1 0C1 .55 .55 1 0 1C-.55 1 -1 .55 -1 0C-1 -.55 -.55 -1 0 -1C.55 -1 1 -.55 1 0Z';
-  return placed(circle, x, y, across, down);
+  return placeOutline(circle, x, y, across, down);
 }
 
 function alongCurve([first, ...rest]: readonly Point[], share: number): Point {

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+
+import { Drawing } from '@/components/Drawing';
+import { Picture, type PictureSource } from '@/components/Picture';
+import { COLORS, FAMILIES } from '@/constants/colors';
+import { art, circlePath, dot, stroke } from '@/utils/art';
+import type { Box } from '@/utils/geometry';
+
+/** Three things from the game. The first is the one that is heard, and the second the one that is found. */
+export type Samples = readonly [PictureSource, PictureSource, PictureSource];
+
+const SOUND_WAVES = art(
+  [0, 0, 100, 100],
+  stroke('M74 42q6 8 0 16M82 35q11 15 0 30M90 28q15 22 0 44', FAMILIES.purple.deep, 4),
+);
+
+const LENS = art(
+  [0, 0, 100, 100],
+  stroke('M71 83l17 11', '#A9744B', 9),
+  dot(46, 66, 29, COLORS.card, 0.85),
+  stroke(circlePath(46, 66, 29), FAMILIES.green.deep, 5),
+);
+
+/** A square of the box, in hundredths of its width. */
+function part(box: Box, x: number, y: number, side: number): Box {
+  const unit = box.width / 100;
+  return { x: box.x + x * unit, y: box.y + y * unit, width: side * unit, height: side * unit };
+}
+
+export function drawListening([heard]: Samples, box: Box): ReactElement {
+  return (
+    <>
+      <Picture source={heard} box={part(box, 0, 15, 70)} />
+      <Drawing art={SOUND_WAVES} box={part(box, 0, 0, 100)} />
+    </>
+  );
+}
+
+export function drawFinding([left, found, right]: Samples, box: Box): ReactElement {
+  return (
+    <>
+      <Picture source={left} box={part(box, 2, 0, 36)} />
+      <Picture source={right} box={part(box, 62, 2, 36)} />
+      <Drawing art={LENS} box={part(box, 0, 0, 100)} />
+      <Picture source={found} box={part(box, 26, 46, 40)} />
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { useEffect, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
+
+import { useShowing } from '../screen/showing';
+import { useSounding } from '../sound/director';
+import { useAudible } from '../sound/sound';
+import { useDirector } from '../sound/useDirector';
+import type { Line } from '../voice/line';
+
+const PAUSE_MS = 500;
+
+type Naming = {
+  /** The line that is being said. */
+  readonly named: Line | undefined;
+  readonly restart: () => void;
+};
+
+/** Names a menu's choices one after another, each once the voice has fallen quiet. It starts by itself. */
+export function useNaming(names: readonly Line[]): Naming {
+  const { speak } = useDirector();
+  const [said, setSaid] = useState(0);
+  const talking = useSounding((sounding) => sounding.talking);
+  const running = [useShowing(), useAudible(), said <= names.length].every(Boolean);
+  const sayNext = useLatestCallback(() => {
+    speak(...names.slice(said, said + 1));
+    setSaid(said + 1);
+  });
+  useEffect(() => {
+    if (!running || talking) return;
+    const timer = setTimeout(sayNext, PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [running, talking, said, sayNext]);
+  return { named: running ? names[said - 1] : undefined, restart: () => setSaid(0) };
+}
