@@ -52,7 +52,7 @@ for (const language of ['en', 'tr']) {
       }
       await expect(app.see('screen-tree')).toBeVisible();
       await app.forgetHeard();
-      await app.page.waitForTimeout(450);
+      await app.wait(450);
     }
   });
 }

@@ -25,6 +25,7 @@ async function answerMuted(app: App, questions: number) {
     asked.push(id);
     await app.fingers.tap(`choice-${id}`);
     await expect(app.see(`wanted-${id}`)).toBeHidden();
+    await app.wait(1800);
   }
   return asked;
 }
@@ -47,12 +48,13 @@ function keyframesIn(app: App, handle: string) {
 
 test('acceptance 2: Fruit Game, wrong answer', async ({ app, fingers }) => {
   await enter(app, 'fruit');
+  await app.stopClock();
   const wanted = await askedFor(app, 'fruit');
   const choices = await app.namesAfter('choice-');
   const other = `choice-${choices.find((id) => id !== wanted)}`;
 
   await fingers.tap(other);
-  await expect.poll(() => keyframesIn(app, other), { intervals: [30] }).toContain('rotate(-7deg)');
+  await expect.poll(() => keyframesIn(app, other)).toContain('rotate(-7deg)');
   expect(await askedFor(app, 'fruit')).toBe(wanted);
   expect(await app.namesAfter('choice-')).toEqual(choices);
   await expect(app.see('basket-0')).toBeVisible();
@@ -65,14 +67,17 @@ test('acceptance 2: Fruit Game, wrong answer', async ({ app, fingers }) => {
 
 test('acceptance 3: Fruit Game, full basket', async ({ app, fingers }) => {
   await enter(app, 'fruit', { settings: { language: 'tr' } });
+  await app.stopClock();
   for (const count of [1, 2, 3, 4, 5]) {
     const wanted = await askedFor(app, 'fruit');
     await fingers.tap(`choice-${wanted}`);
     await expect(app.see(`basket-${count}`).locator('img')).toHaveCount(count);
     await app.expectToHear(new RegExp(`voice/tr/fruit-praise-${wanted}`));
+    await app.wait(1800);
   }
   await app.expectToHear(/sounds\/celebrate/);
   await app.expectToHear(/fruit-basket-full/);
+  await app.wait(2800);
   await expect(app.see('basket-0')).toBeVisible();
   await expect(app.see(`choice-${await askedFor(app, 'fruit')}`)).toBeVisible();
 });
@@ -84,10 +89,12 @@ test('ten taps beside a resting palm count once, and a guide or unmuting asks ag
 }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await enter(app, 'fruit', MUTED);
+  await app.stopClock();
   await fingers.down({ x: 4, y: 140 }, 1);
   const fruit = await fingers.locate(`choice-${await shownInBubble(app)}`);
   for (let tap = 0; tap < 10; tap++) await fingers.tap(fruit, { ms: 10 });
   await fingers.up(1);
+  await app.wait(1800);
   const next = await shownInBubble(app);
   await page.setViewportSize({ width: 390, height: 844 });
   await expect(app.see('basket-1')).toBeVisible();
@@ -100,18 +107,23 @@ test('ten taps beside a resting palm count once, and a guide or unmuting asks ag
   expect(await askedFor(app, 'fruit')).toBe(next);
 });
 
-test('the prompt comes again after the background, and only once to an idle child', async ({ app, page }) => {
-  await page.clock.install();
+test('the prompt comes again after the background, and only once, with the paw, to an idle child', async ({
+  app,
+  page,
+}) => {
   await enter(app, 'fruit');
   const wanted = await askedFor(app, 'fruit');
   await app.setInBackground(true);
   await app.setInBackground(false);
   expect(await askedFor(app, 'fruit')).toBe(wanted);
+  await app.stopClock();
   await page.clock.fastForward(21_000);
+  await expect(app.see('paw-tap')).toBeVisible();
   expect(await askedFor(app, 'fruit')).toBe(wanted);
   await page.clock.fastForward(60_000);
-  await page.waitForTimeout(300);
+  await app.wait(300);
   expect(await app.heard()).toEqual([]);
+  await expect(app.see('paw-tap')).toHaveCount(0);
 });
 
 for (const [game, mode] of [
@@ -124,8 +136,10 @@ for (const [game, mode] of [
   test(`${game}, ${mode}: a whole round is played muted, and another begins`, async ({ app }) => {
     await enter(app, game, MUTED);
     await app.go(`mode-${mode}`, /^choice-/);
+    await app.stopClock();
     expect(new Set(await answerMuted(app, 5)).size).toBe(5);
-    await expect(app.see(/^wanted-/)).toBeVisible({ timeout: 10_000 });
+    await app.wait(2800);
+    await expect(app.see(/^wanted-/)).toBeVisible();
     await app.go('back', `mode-${mode}`);
   });
 }
@@ -158,6 +172,7 @@ test('an animal says its name and makes its sound, and a part of Ela says its na
   await app.go('back', 'screen-tent');
   await app.go('tile-body', 'mode-listen');
   await app.go('mode-listen', 'item-hands');
+  await expect(app.see('guide-girl')).toHaveCount(0);
   await fingers.tap('other-hands');
   await app.expectToHear(/body-name-hands/);
   await app.go('more', 'item-nose');

@@ -17,10 +17,9 @@ async function turn(app: App, card: number) {
 test('a mismatch stays up for 1.2 s, takes no third card, and turns back', async ({ app, fingers, page }) => {
   // With chance held still, a shuffle changes nothing, and neighbours differ.
   await page.addInitScript(() => void (Math.random = () => 0.5));
-  await page.clock.install();
   await app.launch({ progress: { games: { memory: { lastLevel: '2x3' } } } });
   await app.openGame('memory');
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+  await app.stopClock();
   expect(await turn(app, 1)).not.toBe(await turn(app, 2));
   await fingers.tap('card-6');
   await page.clock.runFor(1199);
@@ -33,6 +32,7 @@ test('a board is chosen by its picture, played to the end, dealt again and remem
   await app.launch();
   await app.openGame('memory');
   await expect(cardsDown(app)).toHaveCount(4);
+  await app.stopClock();
   await app.go('mode-3x4', 'card-12');
   await app.go('mode-2x3', 'card-6');
   await expect(cardsDown(app)).toHaveCount(6);
@@ -43,12 +43,15 @@ test('a board is chosen by its picture, played to the end, dealt again and remem
     const faces = [await turn(app, first), await turn(app, first + 1)];
     if (faces[0] === faces[1]) down -= 2;
     else faces.forEach((face, index) => seen.set(face, [...(seen.get(face) ?? []), first + index]));
+    await app.wait(1200);
     await expect(cardsDown(app)).toHaveCount(down);
   }
   for (const card of [...seen.values()].flat()) await turn(app, card);
   await app.expectToHear(/sounds\/celebrate/);
+  await app.wait(2800);
   await expect(cardsDown(app)).toHaveCount(6);
 
+  await app.page.clock.resume();
   await app.restart();
   await app.openGame('memory');
   await expect(cardsDown(app)).toHaveCount(6);

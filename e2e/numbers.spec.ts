@@ -7,6 +7,7 @@ async function enter(app: App, mode: string, lastLevel: string | null = null, se
   await app.launch({ settings, progress: { games: { numbers: { lastLevel } } } });
   await app.openGame('numbers');
   await app.go(`mode-${mode}`, /^(choice|thing|numeral)-/);
+  await app.stopClock();
 }
 
 async function expectReach(app: App, reach: string) {
@@ -25,14 +26,14 @@ function upTo(last: number) {
 async function answerRound(app: App, prefix: string, answer: (amount: string) => Promise<void>) {
   for (let question = 0; question < 5; question++) {
     await expect(app.see(new RegExp(`^${prefix}`))).toHaveCount(1);
-    await app.page.waitForTimeout(450);
     const [amount] = await app.namesAfter(prefix);
     await answer(amount!);
     await expect(app.see(`${prefix}${amount}`)).toHaveCount(0);
+    await app.wait(1800);
   }
 }
 
-test('Recognise starts with one to three, plays muted, and brings in four after a round', async ({
+test('Recognise starts with one to three, plays muted, and brings in four after a clean round', async ({
   app,
   fingers,
 }) => {
@@ -64,12 +65,13 @@ test.describe('on the smallest phone, in Turkish', () => {
     expect(await wordsHeard(app)).toEqual(upTo(10));
     await expect(app.see('thing-1')).toHaveAccessibleName(/^On\b/);
     await app.expectToHear(/tr\/numbers-total-10/);
+    await app.wait(2800);
     await expect(app.see(/^thing-/)).toHaveCount(9);
   });
 });
 
 for (const way of WAYS) {
-  test(`Place, by ${way}: the box takes its number and no more`, async ({ app, fingers }) => {
+  test(`Place, by ${way}: the box takes its number, and a spare ends the round`, async ({ app, fingers }) => {
     await enter(app, 'place', '6');
     const amount = Number((await app.namesAfter('box-0-of-'))[0]);
     const box = await fingers.locate(`box-0-of-${amount}`);
@@ -82,11 +84,16 @@ for (const way of WAYS) {
     await expect(app.see(/^thing-/)).toHaveCount(2);
     expect(await wordsHeard(app)).toEqual(upTo(amount));
     await app.expectToHear(new RegExp(`numbers-total-${amount}$`));
+    for (let tap = 0; tap < 4; tap++) {
+      await fingers.tap(things.at(-1)!);
+      await app.wait(700);
+    }
     await expect(app.see(/^box-0-of-/)).toBeVisible();
-    await expectReach(app, '7');
+    expect(await app.heard()).not.toContain('sounds/again');
+    await expectReach(app, '6');
   });
 
-  test(`Order, by ${way}: two misses show the next number, and a full row ends the round`, async ({
+  test(`Order, by ${way}: two misses show the next number, and narrow the range when the row is full`, async ({
     app,
     fingers,
     page,
@@ -109,7 +116,8 @@ for (const way of WAYS) {
       }
     }
     expect(await wordsHeard(app)).toEqual(run);
-    await expectReach(app, '10');
+    await expectReach(app, '8');
+    await app.wait(2800);
     await expect(app.see(/^numeral-/).nth(2)).toBeVisible();
   });
 
@@ -126,7 +134,7 @@ for (const way of WAYS) {
       await expect(app.see(`choice-${amount}`).locator('img')).toHaveCount(Number(amount));
       await pair(amount);
     });
-    await expectReach(app, '10');
+    await expectReach(app, '8');
     expect((await app.heard()).filter((sound) => sound === 'sounds/again')).toHaveLength(5);
   });
 }

@@ -62,7 +62,7 @@ test('no key sticks after a slide off, the background or a resize', async ({ app
   await expect.poll(() => notes(app)).toBe('7');
 });
 
-test('acceptance 11: Sound toggle', async ({ app, fingers, page }) => {
+test('acceptance 11: Sound toggle', async ({ app, fingers }) => {
   await fingers.tap('key-1');
   await app.expectToHear(/note-1/);
   await fingers.tap('sound');
@@ -80,7 +80,7 @@ test('acceptance 11: Sound toggle', async ({ app, fingers, page }) => {
   );
   await fingers.tap('card-1');
   await fingers.tap('card-2');
-  await page.waitForTimeout(1500);
+  await app.wait(1500);
   expect(await app.heard()).toEqual([]);
 
   await fingers.tap('sound');

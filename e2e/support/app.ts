@@ -61,7 +61,20 @@ export class App {
   async go(spot: Spot, shows: string | RegExp) {
     await this.fingers.tap(spot);
     await expect(this.see(shows).first()).toBeVisible();
-    await this.page.waitForTimeout(DOUBLE_TAP_MS);
+    await this.wait(DOUBLE_TAP_MS);
+  }
+
+  /** Moves the app's clock on, which takes no real time. Sounds and CSS animations keep to the real one. */
+  async wait(ms: number) {
+    await this.page.clock.runFor(ms);
+  }
+
+  /** From now on only `wait` passes time, so that taps keep their pace however busy the machine is. */
+  async stopClock() {
+    // The clock cannot be stopped in its own past, and it runs on while the request travels.
+    await expect(async () => {
+      await this.page.clock.pauseAt((await this.page.evaluate(() => Date.now())) + 300);
+    }).toPass();
   }
 
   async openGame(id: string) {

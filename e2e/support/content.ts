@@ -14,11 +14,11 @@ export async function openDownloads(app: App) {
   await app.fingers.down('grown-up');
   await expect(app.see('gate-question')).toBeVisible();
   await app.fingers.up();
-  await app.page.waitForTimeout(1200);
+  await app.wait(1200);
   await app.go(await new Parent(app).rightAnswer(), 'screen-settings');
   await app.see('open-downloads').tap();
   await expect(app.see('screen-downloads')).toBeVisible();
-  await app.page.waitForTimeout(500);
+  await app.wait(500);
 }
 
 /** A family whose app has a content host. */

@@ -18,7 +18,7 @@ export class Monkey {
   }
 
   async play(touches: number) {
-    const { page, fingers } = this.app;
+    const { fingers } = this.app;
     const until = this.touches + touches;
     const controls = await this.controls();
     while (this.touches < until) {
@@ -29,7 +29,7 @@ export class Monkey {
       await fingers.down(spot, id);
       this.touches++;
       if (roll < 0.25) await fingers.move(this.anywhere(), id, 2);
-      if (roll > 0.99) await page.waitForTimeout(900);
+      if (roll > 0.99) await this.app.wait(900);
       if (this.random() < 0.2) this.down.add(id);
       else await fingers.up(id);
       if (this.random() < 0.01) await this.disturb();

@@ -33,6 +33,8 @@ export const test = base.extend<{ app: App; fingers: Fingers }, { site: string }
       if (!/^(http:\/\/127\.0\.0\.1:|blob:|data:)/.test(request.url()))
         faults.push(`Requested ${request.url()}`);
     });
+    // It runs at the usual pace until a test stops it or moves it on.
+    await page.clock.install();
     await page.addInitScript(listenToSound);
     await provide(new App(page, fingers, site));
     expect(faults).toEqual([]);

@@ -43,7 +43,7 @@ export async function showing(app: App) {
 /** Finds the way to the Garden as a child would, and fails at a dead end. */
 export async function walkHome(app: App) {
   for (let step = 0; step < 10; step++) {
-    await app.page.waitForTimeout(450);
+    await app.wait(450);
     if ((await showing(app)) === 'garden') return;
     // Sleep Time hides its back icon until it is tapped, and a touch outside the card closes the parent question.
     const back =
