@@ -41,10 +41,10 @@ function both(id: PartId, outline: string): Chart['shapes'] {
 /** Her small features take the touches a fingertip around them. */
 const FACE_SHAPES: Chart['shapes'] = [
   ['hair', HEAD.fringe],
-  ['nose', ovalOutline(0, -42, 17)],
-  ['mouth', ovalOutline(0, -9, 27, 18)],
-  ...both('eyes', ovalOutline(34, -57, 18)),
-  ...both('cheeks', ovalOutline(47, -23, 19, 18)),
+  ['nose', ovalOutline(0, -43, 17.5)],
+  ['mouth', ovalOutline(0, -8, 27, 18)],
+  ...both('eyes', ovalOutline(34, -57, 18.5)),
+  ...both('cheeks', ovalOutline(47, -21, 20, 19)),
   ...both('ears', HEAD.ear),
   ['head', HEAD.face],
   ['hair', HEAD.backHair],
@@ -77,7 +77,7 @@ const FIGURE: Chart = {
 
 // On the whole figure, a small phone would leave less than a fingertip between her nose and her mouth.
 const FACE: Chart = {
-  art: art([-102, -166, 204, 180], drawHead()),
+  art: art([-98, -165, 196, 178], drawHead()),
   parts: [
     one('hair', -116, 196, 92),
     pair('eyes', 31, -54, 36, 38),
