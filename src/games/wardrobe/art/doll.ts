@@ -1,4 +1,4 @@
-import { type Art, art, group, mirrored } from '@/kit/pure';
+import { type Art, art, type Box, group, mirrored } from '@/kit/pure';
 
 import type { Item } from '../items';
 import type { DollId, Outfit, Piece } from '../outfit';
@@ -37,6 +37,17 @@ export function glassesOf({ item, colour }: Piece<'glasses'>): string {
 
 /** A dressed doll, from back to front. The arm, leg and shoe are those on the right as the child sees it. */
 export type Layers = Readonly<Record<'back' | 'leg' | 'shoe' | 'arm' | 'body' | 'head' | 'glasses', string>>;
+
+export const LAYER_BOUNDS = {
+  back: { x: -112, y: 14, width: 224, height: 270 },
+  leg: { x: -4, y: 250, width: 62, height: 146 },
+  shoe: { x: -4, y: 318, width: 86, height: 90 },
+  arm: { x: 12, y: 164, width: 92, height: 112 },
+  body: { x: -82, y: 146, width: 164, height: 178 },
+  head: { x: -100, y: 4, width: 200, height: 198 },
+  eyes: { x: -40, y: 100, width: 80, height: 26 },
+  glasses: { x: -68, y: 82, width: 136, height: 62 },
+} as const satisfies Record<string, Box>;
 
 export function layersOf(doll: DollId, outfit: Outfit): Layers {
   const skin = SKINS[doll];

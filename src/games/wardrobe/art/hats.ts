@@ -28,7 +28,7 @@ export function hatArt(colour: Colour): Art {
 export function bowArt(colour: Colour): Art {
   const { base, deep } = DYES[colour];
   return art(
-    [-46, -22, 92, 44],
+    [-46, -26, 92, 52],
     bow(0, 0, 40, base, deep),
     mirrored(shape('M10-3Q22-12 30-9Q22-4 12 2Z', deep, 0.6)),
   );

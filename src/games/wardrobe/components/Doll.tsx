@@ -16,7 +16,7 @@ import {
 } from '@/kit';
 
 import { DOLL_BOUNDS, EYE_LEVEL, HIP, NECK, SHOULDER } from '../art/body';
-import { layersOf } from '../art/doll';
+import { LAYER_BOUNDS, layersOf } from '../art/doll';
 import { eyes } from '../art/heads';
 import { onDoll } from '../layout';
 import type { DollId, Outfit } from '../outfit';
@@ -26,17 +26,6 @@ const CHANGE_MS = 260;
 const CALM_CHANGE_MS = 700;
 const TURN_MS = 380;
 const REST = {};
-
-const BOUNDS = {
-  back: { x: -112, y: 14, width: 224, height: 270 },
-  leg: { x: -4, y: 250, width: 62, height: 146 },
-  shoe: { x: -4, y: 318, width: 86, height: 90 },
-  arm: { x: 12, y: 164, width: 92, height: 112 },
-  body: { x: -82, y: 146, width: 164, height: 178 },
-  head: { x: -100, y: 4, width: 200, height: 198 },
-  eyes: { x: -40, y: 100, width: 80, height: 26 },
-  glasses: { x: -68, y: 82, width: 136, height: 62 },
-} as const satisfies Record<string, Box>;
 
 const PIVOTS: Readonly<Record<DollJoint, Point>> = {
   head: NECK,
@@ -96,10 +85,9 @@ export function Doll({ size, doll, outfit, pressed, reaction = {} }: DollProps):
   const box = atOrigin(size);
   const look = reaction.eyes ?? (pressed ? 'smiling' : 'open');
   const blinks = look === 'open' && !reaction.hold?.eyes;
-  const { x, y, width, height } = BOUNDS.eyes;
 
   const layer = (name: keyof typeof layers, handles?: string[], left?: boolean): ReactElement => (
-    <Layer doll={box} bounds={BOUNDS[name]} markup={layers[name]} handles={handles} left={left} />
+    <Layer doll={box} bounds={LAYER_BOUNDS[name]} markup={layers[name]} handles={handles} left={left} />
   );
   const joint = (name: DollJoint, ...children: ReactNode[]): ReactElement =>
     createElement(
@@ -132,8 +120,8 @@ export function Doll({ size, doll, outfit, pressed, reaction = {} }: DollProps):
         joint(
           'eyes',
           <Drawing
-            art={art([x, y, width, height], eyes(doll, look))}
-            box={onDoll(box, BOUNDS.eyes)}
+            art={{ box: LAYER_BOUNDS.eyes, markup: eyes(doll, look) }}
+            box={onDoll(box, LAYER_BOUNDS.eyes)}
             testID={glasses.item === 'no-glasses' ? 'worn-glasses-no-glasses' : undefined}
           />,
         ),

@@ -34,10 +34,9 @@ export function OutingDoll({ layout, doll, outfit, play }: OutingDollProps): Rea
   const t = useStrings();
   const { effect } = useDirector();
   const calm = useReduceMotion();
-  const { spot, walk, act, steps } = play;
+  const { spot, walk, act, asleep } = play;
   const home = layout.place(footedAt(layout.doll.x, layout.doll.y, DOLL_SIZE));
   const box = atOrigin(home);
-  const asleep = steps.some((step) => step.act === 'sleep');
   const reaction: Reaction | undefined = walk?.gait ?? (asleep ? REACTIONS.sleep : act);
   // Under reduce motion the doll is there at once, and fades in.
   const body: Move | undefined = walk && calm ? { ...FADE_IN, ms: walk.ms } : reaction?.moves?.body;

@@ -1,8 +1,6 @@
-import { type ReactElement, useEffect, useMemo } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 
 import {
-  type Art,
-  art,
   atOrigin,
   type Box,
   centreOf,
@@ -11,9 +9,11 @@ import {
   Drawing,
   type Move,
   Moving,
-  type Point,
   Tappable,
+  TIMING,
   useDirector,
+  useIdle,
+  usePose,
   useStage,
 } from '@/kit';
 
@@ -22,23 +22,21 @@ import { WEATHER_REPEAT, weatherOver } from '../art/scenery';
 import { at } from '../art/sewing';
 import type { DollId, Outfit } from '../outfit';
 import { type OutingId, outingOf } from '../outings';
-import { guideBoxes, layOutOuting, type OutingLayout, TOY_BOUNDS, toyBox } from '../outings/layout';
+import { guideBoxes, layOutOuting, type OutingLayout, TOY_BOUNDS, toyCanvas } from '../outings/layout';
 import { useOutingPlay } from '../outings/useOutingPlay';
 import { useStrings } from '../strings';
 import type { GuideHats } from '../useGuideHats';
 import { OutingDoll } from './OutingDoll';
+import { OutingToy } from './OutingToy';
 
 const OPENING_MS = 480;
+const BECKONING_MS = 3300;
 const CHANGE_MS = 420;
 const FALL_MS = { rain: 1900, snow: 6000 } as const;
 const ARRIVING: Move = {
   frames: [{ opacity: 0 }, { opacity: 0, at: 0.55 }, { opacity: 1 }],
   ms: OPENING_MS * 1.5,
 };
-
-function artIn({ x, y, width, height }: Box, ...shapes: string[]): Art {
-  return art([x, y, width, height], ...shapes);
-}
 
 function Weather({
   kind,
@@ -50,7 +48,7 @@ function Weather({
   const drawn = useMemo(() => {
     const height = (Math.ceil(layout.view.height / WEATHER_REPEAT) + 1) * WEATHER_REPEAT;
     const area = { ...layout.view, height };
-    return artIn(area, weatherOver(area, kind));
+    return { box: area, markup: weatherOver(area, kind) };
   }, [kind, layout]);
   const move: Move = {
     frames: [{ y: -WEATHER_REPEAT }, { y: 0 }],
@@ -81,15 +79,27 @@ export function OutingScene({ id, doll, outfit, hats, from }: OutingSceneProps):
   const outing = useMemo(() => outingOf(id), [id]);
   const layout = useMemo(() => layOutOuting(stage), [stage]);
   const play = useOutingPlay(outing, layout, outfit.shoes.item);
-  const { steps, flourish, answered } = play;
+  const { steps, flourish, answered, asleep } = play;
 
   useEffect(() => {
     director.speak(outing.welcome);
     director.warm(outing.toys.flatMap((toy) => toy.steps.map(({ effect }) => effect)));
   }, [director, outing]);
 
+  const [beckoning, beckon] = usePose<true>();
+  const reminded = useRef(false);
+  useIdle(TIMING.idleReminder, () => {
+    if (reminded.current || asleep) return;
+    reminded.current = true;
+    beckon(true, BECKONING_MS);
+    director.speak(outing.welcome);
+  });
+
   const backdrop = useMemo(
-    () => artIn(layout.view, outing.backdrop, at(layout.overhead.x, layout.overhead.y, outing.overhead)),
+    () => ({
+      box: layout.view,
+      markup: outing.backdrop + at(layout.overhead.x, layout.overhead.y, outing.overhead),
+    }),
     [layout, outing],
   );
   const opening: Move = {
@@ -106,10 +116,7 @@ export function OutingScene({ id, doll, outfit, hats, from }: OutingSceneProps):
     ms: OPENING_MS,
     easing: 'ease-out',
   };
-  const onFoot = (foot: Point): Box =>
-    layout.place({ ...TOY_BOUNDS, x: TOY_BOUNDS.x + foot.x, y: TOY_BOUNDS.y + foot.y });
   const scenery = steps.map((step) => step.scenery ?? '').join('');
-  const asleep = steps.some(({ act }) => act === 'sleep');
 
   return (
     <>
@@ -118,42 +125,29 @@ export function OutingScene({ id, doll, outfit, hats, from }: OutingSceneProps):
       </Moving>
       <Moving move={ARRIVING}>
         <CrossFade value={scenery} ms={CHANGE_MS * 2}>
-          {(markup) => (markup ? <Drawing art={artIn(layout.view, markup)} fit="stretch" /> : null)}
+          {(markup) => (markup ? <Drawing art={{ box: layout.view, markup }} fit="stretch" /> : null)}
         </CrossFade>
         <Tappable
           box={atOrigin(stage)}
           label={t('ground')}
           testID="outing-ground"
+          // Hands a stroke on to the toys that it crosses.
+          onEnter={() => undefined}
           onEnd={(finger, ending) => ending === 'tap' && play.tapGround(layout.inScene(finger.at))}
         >
           {() => null}
         </Tappable>
-        {([1, 0] as const).map((index) => {
-          const toy = outing.toys[index];
-          const foot = layout.toys[index];
-          const box = toyBox(layout, toy, foot);
-          const drawn = onFoot(foot);
-          return (
-            <Tappable
-              key={toy.name}
-              box={box}
-              label={t(toy.name)}
-              testID={`outing-toy-${toy.name}`}
-              onTop
-              onDown={() => director.effect('tap')}
-              onTap={() => play.tapToy(index)}
-            >
-              <CrossFade value={steps[index].look} ms={CHANGE_MS}>
-                {(look) => (
-                  <Drawing
-                    art={artIn(TOY_BOUNDS, look)}
-                    box={{ ...drawn, x: drawn.x - box.x, y: drawn.y - box.y }}
-                  />
-                )}
-              </CrossFade>
-            </Tappable>
-          );
-        })}
+        {([1, 0] as const).map((index) => (
+          <OutingToy
+            key={index}
+            layout={layout}
+            toy={outing.toys[index]}
+            foot={layout.toys[index]}
+            look={steps[index].look}
+            beckoning={beckoning === true}
+            onTouch={() => play.tapToy(index)}
+          />
+        ))}
         <OutingDoll layout={layout} doll={doll} outfit={outfit} play={play} />
         <Companions
           box={layout.view}
@@ -165,7 +159,11 @@ export function OutingScene({ id, doll, outfit, hats, from }: OutingSceneProps):
           bobiExtras={{ hat: hats.bobi }}
         />
         <CrossFade value={steps[0].cover} ms={CHANGE_MS / 2}>
-          {(cover) => cover && <Drawing art={artIn(TOY_BOUNDS, cover)} box={onFoot(layout.toys[0])} />}
+          {(cover) =>
+            cover && (
+              <Drawing art={{ box: TOY_BOUNDS, markup: cover }} box={toyCanvas(layout, layout.toys[0])} />
+            )
+          }
         </CrossFade>
         {outing.weather && !steps.some((step) => step.stopsWeather) && (
           <Weather kind={outing.weather} layout={layout} />
@@ -173,12 +171,12 @@ export function OutingScene({ id, doll, outfit, hats, from }: OutingSceneProps):
         {flourish && (
           <Moving
             key={flourish.take}
-            box={onFoot(flourish.foot)}
+            box={toyCanvas(layout, flourish.foot)}
             unit={layout.scale}
             pivot={{ x: -TOY_BOUNDS.x * layout.scale, y: -TOY_BOUNDS.y * layout.scale }}
             move={flourish.move}
           >
-            <Drawing art={artIn(TOY_BOUNDS, flourish.markup)} />
+            <Drawing art={{ box: TOY_BOUNDS, markup: flourish.markup }} />
           </Moving>
         )}
       </Moving>

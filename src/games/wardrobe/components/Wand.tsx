@@ -4,6 +4,7 @@ import {
   type Box,
   centreOf,
   distance,
+  distanceToBox,
   Draggable,
   Drawing,
   type Move,
@@ -88,7 +89,8 @@ export function Wand({ box, doll, things, beckoning, onSweep, onDown }: WandProp
     const home = centreOf(box);
     offset.moveTo({ x: at.x - home.x, y: at.y - home.y });
     const held = (hand.current ??= { from: at });
-    if (distance(held.from, at) > WAVING_AFTER) held.track ??= createTouchTracker(things);
+    const gone = Math.max(distance(held.from, at), distanceToBox(at, box));
+    if (gone > WAVING_AFTER) held.track ??= createTouchTracker(things);
     const thing = held.track?.(at, performance.now());
     if (!thing) return;
     showTwinkle(centreOf(thing.box), TWINKLE_MS);

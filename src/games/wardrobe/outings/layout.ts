@@ -120,3 +120,8 @@ export function farEndOfPath(arrangement: Arrangement, from: Point): Point {
 export function toyBox({ place }: OutingLayout, { size }: Toy, foot: Point): Box {
   return place(footedAt(foot.x, foot.y + 20, { ...size, height: size.height + 20 }));
 }
+
+/** Where the drawings of a toy that stands here go on the screen. */
+export function toyCanvas({ place }: OutingLayout, foot: Point): Box {
+  return place({ ...TOY_BOUNDS, x: TOY_BOUNDS.x + foot.x, y: TOY_BOUNDS.y + foot.y });
+}

@@ -25,6 +25,7 @@ type Taken<What> = What & { readonly take: number };
 export type OutingPlay = {
   readonly steps: readonly [Step, Step];
   readonly spot: Point;
+  readonly asleep: boolean;
   readonly walk: Taken<{ readonly ms: number; readonly gait: Gait }> | undefined;
   readonly act: Taken<Reaction> | undefined;
   readonly flourish: Taken<Flourish & { readonly foot: Point }> | undefined;
@@ -97,6 +98,7 @@ export function useOutingPlay(outing: Outing, arrangement: Arrangement, shoes: I
   function tapToy(toy: ToyIndex): void {
     const now = performance.now();
     if (busy.current.toy === toy && now < busy.current.until) return;
+    director.effect('tap');
     const toTurn = readTurns()[toy] + 1;
     const step = stepOf(outing.toys[toy], toTurn);
     const bed = sleepingIn();
@@ -127,6 +129,7 @@ export function useOutingPlay(outing: Outing, arrangement: Arrangement, shoes: I
   return {
     steps: stepsAt(turns),
     spot: spotOf(where),
+    asleep: stepsAt(turns).some((step) => step.act === 'sleep'),
     walk,
     act,
     flourish,
