@@ -8,10 +8,10 @@ import { CrossFade } from '../motion/CrossFade';
 import { Part, Puppet } from '../motion/puppet';
 import { useReduceMotion } from '../motion/reduceMotion';
 import type { Speaker } from '../voice/line';
-import { Gaze, Jointed } from './Jointed';
+import { Jointed } from './Jointed';
 import type { Facing } from './poses';
 import { type Extras, flatten, type Posture } from './rig';
-import { useGaze } from './useGaze';
+import { Watching } from './useGaze';
 import { useSpeaker } from './useSpeaker';
 
 const FADE_MS = 260;
@@ -42,7 +42,7 @@ function GuideView(props: Props): ReactElement {
   const view = useRef<View>(null);
   const flat = useReduceMotion() || still;
   const speaking = useSpeaker() === character.speaker && !still;
-  const gaze = useGaze(view, !flat && posture.face.eyes === 'open', facing);
+  const watcher = useMemo(() => ({ view, facing }), [facing]);
   const extras = useMemo(() => ({ scarf, outfit, carrying, hat }), [scarf, outfit, carrying, hat]);
   const look = useMemo(() => ({ posture, facing, extras }), [posture, facing, extras]);
 
@@ -52,7 +52,7 @@ function GuideView(props: Props): ReactElement {
 
   return (
     <View ref={view} collapsable={false} style={[placeAt(box), styles.untouchable]}>
-      <Gaze value={gaze}>
+      <Watching value={posture.face.eyes === 'open' ? watcher : null}>
         {/* A new size starts afresh, or the joints would ease to their new places and come apart on the way. */}
         <CrossFade
           key={Math.round(box.width + box.height)}
@@ -76,7 +76,7 @@ function GuideView(props: Props): ReactElement {
             </Puppet>
           )}
         </CrossFade>
-      </Gaze>
+      </Watching>
     </View>
   );
 }

@@ -1,31 +1,32 @@
 import isEqual from 'fast-deep-equal';
-import { createContext, memo, type ReactElement, type ReactNode, use, useMemo, useState } from 'react';
-
-import type { Point } from '@/utils/geometry';
+import { memo, type ReactElement, type ReactNode, useMemo, useState } from 'react';
 
 import type { Stance } from '../motion/moves';
 import { Joint, Part } from '../motion/puppet';
-import { AHEAD } from './gaze';
 import { isJoint, type JointLayer, jointNames, type Layer, layersOf } from './layers';
 import { type Extras, partsOf, type Posture } from './rig';
+import { useGaze } from './useGaze';
 
 const ORIGIN = { x: 0, y: 0 };
 const POSE_MS = 340;
 const GAZE_MS = 180;
 
-/** Where the guide looks, as the drawing sees it. A context, so that only the eyes render for it. */
-export const Gaze = createContext<Point>(AHEAD);
-
-function looking(stance: Stance, gaze: Point): Stance {
-  return { ...stance, x: (stance.x ?? 0) + 7 * gaze.x, y: (stance.y ?? 0) + 4 * gaze.y };
+/** The eyes follow the finger by themselves, so that no other limb renders for it. */
+function Gazing({ to, children }: { readonly to: Stance; readonly children: ReactNode }): ReactElement {
+  const { x, y } = useGaze();
+  const looking = { ...to, x: (to.x ?? 0) + 7 * x, y: (to.y ?? 0) + 4 * y };
+  return (
+    <Joint pivot={ORIGIN} to={looking} ms={GAZE_MS}>
+      {children}
+    </Joint>
+  );
 }
 
 function Limb({ name, to, move, layers }: JointLayer): ReactElement {
-  const eyes = name === 'gaze';
-  const children = useMemo(() => draw(layers), [layers]);
+  if (name === 'gaze') return <Gazing to={to}>{draw(layers)}</Gazing>;
   return (
-    <Joint pivot={ORIGIN} to={eyes ? looking(to, use(Gaze)) : to} ms={eyes ? GAZE_MS : POSE_MS} move={move}>
-      {children}
+    <Joint pivot={ORIGIN} to={to} ms={POSE_MS} move={move}>
+      {draw(layers)}
     </Joint>
   );
 }

@@ -1,4 +1,4 @@
-import { type RefObject, startTransition, use, useEffect, useState } from 'react';
+import { createContext, type RefObject, startTransition, use, useEffect, useState } from 'react';
 import type { View } from 'react-native';
 
 import { distance, type Point } from '@/utils/geometry';
@@ -11,13 +11,20 @@ import type { Facing } from './poses';
 
 const LINGER_MS = 900;
 
+type Watcher = { readonly view: RefObject<View | null>; readonly facing: Facing };
+
+/** The guide whose eyes these are, or `null` while they are shut. */
+export const Watching = createContext<Watcher | null>(null);
+
 /** Follows the finger that moved last, and comes back to the front a moment after it lifts. */
-export function useGaze(view: RefObject<View | null>, watching: boolean, facing: Facing): Point {
+export function useGaze(): Point {
+  const watcher = use(Watching);
   const [gaze, setGaze] = useState(AHEAD);
   const isShowingNow = use(IsShowingNow);
   const later = useLater();
   useEffect(() => {
-    if (!watching) return;
+    if (!watcher) return;
+    const { view, facing } = watcher;
     let last = AHEAD;
     let box: DOMRect | undefined;
     const look = (next: Point): void => {
@@ -38,6 +45,6 @@ export function useGaze(view: RefObject<View | null>, watching: boolean, facing:
       stop();
       look(AHEAD);
     };
-  }, [view, watching, facing, isShowingNow, later]);
+  }, [watcher, isShowingNow, later]);
   return gaze;
 }
