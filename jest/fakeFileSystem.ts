@@ -72,12 +72,19 @@ class FileSystemFile extends Entry {
     this.uri = to.uri;
   }
   open(mode: string) {
-    const descriptor = fs.openSync(this.path, mode);
+    const descriptor = fs.openSync(this.path, mode === 'wa' ? 'a' : mode);
     return {
       offset: 0,
       readBytes(length: number) {
         const bytes = new Uint8Array(length);
-        return bytes.slice(0, fs.readSync(descriptor, bytes, 0, length, this.offset));
+        const read = fs.readSync(descriptor, bytes, 0, length, this.offset);
+        this.offset += read;
+        return bytes.slice(0, read);
+      },
+      writeBytes(bytes: Uint8Array) {
+        if (phone.full) throw fullDisk();
+        phone.beforeChange('append');
+        fs.writeSync(descriptor, bytes);
       },
       close: () => fs.closeSync(descriptor),
     };

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer, type IncomingHttpHeaders, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
@@ -13,6 +14,8 @@ export type Fault =
   | 'drop'
   /** Half of the file, and then nothing. */
   | 'stall'
+  /** A byte every 20 ms. */
+  | 'drip'
   /** No answer at all. */
   | 'silent'
   /** Half of the file, sent as if it were all. */
@@ -30,6 +33,17 @@ export type FakeHost = {
     readonly method?: string;
     readonly headers: IncomingHttpHeaders;
   }[];
+  /** How it answers every request. Change these at any time. */
+  readonly habits: {
+    /** Whether it serves a part of a file when asked. */
+    ranges: boolean;
+    /** Answers 503 to everything. */
+    down: boolean;
+    /** The connection breaks each time that this many bytes of files have been sent. */
+    dropEvery: number;
+  };
+  /** The bytes of files that it has sent so far. */
+  readonly bytesSent: () => number;
   readonly publish: (items: readonly object[]) => void;
   /** The next requests for this path go wrong. 0 times mends it. */
   readonly fail: (path: string, fault: Fault, times?: number) => void;
@@ -37,21 +51,40 @@ export type FakeHost = {
   readonly close: () => void;
 };
 
-async function answer(response: ServerResponse, body: Buffer, fault: Fault | undefined): Promise<unknown> {
+async function answer(response: ServerResponse, body: Buffer, fault: Fault): Promise<unknown> {
   const half = body.subarray(0, body.length / 2);
-  if (fault === undefined) return response.end(body);
   if (fault === 'silent') return;
   if (fault === 'error-500') return response.writeHead(500).end('Something went wrong');
   if (fault === 'cut-off') return response.end(half);
   if (fault === 'web-page') return response.end('<!doctype html><title>Sign in to our Wi-Fi</title>');
   response.setHeader('Content-Length', fault === 'huge' ? 2e9 : body.length);
-  if (fault !== 'slow') return response.write(half, () => fault === 'drop' && response.destroy());
-  const step = Math.ceil(body.length / 10);
-  for (let at = 0; at < body.length; at += step) {
+  if (fault !== 'slow' && fault !== 'drip')
+    return response.write(half, () => fault === 'drop' && response.destroy());
+  const step = fault === 'drip' ? 1 : Math.ceil(body.length / 10);
+  for (let at = 0; at < body.length && !response.destroyed; at += step) {
     response.write(body.subarray(at, at + step));
-    await sleep(100);
+    await sleep(fault === 'drip' ? 20 : 100);
   }
   return response.end();
+}
+
+const tags = new WeakMap<Buffer, string>();
+
+function etagOf(file: Buffer): string {
+  const tag = tags.get(file) ?? `"${createHash('md5').update(file).digest('hex')}"`;
+  tags.set(file, tag);
+  return tag;
+}
+
+/** Sets the status and headers for the range that was asked for, and gives those bytes. */
+function rangeOf(file: Buffer, range: string | undefined, response: ServerResponse): Buffer {
+  const [, first, last] = /^bytes=(\d+)-(\d*)$/.exec(range ?? '') ?? [];
+  if (first === undefined) return file;
+  const part = file.subarray(Number(first), last ? Number(last) + 1 : undefined);
+  const span = part.length > 0 ? `${first}-${Number(first) + part.length - 1}` : '*';
+  response.statusCode = part.length > 0 ? 206 : 416;
+  response.setHeader('Content-Range', `bytes ${span}/${file.length}`);
+  return part;
 }
 
 /** A content host on a free loopback port, which can be told to go wrong. */
@@ -59,18 +92,33 @@ export async function startFakeHost(): Promise<FakeHost> {
   const files: FakeHost['files'] = new Map();
   const requests: FakeHost['requests'] = [];
   const faults = new Map<string, { fault: Fault; times: number }>();
+  const habits = { ranges: true, down: false, dropEvery: Infinity };
+  let bytesSent = 0;
+
+  function send(response: ServerResponse, body: Buffer): void {
+    const sent = body.subarray(0, habits.dropEvery - (bytesSent % habits.dropEvery));
+    bytesSent += sent.length;
+    response.setHeader('Content-Length', body.length);
+    if (sent.length === body.length) response.end(body);
+    // After a moment, since a client discards what it has not read when the connection breaks.
+    else response.write(sent, () => setTimeout(() => response.destroy(), 50));
+  }
 
   const server = createServer(({ url = '/', method, headers }, response) => {
     const path = decodeURIComponent(url.slice(1));
     requests.push({ path, method, headers });
     response.setHeader('Access-Control-Allow-Origin', '*');
+    const stocked = files.get(path);
+    if (habits.down || stocked === undefined)
+      return void response.writeHead(habits.down ? 503 : 404).end('No');
+    const file = typeof stocked === 'string' ? Buffer.from(stocked) : stocked;
     // Bait: no later request may carry either back.
-    response.setHeader('Set-Cookie', 'visitor=1234; Path=/').setHeader('ETag', '"1234"');
-    const body = files.get(path);
+    response.setHeader('Set-Cookie', 'visitor=1234; Path=/').setHeader('ETag', etagOf(file));
     const planned = faults.get(path);
     const fault = planned && planned.times-- > 0 ? planned.fault : undefined;
-    if (body === undefined) response.writeHead(404).end('Not found');
-    else void answer(response, typeof body === 'string' ? Buffer.from(body) : body, fault);
+    const body = rangeOf(file, habits.ranges ? headers.range : undefined, response);
+    if (fault) void answer(response, body, fault);
+    else send(response, body);
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');
 
@@ -78,6 +126,8 @@ export async function startFakeHost(): Promise<FakeHost> {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     files,
     requests,
+    habits,
+    bytesSent: () => bytesSent,
     publish: (items) => void files.set('catalog.json', JSON.stringify({ version: 1, items })),
     fail: (path, fault, times = Infinity) => void faults.set(path, { fault, times }),
     timesAsked: (path) => requests.filter((request) => request.path === path).length,

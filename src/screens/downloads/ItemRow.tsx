@@ -74,7 +74,7 @@ export const ItemRow = memo(function ItemRow({ item }: { readonly item: ContentI
         {status === 'failed' && button('retry', `retry-${id}`, () => content.request([id]))}
         {status === 'available'
           ? button('download', `restore-${id}`, () => content.request([id]))
-          : button('delete', `delete-${id}`, () => void content.remove(id))}
+          : button('delete', `delete-${id}`, () => void content.remove([id]))}
       </Wrap>
     </View>
   );

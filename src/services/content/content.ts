@@ -3,12 +3,13 @@ import { settings } from '@/kit/stores/settings';
 
 import { BASE_URL } from './baseUrl';
 import { files } from './files';
-import { createLibrary, PATIENCE } from './library';
+import { createLibrary } from './library';
 import { network } from './network';
+import { RETRY_POLICY } from './retryPolicy';
 import { createSavedList } from './savedList';
 
 export const content = createLibrary({
-  ...PATIENCE,
+  retry: RETRY_POLICY,
   baseUrl: BASE_URL,
   files,
   list: createSavedList(),

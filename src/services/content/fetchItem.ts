@@ -2,7 +2,7 @@ import { LANGUAGES } from '@/constants/languages';
 
 import { urlOf } from './address';
 import { type BookPage, type CatalogItem, LIMITS, parseBook } from './catalog';
-import { DownloadError } from './failure';
+import { DownloadError, onDisk } from './failure';
 import { type FileStore, readText } from './fileStore';
 import { folderOf } from './item';
 import { isWhole, type Medium } from './media';
@@ -10,11 +10,13 @@ import {
   captionPathOf,
   type FolderRecord,
   holdsAll,
+  readWholeRecord,
   remotePathOf,
   type SavedFile,
   writeRecord,
 } from './record';
 import { watched } from './request';
+import { openUnfinished, saveUnfinished, type Unfinished, UNFINISHED_NAME } from './unfinished';
 
 /** Left free, so that settings and play time can still be saved. */
 const RESERVE_BYTES = 10_000_000;
@@ -27,36 +29,68 @@ export type Fetching = {
   readonly baseUrl: string;
   readonly stallMs: number;
   readonly signal: AbortSignal;
-  /** By remote path, the files that are whole. Given again on a retry, they are not fetched twice. */
-  readonly saved: Map<string, SavedFile>;
   readonly onBytes: (bytes: number) => void;
+  /** A file grew from where an earlier request left it. */
+  readonly onResumed: () => void;
 };
 
-/** Fills the item's folder with its files for both languages, and writes its record last. */
-export async function fetchItem(item: CatalogItem, fetching: Fetching): Promise<FolderRecord> {
-  const { files, baseUrl, stallMs, signal, saved, onBytes } = fetching;
+/** Fills the item's folder with its files for both languages, going on from what it holds, and writes its record last. */
+export function fetchItem(item: CatalogItem, fetching: Fetching): Promise<FolderRecord> {
+  const { files, signal } = fetching;
   const folder = folderOf(item);
-  let savedBytes = [...saved.values()].reduce((sum, { bytes }) => sum + bytes, 0);
-  const room = savedBytes + (await onDisk(files.freeBytes())) - RESERVE_BYTES;
-  if (item.sizeBytes > room) throw new DownloadError('storage');
+  return files.claim(folder, signal, async () => {
+    // Another tab of a browser may have finished it meanwhile.
+    const finished = await readWholeRecord(files, folder);
+    return finished ?? fillFolder(item, await openUnfinished(files, folder, item), fetching);
+  });
+}
+
+async function fillFolder(item: CatalogItem, earlier: Unfinished, fetching: Fetching): Promise<FolderRecord> {
+  const { files, baseUrl, stallMs, signal, onBytes, onResumed } = fetching;
+  const folder = folderOf(item);
+  const saved = new Map(earlier.files.map((file) => [file.path, file]));
+  let { fingerprint } = earlier;
+  let savedBytes = earlier.files.reduce((sum, { bytes }) => sum + bytes, 0);
+  /** The most that the whole item may take. */
+  let room = savedBytes + (await onDisk(files.freeBytes)) - RESERVE_BYTES;
+
+  function onFingerprint(latest: string | null): Promise<void> {
+    fingerprint = latest;
+    return saveUnfinished(files, folder, { paths: earlier.paths, files: [...saved.values()], fingerprint });
+  }
 
   async function download(path: string, type: Medium | 'book'): Promise<SavedFile> {
     const name = `${saved.size}${/\.(png|webp|mp3|wav)$/i.exec(path)?.[0] ?? ENDINGS[type]}`;
     const most = type === 'book' ? LIMITS.bookBytes : LIMITS.itemBytes - savedBytes;
+    room += await files.size(folder, name);
+    if (item.sizeBytes > room) throw new DownloadError('storage');
     const onProgress = (bytes: number, total: number): void => {
       if (Math.max(bytes, total) > most) throw new DownloadError('too-large');
       if (savedBytes + Math.max(bytes, total) > room) throw new DownloadError('storage');
       onBytes(savedBytes + bytes);
     };
     await watched({ stallMs, signal, onProgress }, (transfer) =>
-      files.download(urlOf(baseUrl, path), folder, name, transfer),
+      files.download(urlOf(baseUrl, path), folder, name, {
+        ...transfer,
+        fingerprint,
+        onFingerprint,
+        onResumed,
+      }),
     );
     return { path, name, bytes: await files.size(folder, name) };
   }
 
-  function keep(file: SavedFile): void {
-    if (!saved.has(file.path)) savedBytes += file.bytes;
+  async function keep(file: SavedFile): Promise<void> {
+    if (saved.has(file.path)) return;
+    savedBytes += file.bytes;
     saved.set(file.path, file);
+    await onFingerprint(null);
+  }
+
+  async function discard(file: SavedFile): Promise<never> {
+    await files.remove(folder, file.name);
+    await onFingerprint(null);
+    throw new DownloadError('bad-file');
   }
 
   async function fetchMedia(path: string | null, medium: Medium): Promise<void> {
@@ -64,14 +98,15 @@ export async function fetchItem(item: CatalogItem, fetching: Fetching): Promise<
     const file = await download(path, medium);
     const read = (start: number, length: number): Promise<Uint8Array> =>
       files.read(folder, file.name, start, length);
-    if (!(await isWhole({ size: file.bytes, read }, medium))) throw new DownloadError('bad-file');
-    keep(file);
+    await ((await isWhole({ size: file.bytes, read }, medium)) ? keep(file) : discard(file));
   }
 
   async function fetchBook(path: string): Promise<BookPage[]> {
     const file = saved.get(path) ?? (await download(path, 'book'));
-    const pages = await readText(files, folder, file.name).then(parseBook).catch(badFile);
-    keep(file);
+    const pages = await readText(files, folder, file.name)
+      .then(parseBook)
+      .catch(() => discard(file));
+    await keep(file);
     for (const page of pages) {
       await fetchMedia(page.imagePath, 'picture');
       await fetchMedia(page.audioTr, 'sound');
@@ -91,20 +126,12 @@ export async function fetchItem(item: CatalogItem, fetching: Fetching): Promise<
     await fetchMedia(captionPathOf(item, language), 'sound');
   }
   const record = { item, files: [...saved.values()], pages };
-  // Another tab of a browser clears unfinished folders as it starts.
+  // A browser may clear files when its disk is low.
   if (!(await holdsAll(files, folder, record))) {
-    saved.clear();
-    throw new DownloadError('transfer');
+    await files.remove(folder);
+    throw new DownloadError('bad-file');
   }
-  await onDisk(writeRecord(files, folder, record));
+  await onDisk(() => writeRecord(files, folder, record));
+  await files.remove(folder, UNFINISHED_NAME);
   return record;
-}
-
-function badFile(): never {
-  throw new DownloadError('bad-file');
-}
-
-/** For a step that has no network in it. */
-function onDisk<Result>(step: Promise<Result>): Promise<Result> {
-  return step.catch(() => Promise.reject(new DownloadError('storage')));
 }

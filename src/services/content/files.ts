@@ -1,6 +1,8 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
+import { downloadInPieces, PIECE_ENDING } from './downloadInPieces';
 import type { FileStore } from './fileStore';
+import { tailOf } from './resume';
 
 /** Worked out on each use, since the document folder moves when the app is updated. */
 function directory(...folder: string[]): Directory {
@@ -12,32 +14,17 @@ function made(folder: Directory): Directory {
   return folder;
 }
 
-let transfers = 0;
-
 export const files: FileStore = {
-  async download(url, folder, name, { signal, onProgress }) {
-    if (signal.aborted) throw new Error('The download was stopped.');
-    // A name of its own, because Android may write to it even after it was cancelled.
-    const part = new File(made(directory(folder)), `${++transfers}.part`);
-    const task = File.createDownloadTask(url, part, {
-      signal,
-      // A background transfer would go on over mobile data.
-      sessionType: 'foreground',
-      // iOS sends any cookie that a host has set, unless the request has this header already.
-      headers: { Cookie: '' },
-      onProgress: ({ bytesWritten, totalBytes }) => onProgress(bytesWritten, totalBytes),
-    });
-    try {
-      // On Android a cancelled download may never settle.
-      await new Promise((resolve, reject) => {
-        signal.addEventListener('abort', () => reject(new Error('The download was stopped.')));
-        task.downloadAsync().then(resolve, reject);
-      });
-    } catch (error) {
-      if (part.exists) part.delete();
-      throw error;
-    }
-    await part.move(new File(directory(folder), name), { overwrite: true });
+  async download(url, folder, name, transfer) {
+    const file = new File(made(directory(folder)), name);
+    await downloadInPieces({ url, file, tail: () => tailOf(files, folder, name) }, transfer);
+  },
+
+  async claim(folder, _signal, task) {
+    // The only other writer was a launch that was killed, and may have left a piece.
+    const left = directory(folder).exists ? directory(folder).list() : [];
+    for (const entry of left) if (entry.name.endsWith(PIECE_ENDING)) entry.delete();
+    return task();
   },
 
   writeText: async (folder, name, text) => new File(made(directory(folder)), name).write(text),
@@ -65,8 +52,8 @@ export const files: FileStore = {
       .filter((entry) => entry instanceof Directory)
       .map(({ name }) => name),
 
-  async remove(folder) {
-    const unwanted = directory(folder);
+  async remove(folder, name) {
+    const unwanted = name === undefined ? directory(folder) : new File(directory(folder), name);
     if (unwanted.exists) unwanted.delete();
   },
 

@@ -51,6 +51,10 @@ export function hasCopy(item: ContentItem): item is ReadyItem {
   return item.localPath !== null && item.copy !== null;
 }
 
+export function isPending({ status }: ContentItem): boolean {
+  return status === 'queued' || status === 'downloading';
+}
+
 export function newestFirst(a: CatalogItem, b: CatalogItem): number {
   return Date.parse(b.publishedAt) - Date.parse(a.publishedAt) || (a.id < b.id ? -1 : 1);
 }

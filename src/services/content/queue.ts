@@ -1,133 +1,214 @@
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
-import { type Failure, failureOf } from './failure';
+import { urlOf } from './address';
+import { CATALOG_PATH } from './catalog';
+import { type Failure, failureOf, isRefusal } from './failure';
 import { fetchItem } from './fetchItem';
 import type { FileStore } from './fileStore';
-import { type ContentItem, folderOf, wanted } from './item';
-import { copyOf, type SavedFile } from './record';
+import { type ContentItem, folderOf, isPending, wanted } from './item';
+import { copyOf } from './record';
+import { isServed } from './request';
+import { type Backoff, createBackoff, type RetryPolicy } from './retryPolicy';
 import type { Shelf } from './shelf';
 
-export type Patience = {
-  /** The wait before each retry. */
-  readonly backoffMs: readonly number[];
-  readonly stallMs: number;
-};
-
-type QueueOptions = Patience & {
+type QueueOptions = {
   readonly shelf: Shelf;
   readonly files: FileStore;
   readonly baseUrl: string;
+  readonly retry: RetryPolicy;
   /** Whether the connection and the parent's choice allow this item now. */
   readonly allows: (item: ContentItem) => boolean;
   readonly isInFront: () => boolean;
   readonly refreshNetwork: () => Promise<void>;
 };
 
+type Hook<State> = UseBoundStore<Omit<StoreApi<State>, 'setState'>>;
+
 export type Queue = {
   /** How far the one running download is, from 0 to 1. It is never saved. */
-  readonly useProgress: UseBoundStore<Omit<StoreApi<number>, 'setState'>>;
+  readonly useProgress: Hook<number>;
+  /** True from a failure of the host as a whole until it next sends something. */
+  readonly useHostDown: Hook<boolean>;
   /** Stops what may no longer run, and starts what may. */
   readonly review: () => void;
-  /** The connection changed or the app left the front, so a failure of the running download is not the host's. */
-  readonly excuse: () => void;
+  /** Reviews, and waits no longer for a host that was down. */
+  readonly tryNow: () => void;
+  /** The connection changed or the app left the front, so a failure of the running download spends no retry. */
+  readonly noteInterruption: () => void;
+  /** Takes charge of the folder that an earlier launch began for this item. */
+  readonly adopt: (item: ContentItem) => void;
 };
 
 /** What is remembered of an item between its attempts. */
-type Effort = {
+type RetryState = {
   readonly id: string;
-  readonly saved: Map<string, SavedFile>;
+  readonly backoff: Backoff;
+  /** Failed transfers since it last made progress. */
   failures: number;
-  rest?: ReturnType<typeof setTimeout>;
+  /** Files that arrived damaged. Progress does not clear these, since each one took progress to arrive. */
+  badFiles: number;
+  /** The number of its last attempt among all items' attempts, or 0. */
+  lastAttempt: number;
+  /** How many turns it may take at once. It doubles when a turn is lost, so that a file that cannot resume still ends. */
+  turns: number;
 };
 
-type Run = { readonly item: ContentItem; readonly controller: AbortController; excused: boolean };
+type Attempt = {
+  readonly item: ContentItem;
+  readonly state: RetryState;
+  readonly controller: AbortController;
+  interrupted: boolean;
+  progressed: boolean;
+};
 
 /** Trying again cannot mend these. */
 const FINAL: readonly Failure[] = ['storage', 'too-large'];
 
-/** Downloads one item at a time: pictures and books before videos, and the newest first. */
+/** When this many items fail one after another the host counts as down, even if it still gives its catalog. */
+const FAILURES_IN_A_ROW = 3;
+
+/** Downloads one item at a time, in turns. Of those that have had none: pictures and books before videos, newest first. */
 export function createQueue(options: QueueOptions): Queue {
-  const { shelf, files, baseUrl, stallMs, backoffMs, allows } = options;
+  const { shelf, files, baseUrl, retry, allows } = options;
   const useProgress = create<number>(() => 0);
+  const useHostDown = create<boolean>(() => false);
+  const hostBackoff = createBackoff(retry.hostWaitsMs, review);
   /** By folder. */
-  const efforts = new Map<string, Effort>();
-  let run: Run | undefined;
+  const states = new Map<string, RetryState>();
+  let running: Attempt | undefined;
+  let attempts = 0;
+  let failuresInARow = 0;
+
+  function stateOf(item: ContentItem): RetryState {
+    const state = states.get(folderOf(item)) ?? {
+      ...{ id: item.id, failures: 0, badFiles: 0, lastAttempt: 0, turns: 1 },
+      backoff: createBackoff(retry.itemWaitsMs, review),
+    };
+    states.set(folderOf(item), state);
+    return state;
+  }
 
   /** The item, if that folder is still what it is waiting for. */
   function awaiting(id: string, folder: string): ContentItem | undefined {
     const item = shelf.find(id);
-    const pending = item?.status === 'queued' || item?.status === 'downloading';
-    return pending && folderOf(item) === folder ? item : undefined;
+    return item && isPending(item) && folderOf(item) === folder ? item : undefined;
   }
 
-  function abandon(folder: string): void {
-    clearTimeout(efforts.get(folder)?.rest);
-    efforts.delete(folder);
-    void shelf.remove(folder);
+  function abandon(folder: string, { id, backoff }: RetryState): void {
+    backoff.reset();
+    states.delete(folder);
+    // Another tab may have finished it.
+    if (shelf.find(id)?.localPath !== folder) void shelf.remove(folder);
   }
 
   function next(): ContentItem | undefined {
-    const isDue = (item: ContentItem): boolean =>
-      item.status === 'queued' && allows(item) && efforts.get(folderOf(item))?.rest === undefined;
-    const items = shelf.use.getState();
-    return items.find((item) => item.kind !== 'video' && isDue(item)) ?? items.find(isDue);
+    let best: { item: ContentItem; rank: number } | undefined;
+    for (const item of shelf.use.getState()) {
+      if (item.status !== 'queued' || !allows(item)) continue;
+      const state = states.get(folderOf(item));
+      if (state?.backoff.isWaiting()) continue;
+      const rank = 2 * (state?.lastAttempt ?? 0) + Number(item.kind === 'video');
+      if (rank === 0) return item;
+      if (!best || rank < best.rank) best = { item, rank };
+    }
+    return best?.item;
   }
 
-  function onFailure(item: ContentItem, effort: Effort, failure: Failure, excused: boolean): void {
-    const final = FINAL.includes(failure);
-    if (excused && !final) return shelf.change(item.id, wanted);
-    const wait = final ? undefined : backoffMs[effort.failures++];
-    if (wait === undefined) return shelf.change(item.id, (now) => ({ ...now, status: 'failed', failure }));
-    shelf.change(item.id, wanted);
-    effort.rest = setTimeout(() => {
-      effort.rest = undefined;
-      review();
-    }, wait);
+  function onHostWorks(): void {
+    failuresInARow = 0;
+    hostBackoff.reset();
+    useHostDown.setState(false, true);
   }
 
-  async function attempt(current: Run): Promise<void> {
-    const { item, controller } = current;
-    const { signal } = controller;
+  function onHostDown(): void {
+    hostBackoff.wait();
+    useHostDown.setState(true, true);
+  }
+
+  /** An item that is left pending goes back into the queue when its attempt ends. */
+  async function onFailure(attempt: Attempt, error: unknown): Promise<void> {
+    const { item, state } = attempt;
+    const failure = failureOf(error);
+    if (!FINAL.includes(failure)) {
+      await options.refreshNetwork();
+      if (attempt.interrupted || attempt.controller.signal.aborted || !allows(item)) return;
+      if (failure === 'transfer') {
+        if (attempt.progressed) return state.backoff.wait();
+        if (!(await isServed(urlOf(baseUrl, CATALOG_PATH), retry.stallMs))) return onHostDown();
+        const counts = state.failures === 0 && !isRefusal(error);
+        if (counts && ++failuresInARow >= FAILURES_IN_A_ROW) onHostDown();
+      }
+      state[failure === 'transfer' ? 'failures' : 'badFiles']++;
+      if (state.failures + state.badFiles <= retry.itemWaitsMs.length) return state.backoff.wait();
+    }
+    if (awaiting(item.id, folderOf(item)))
+      shelf.change(item.id, (now) => ({ ...now, status: 'failed', failure }));
+  }
+
+  /** Stops the attempt when its turn is over and another item waits. Gives back the function that stops watching. */
+  function watchTurn(attempt: Attempt): () => void {
+    let turnsTaken = 0;
+    const timer = setInterval(() => {
+      if (++turnsTaken < attempt.state.turns || !options.isInFront() || !next()) return;
+      if (!attempt.progressed) attempt.state.turns *= 2;
+      attempt.controller.abort();
+    }, retry.turnMs);
+    return () => clearInterval(timer);
+  }
+
+  async function run(attempt: Attempt): Promise<void> {
+    const { item, state, controller } = attempt;
     const folder = folderOf(item);
-    const earlier = efforts.get(folder);
-    const effort = earlier ?? { id: item.id, saved: new Map(), failures: 0 };
-    efforts.set(folder, effort);
+    state.lastAttempt = ++attempts;
     useProgress.setState(0, true);
     shelf.change(item.id, (now) => ({ ...now, status: 'downloading' }));
     // In whole percents, and short of the end, since the size is an estimate.
     const onBytes = (bytes: number): void =>
       useProgress.setState(Math.min(99, Math.floor((100 * bytes) / (item.sizeBytes || 1))) / 100, true);
+    function onResumed(): void {
+      attempt.progressed = true;
+      state.failures = 0;
+      state.backoff.reset();
+      onHostWorks();
+    }
     try {
-      if (!earlier) await shelf.remove(folder);
-      const record = await fetchItem(item, { files, baseUrl, stallMs, signal, saved: effort.saved, onBytes });
+      await shelf.removalsDone();
+      const fetching = {
+        files,
+        baseUrl,
+        stallMs: retry.stallMs,
+        signal: controller.signal,
+        onBytes,
+        onResumed,
+      };
+      const record = await fetchItem(item, fetching).finally(watchTurn(attempt));
+      onHostWorks();
       const now = awaiting(item.id, folder);
       if (!now) return;
-      efforts.delete(folder);
+      states.delete(folder);
       shelf.change(item.id, () => wanted({ ...now, localPath: folder, copy: copyOf(record) }));
       if (now.localPath) shelf.retire(now.localPath);
     } catch (error) {
-      await options.refreshNetwork();
-      const excused = current.excused || signal.aborted || !allows(item);
-      if (awaiting(item.id, folder)) onFailure(item, effort, failureOf(error), excused);
+      await onFailure(attempt, error);
     }
   }
 
   function review(): void {
-    const running = run && folderOf(run.item);
-    for (const [folder, { id }] of efforts) if (folder !== running && !awaiting(id, folder)) abandon(folder);
-    if (run) {
-      const item = awaiting(run.item.id, folderOf(run.item));
-      if (!item || !allows(item)) run.controller.abort();
+    for (const [folder, state] of states)
+      if (state !== running?.state && !awaiting(state.id, folder)) abandon(folder, state);
+    if (running) {
+      const item = awaiting(running.item.id, folderOf(running.item));
+      if (!item || !allows(item)) running.controller.abort();
       // A new catalog puts everything unfinished back in the queue.
       else if (item.status === 'queued') shelf.change(item.id, (now) => ({ ...now, status: 'downloading' }));
       return;
     }
-    const item = options.isInFront() ? next() : undefined;
+    const item = options.isInFront() && !hostBackoff.isWaiting() ? next() : undefined;
     if (!item) return shelf.saveNow();
-    run = { item, controller: new AbortController(), excused: false };
-    void attempt(run).finally(() => {
-      run = undefined;
-      // A listener may have asked for a review between the attempt's last change and here.
+    const controller = new AbortController();
+    running = { item, state: stateOf(item), controller, interrupted: false, progressed: false };
+    void run(running).finally(() => {
+      running = undefined;
       if (shelf.find(item.id)?.status === 'downloading') shelf.change(item.id, wanted);
       review();
     });
@@ -135,9 +216,15 @@ export function createQueue(options: QueueOptions): Queue {
 
   return {
     useProgress,
+    useHostDown,
     review,
-    excuse() {
-      if (run) run.excused = true;
+    tryNow() {
+      onHostWorks();
+      review();
     },
+    noteInterruption() {
+      if (running) running.interrupted = true;
+    },
+    adopt: stateOf,
   };
 }

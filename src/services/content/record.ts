@@ -9,10 +9,12 @@ const RECORD_NAME = 'item.json';
 
 const Pages = v.array(BookPageSchema);
 
+export const SavedFileSchema = v.object({ path: v.string(), name: v.string(), bytes: v.number() });
+
 /** Written into an item's folder last of all. A folder with one is whole, and says what it is without the saved list. */
 const RecordSchema = v.object({
   item: CatalogItemSchema,
-  files: v.array(v.object({ path: v.string(), name: v.string(), bytes: v.number() })),
+  files: v.array(SavedFileSchema),
   pages: v.object({ tr: Pages, en: Pages }),
 });
 
@@ -48,7 +50,6 @@ export function writeRecord(files: FileStore, folder: string, record: FolderReco
 
 /** `null` when the folder is not whole. Rejects when the disk could not be read, which says nothing of the folder. */
 export async function readWholeRecord(files: FileStore, folder: string): Promise<FolderRecord | null> {
-  if ((await files.size(folder, RECORD_NAME)) === 0) return null;
   const text = await readText(files, folder, RECORD_NAME);
   const record = v.safeParse(v.pipe(v.string(), v.parseJson(), RecordSchema), text);
   return record.success && (await holdsAll(files, folder, record.output)) ? record.output : null;

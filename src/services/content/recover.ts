@@ -1,11 +1,13 @@
 import type { FileStore } from './fileStore';
-import { type ContentItem, folderOf, hasCopy, newItem, wanted } from './item';
+import { type ContentItem, folderOf, hasCopy, isPending, newItem, wanted } from './item';
 import { copyOf, readWholeRecord } from './record';
 
 export type Recovery = {
   readonly items: ContentItem[];
   /** Folders that nothing needs. */
   readonly strays: string[];
+  /** The items whose folder is begun. */
+  readonly unfinished: ContentItem[];
   /** The saved list lacked a whole item, so it may lack others too. */
   readonly damaged: boolean;
 };
@@ -22,13 +24,17 @@ export async function recover(saved: readonly ContentItem[], files: FileStore): 
   }
 
   const strays: string[] = [];
+  const unfinished: ContentItem[] = [];
+  const pending = new Map([...items.values()].filter(isPending).map((item) => [folderOf(item), item]));
   const unknown = new Set<string>();
   for (const folder of folders) {
     const record = await readWholeRecord(files, folder).catch(() => undefined);
     // A folder that could not be read may be whole, so it waits for another launch.
     if (record === undefined) continue;
     if (record === null || folderOf(record.item) !== folder) {
-      strays.push(folder);
+      const awaited = pending.get(folder);
+      if (awaited) unfinished.push(awaited);
+      else strays.push(folder);
       continue;
     }
     const { id, version } = record.item;
@@ -42,5 +48,5 @@ export async function recover(saved: readonly ContentItem[], files: FileStore): 
     if (known?.localPath) strays.push(known.localPath);
     items.set(id, wanted({ ...item, localPath: folder, copy: copyOf(record) }));
   }
-  return { items: [...items.values()], strays, damaged: unknown.size > 0 };
+  return { items: [...items.values()], strays, unfinished, damaged: unknown.size > 0 };
 }

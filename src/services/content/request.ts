@@ -11,7 +11,7 @@ const ANONYMOUS: RequestInit = {
 
 const PIECE_BYTES = 512 * 1024;
 
-type Chunk = Uint8Array<ArrayBuffer>;
+export type Chunk = Uint8Array<ArrayBuffer>;
 
 /** Reads into one buffer again and again: a new one for each piece piles up faster than a browser frees them. */
 function readerOf(body: ReadableStream<Chunk>): () => Promise<ReadableStreamReadResult<Chunk>> {
@@ -31,22 +31,34 @@ function readerOf(body: ReadableStream<Chunk>): () => Promise<ReadableStreamRead
   };
 }
 
-/** Hands over an answer piece by piece, and reads no further until each piece is taken. */
-export async function streamFrom(
-  url: string,
-  { signal, onProgress }: Transfer,
-  take: (chunk: Chunk) => unknown,
-): Promise<void> {
-  const response = await fetch(url, { ...ANONYMOUS, signal });
-  if (response.status !== 200 || !response.body) throw new DownloadError('transfer');
-  const total = Number(response.headers.get('content-length'));
-  const read = readerOf(response.body);
-  let bytes = 0;
-  onProgress(bytes, total);
-  for (let piece = await read(); !piece.done; piece = await read()) {
-    await take(piece.value);
-    onProgress((bytes += piece.value.length), total);
+export type Answer = {
+  readonly status: number;
+  readonly headers: Headers;
+  /** 0 when the host does not say. */
+  readonly length: number;
+  /** The next piece, which holds until the next call, or `undefined` at the end. */
+  readonly read: () => Promise<Chunk | undefined>;
+  readonly close: () => void;
+};
+
+/** One GET, of the whole file or of a range such as `100-`. Rejects on any other answer but "no such range". */
+export async function ask(url: string, signal: AbortSignal, range?: string): Promise<Answer> {
+  const controller = new AbortController();
+  const close = (): void => controller.abort();
+  signal.addEventListener('abort', close);
+  if (signal.aborted) close();
+  const { status, headers, body } = await fetch(url, {
+    ...ANONYMOUS,
+    ...(range && { headers: { Range: `bytes=${range}` } }),
+    signal: controller.signal,
+  });
+  if (!body || !(range ? [200, 206, 416] : [200]).includes(status)) {
+    close();
+    throw new Error(`The host answered HTTP ${status}.`);
   }
+  const next = readerOf(body);
+  const read = (): Promise<Chunk | undefined> => next().then(({ done, value }) => (done ? undefined : value));
+  return { status, headers, length: Number(headers.get('content-length')), read, close };
 }
 
 export type Watch = {
@@ -95,8 +107,24 @@ export async function fetchText(url: string, mostBytes: number, stallMs: number)
   const onProgress = (bytes: number, total: number): void => {
     if (Math.max(bytes, total) > mostBytes) throw new DownloadError('too-large');
   };
-  await watched({ stallMs, onProgress }, (transfer) =>
-    streamFrom(url, transfer, (chunk) => (text += decoder.decode(chunk, { stream: true }))),
-  );
+  await watched({ stallMs, onProgress }, async (transfer) => {
+    const { length, read } = await ask(url, transfer.signal);
+    let bytes = 0;
+    transfer.onProgress(bytes, length);
+    for (let chunk = await read(); chunk; chunk = await read()) {
+      text += decoder.decode(chunk, { stream: true });
+      transfer.onProgress((bytes += chunk.length), length);
+    }
+  });
   return text;
+}
+
+/** Whether the host begins to send this file. The rest is not waited for. */
+export function isServed(url: string, stallMs: number): Promise<boolean> {
+  return watched({ stallMs, onProgress: () => undefined }, async ({ signal }) =>
+    (await ask(url, signal)).close(),
+  ).then(
+    () => true,
+    () => false,
+  );
 }

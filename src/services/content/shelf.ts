@@ -2,7 +2,7 @@ import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
 import type { FileStore } from './fileStore';
 import { type ContentItem, folderOf, newestFirst } from './item';
-import type { SavedList } from './savedList';
+import type { Changes, SavedList } from './savedList';
 
 /** A finished download is found again by its folder's record, so the list need not be written for each one. */
 const SAVE_AFTER_MS = 2000;
@@ -14,9 +14,12 @@ export type Shelf = {
   readonly find: (id: string) => ContentItem | undefined;
   readonly replaceAll: (items: readonly ContentItem[]) => void;
   readonly change: (id: string, change: (item: ContentItem) => ContentItem) => void;
+  /** Takes in what another tab has saved. */
+  readonly apply: (changes: Changes) => void;
   readonly saveNow: () => void;
   /** Removals run in turn and never reject. What could not be removed is a stray at the next launch. */
   readonly remove: (folder: string) => Promise<void>;
+  readonly removalsDone: () => Promise<void>;
   /** Removes an old version's folder, once no screen is showing it. */
   readonly retire: (folder: string) => void;
   /** Gives back the function that lets go. */
@@ -34,7 +37,13 @@ export function createShelf(list: SavedList, files: FileStore): Shelf {
   function saveNow(): void {
     clearTimeout(saving);
     saving = undefined;
-    list.save(use.getState());
+    list.save(use.getState);
+  }
+
+  function show(items: readonly ContentItem[]): void {
+    const sorted = [...items].sort(newestFirst);
+    places = new Map(sorted.map(({ id }, place) => [id, place]));
+    use.setState(sorted, true);
   }
 
   function remove(folder: string): Promise<void> {
@@ -50,13 +59,16 @@ export function createShelf(list: SavedList, files: FileStore): Shelf {
     use,
     saveNow,
     remove,
+    removalsDone: () => removals,
     retire,
     find: (id) => use.getState()[places.get(id) ?? -1],
     replaceAll(items) {
-      const sorted = [...items].sort(newestFirst);
-      places = new Map(sorted.map(({ id }, place) => [id, place]));
-      use.setState(sorted, true);
+      show(items);
       saveNow();
+    },
+    apply(changes) {
+      const others = use.getState().filter(({ id }) => !changes.has(id));
+      if (changes.size > 0) show([...others, ...changes.values()].filter((item) => item !== null));
     },
     change(id, change) {
       const items = use.getState().slice();

@@ -17,6 +17,10 @@ import { createSavedList } from '../savedList';
 
 export type Connection = 'wifi' | 'cellular' | 'offline';
 
+type Changes = Partial<Omit<Surroundings, 'retry'>> & { retry?: Partial<Surroundings['retry']> };
+
+const QUICK_RETRIES = { itemWaitsMs: [5, 10, 20], hostWaitsMs: [5, 10, 20], stallMs: 10_000, turnMs: 10_000 };
+
 const SettingsSchema = v.object({
   wifiOnlyVideos: v.fallback(v.boolean(), true),
   lastCatalogCheck: v.fallback(v.nullable(v.string()), null),
@@ -48,13 +52,13 @@ function isAtRest(library: Library) {
 }
 
 /** Starts the content service on whatever the disk and the saved stores hold. */
-export async function launch(connection: Connection = 'wifi', changes: Partial<Surroundings> = {}) {
+export async function launch(connection: Connection = 'wifi', changes: Changes = {}) {
   const network = createStore<Connection>(() => connection);
   const foreground = createStore<boolean>(() => true);
   const settings = createSavedStore({ name: 'settings', schema: SettingsSchema });
   const library = createLibrary({
     ...{ baseUrl: world.host.url, files, list: createSavedList(), settings, foreground },
-    ...{ now: () => world.now, backoffMs: [5, 10, 20], stallMs: 10_000 },
+    now: () => world.now,
     network: {
       isOnline: () => network.getState() !== 'offline',
       isWifi: () => network.getState() === 'wifi',
@@ -62,6 +66,7 @@ export async function launch(connection: Connection = 'wifi', changes: Partial<S
       watch: (onChange) => void network.subscribe(onChange),
     },
     ...changes,
+    retry: { ...QUICK_RETRIES, ...changes.retry },
   });
   const item = (id: string) => library.useItems.getState().find((each) => each.id === id);
   const connect = (next: Connection) => network.setState(next, true);

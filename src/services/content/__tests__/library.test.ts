@@ -7,7 +7,7 @@ import { phone } from '../../../../jest/fakeFileSystem';
 import { LIMITS } from '../catalog';
 import { files } from '../files';
 import { openFolder } from '../playable';
-import { foldersOnDisk, launch, onFreshPhone, pause, stocked, until, world } from './device';
+import { foldersOnDisk, launch, onFreshPhone, stocked, until, world } from './device';
 
 jest.mock('expo-modules-core', () => jest.requireActual('../../../../jest/fakeFileSystem'));
 
@@ -68,7 +68,7 @@ describe.each(['android', 'ios'] as const)('files on %s', (system) => {
   it.each(['stall', 'silent'] as const)('gives up on a host that goes %s, and tries again', async (fault) => {
     world.host.publish([film()]);
     world.host.fail('film/1/tr.mp4', fault, 1);
-    await (await launch('wifi', { stallMs: 300 })).reaches('film', 'ready');
+    await (await launch('wifi', { retry: { stallMs: 300 } })).reaches('film', 'ready');
     expect(world.host.timesAsked('film/1/tr.mp4')).toBeGreaterThan(1);
   });
 
@@ -89,9 +89,11 @@ describe('the queue', () => {
     const waits = jest.spyOn(globalThis, 'setTimeout');
     world.host.publish([film()]);
     world.host.fail('film/1/tr.mp4', 'error-500', 3);
-    const backoffMs = [11, 22, 44];
-    await (await launch('wifi', { backoffMs })).reaches('film', 'ready');
-    expect(waits.mock.calls.map(([, ms]) => ms!).filter((ms) => backoffMs.includes(ms))).toEqual(backoffMs);
+    const itemWaitsMs = [11, 22, 44];
+    await (await launch('wifi', { retry: { itemWaitsMs } })).reaches('film', 'ready');
+    expect(waits.mock.calls.map(([, ms]) => ms!).filter((ms) => itemWaitsMs.includes(ms))).toEqual(
+      itemWaitsMs,
+    );
     waits.mockRestore();
   });
 
@@ -140,7 +142,7 @@ describe('the queue', () => {
 
   it.each(['cellular', 'offline'] as const)('spends no retries on going %s in mid-download', async (lost) => {
     world.host.publish([film()]);
-    world.host.fail('film/1/tr.mp4', 'stall', 6);
+    world.host.fail('film/1/tr.mp4', 'silent', 6);
     const app = await launch();
     for (let round = 1; round <= 6; round++) {
       await until(() => world.host.timesAsked('film/1/tr.mp4') === round);
@@ -153,8 +155,8 @@ describe('the queue', () => {
 
   it('does not blame the host for a download that died in the background', async () => {
     world.host.publish([film()]);
-    world.host.fail('film/1/tr.mp4', 'stall', 1);
-    const app = await launch('wifi', { backoffMs: [], stallMs: 1000 });
+    world.host.fail('film/1/tr.mp4', 'silent', 1);
+    const app = await launch('wifi', { retry: { itemWaitsMs: [], stallMs: 1000 } });
     await until(() => world.host.timesAsked('film/1/tr.mp4') === 1);
     app.foreground.setState(false, true);
     await app.reaches('film', 'queued');
@@ -206,13 +208,25 @@ describe('the catalog', () => {
     expect([app.item('film')!.status, world.host.requests.length]).toEqual(['queued', 1]);
   });
 
-  it('is tried three more times when the host fails', async () => {
+  it('is tried again, ever more slowly, until the host is back', async () => {
+    const waits = jest.spyOn(globalThis, 'setTimeout');
     world.host.publish([photo()]);
-    world.host.fail('catalog.json', 'error-500');
+    world.host.fail('catalog.json', 'error-500', 6);
+    const hostWaitsMs = [11, 22, 44];
+    await (await launch('wifi', { retry: { hostWaitsMs } })).reaches('photo', 'ready');
+    const waited = waits.mock.calls.map(([, ms]) => ms!).filter((ms) => hostWaitsMs.includes(ms));
+    expect(waited).toEqual([11, 22, 44, 44, 44, 44]);
+    waits.mockRestore();
+  });
+
+  it('keeps an item whose entry it cannot read as it was, and remembers how many there were', async () => {
+    const first = await downloaded(photo({ id: 'yağmur' }), film());
+    world.host.publish([photo({ id: 'yağmur', version: 'two' }), film(), null!]);
+    await first.library.check();
+    await first.close();
     const app = await launch();
-    await until(() => world.host.timesAsked('catalog.json') === 4);
-    await pause(100);
-    expect([world.host.requests.length, app.settings.use.getState().lastCatalogCheck]).toEqual([4, null]);
+    expect(app.item('yağmur')).toMatchObject({ status: 'ready', listed: true });
+    expect(app.library.useCatalogNotes.getState().unreadableEntries).toBe(2);
   });
 
   it.each(['<html>', '{"version":2}', ' '.repeat(LIMITS.catalogBytes + 1)])(
@@ -272,7 +286,7 @@ describe('the catalog', () => {
 
   it('never brings back what a parent deleted, until they ask', async () => {
     const first = await downloaded(film());
-    await first.library.remove('film');
+    await first.library.remove(['film']);
     await first.close();
     const app = await launch();
     for (const items of [[], [film({ version: 2 })]]) {
@@ -289,7 +303,7 @@ describe('the catalog', () => {
     world.host.fail('film/1/en.mp4', 'stall');
     const app = await launch();
     await until(() => world.host.timesAsked('film/1/en.mp4') === 1);
-    await app.library.remove('film');
+    await app.library.remove(['film']);
     await until(() => foldersOnDisk().length === 0);
     expect(app.item('film')!.status).toBe('available');
   });

@@ -120,7 +120,8 @@ describe('a damaged list', () => {
     const items = Array.from({ length: LIMITS.items }, (_, index) => ({ ...entry, id: `picture-${index}` }));
     const list = createSavedList();
     await list.load();
-    list.save([...items.slice(100), ...items.slice(0, 100).map(deleted)]);
+    const all = [...items.slice(100), ...items.slice(0, 100).map(deleted)];
+    list.save(() => all);
     const rows = listKeys().map((key) => storage.__INTERNAL_MOCK_STORAGE__[key]!);
     expect(rows.join('').length).toBeLessThan(2_500_000);
     const kept = await createSavedList().load();

@@ -1,6 +1,6 @@
 // What every FileStore must do. Jest runs it over the phone's store, and Playwright over the browser's.
 import type { FakeHost } from '../../../../scripts/lib/fakeHost';
-import { type FileStore, readText, type Transfer } from '../fileStore';
+import { type FileStore, readText, type Resumable } from '../fileStore';
 
 type Clause = { run: (files: FileStore, host: string) => Promise<unknown>; gives: unknown };
 
@@ -9,14 +9,14 @@ const SIZE = 300_000;
 export function prepareHost(host: FakeHost) {
   const body = Buffer.from(Array.from({ length: SIZE }, (_, at) => at % 251));
   host.files.set('good', body);
-  for (const fault of ['slow', 'error-500', 'drop', 'stall', 'silent'] as const) {
+  for (const fault of ['slow', 'error-500', 'stall', 'silent'] as const) {
     host.files.set(fault, body);
     host.fail(fault, fault);
   }
 }
 
-function transfer(onProgress: Transfer['onProgress'] = () => {}, { signal } = new AbortController()) {
-  return { signal, onProgress };
+function transfer(onProgress: Resumable['onProgress'] = () => {}, { signal } = new AbortController()) {
+  return { signal, onProgress, fingerprint: null, onFingerprint: async () => {}, onResumed() {} };
 }
 
 async function outcome(files: FileStore, download: Promise<void>) {
@@ -51,29 +51,25 @@ export const CONTRACT: Record<string, Clause> = {
     },
     gives: [['a.v1'], SIZE, [250, 0, 1], [(SIZE - 1) % 251]],
   },
-  'reports progress, and hides the file until it is whole': {
+  'reports progress': {
     async run(files, host) {
       const reports: number[][] = [];
-      let early: Promise<number> | undefined;
-      const note = (bytes: number, total: number) => {
-        reports.push([bytes, total]);
-        if (bytes > 0) early ??= files.size('a', 'file');
-      };
+      const note = (bytes: number, total: number) => void reports.push([bytes, total]);
       await files.download(`${host}/slow`, 'a', 'file', transfer(note));
-      return [reports.some(([bytes]) => bytes! > 0 && bytes! < SIZE), reports.at(-1), await early];
+      return [reports.some(([bytes]) => bytes! > 0 && bytes! < SIZE), reports.at(-1)];
     },
-    gives: [true, [SIZE, SIZE], 0],
+    gives: [true, [SIZE, SIZE]],
   },
   'keeps nothing of a 500': failure('error-500'),
   'keeps nothing of a 404': failure('missing'),
-  'keeps nothing of a dropped connection': failure('drop'),
   'stops in the middle of a file': {
-    run(files, host) {
+    async run(files, host) {
       const controller = new AbortController();
       const stopping = transfer((bytes) => bytes > 0 && controller.abort(), controller);
-      return outcome(files, files.download(`${host}/stall`, 'a', 'file', stopping));
+      const [settled, size] = await outcome(files, files.download(`${host}/stall`, 'a', 'file', stopping));
+      return [settled, Number(size) <= SIZE / 2];
     },
-    gives: ['rejected', 0],
+    gives: ['rejected', true],
   },
   'stops while the host says nothing': {
     run(files, host) {
@@ -91,7 +87,7 @@ export const CONTRACT: Record<string, Clause> = {
     },
     gives: ['rejected', 0],
   },
-  'replaces a file, with Turkish letters intact': {
+  'replaces a file that is not the start of this one, with Turkish letters intact': {
     async run(files, host) {
       await files.writeText('a', 'file', 'old');
       await files.download(`${host}/good`, 'a', 'file', transfer());
@@ -109,6 +105,15 @@ export const CONTRACT: Record<string, Clause> = {
       return [new Set(uris).size, uris.every((uri) => /^(file|blob):/.test(uri))];
     },
     gives: [2, true],
+  },
+  'removes one file': {
+    async run(files) {
+      await files.writeText('a', 'file', '1');
+      await files.writeText('a', 'file2', '2');
+      await files.remove('a', 'file');
+      return [await files.size('a', 'file'), await files.size('a', 'file2')];
+    },
+    gives: [0, 1],
   },
   'removes one folder, and does not mind a second time': {
     async run(files) {
