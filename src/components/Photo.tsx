@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { Box } from '@/utils/geometry';
 
+import { reportPhotoError } from './photoErrors';
 import { placeOrFill } from './placeOrFill';
 
 export type PhotoProps = {
@@ -19,6 +20,7 @@ export function Photo({ source, box, fit }: PhotoProps): ReactElement {
       contentFit={fit}
       cachePolicy="memory"
       accessible={false}
+      onError={() => reportPhotoError(source)}
       style={placeOrFill(box)}
     />
   );

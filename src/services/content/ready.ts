@@ -1,6 +1,7 @@
 // What the child's screens use.
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
 
+import { watchPhotoErrors } from '@/components/photoErrors';
 import { useCurrentLanguage } from '@/kit/stores/settings';
 
 import type { Kind } from './catalog';
@@ -38,7 +39,8 @@ export function useReadyItems(kind: Kind): readonly ReadyItem[] {
 
 /**
  * The item's files in the current language, or `undefined` for the moment that they take to open.
- * A newer version does not remove them while they show. An item that cannot be opened leaves `useReadyItems`.
+ * A newer version does not remove them while they show. An item that cannot be opened, or has a picture that cannot be
+ * decoded, leaves `useReadyItems`.
  */
 export function usePlayable(item: ReadyItem | undefined): Playable | undefined {
   const language = useCurrentLanguage();
@@ -59,5 +61,12 @@ export function usePlayable(item: ReadyItem | undefined): Playable | undefined {
     };
   }, [folder, language]);
 
-  return opened?.key === `${folder}/${language}` ? opened.playable : undefined;
+  const playable = opened?.key === `${folder}/${language}` ? opened.playable : undefined;
+  // Before any picture that this render shows can fail.
+  useLayoutEffect(() => {
+    if (!playable || folder === undefined) return;
+    const pictures = [playable.thumb, playable.main, ...playable.pages.map(({ imagePath }) => imagePath)];
+    return watchPhotoErrors((uri) => pictures.includes(uri) && content.reportUnplayable(folder));
+  }, [playable, folder]);
+  return playable;
 }
