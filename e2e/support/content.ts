@@ -10,12 +10,16 @@ import { expect, test as base } from './test';
 
 type Item = Parameters<typeof stock>[2];
 
-export async function openDownloads(app: App) {
+export async function openSettings(app: App) {
   await app.fingers.down('grown-up');
   await expect(app.see('gate-question')).toBeVisible();
   await app.fingers.up();
   await app.wait(1200);
   await app.go(await new Parent(app).rightAnswer(), 'screen-settings');
+}
+
+export async function openDownloads(app: App) {
+  await openSettings(app);
   await app.see('open-downloads').tap();
   await expect(app.see('screen-downloads')).toBeVisible();
   await app.wait(500);
@@ -48,6 +52,12 @@ class Family {
       const items = rows.flatMap((key) => JSON.parse(localStorage[key]).state.items);
       return Object.fromEntries(items.map(({ id, status }) => [id, status]));
     });
+  }
+
+  /** Stocks one English film, and puts these bytes in its place. */
+  publishFilm(film: Buffer) {
+    this.publish({ id: 'rain', kind: 'video', remotePathTr: null, sizeBytes: film.length });
+    this.host.files.set('rain/1/en.mp4', film);
   }
 
   async open(room: 'cinema' | 'window') {

@@ -10,6 +10,7 @@ import { settings, useCurrentLanguage } from '@/kit/stores/settings';
 import { content } from '@/services/content/content';
 import { type ContentItem, titleOf } from '@/services/content/item';
 
+import { DeleteQuestion } from './DeleteQuestion';
 import { sizeText } from './sizeText';
 import { useDownloadsStrings } from './strings';
 
@@ -35,7 +36,14 @@ function useStatusText(item: ContentItem, percent: number): string {
   }
 }
 
-export const ItemRow = memo(function ItemRow({ item }: { readonly item: ContentItem }): ReactElement {
+type ItemRowProps = {
+  readonly item: ContentItem;
+  /** Whether its question before a final deletion is showing. */
+  readonly asking: boolean;
+  readonly onAsk: (item: ContentItem | null) => void;
+};
+
+export const ItemRow = memo(function ItemRow({ item, asking, onAsk }: ItemRowProps): ReactElement {
   const t = useDownloadsStrings();
   const language = useCurrentLanguage();
   const { id, kind, status } = item;
@@ -48,6 +56,7 @@ export const ItemRow = memo(function ItemRow({ item }: { readonly item: ContentI
     sizeText(item.copy?.bytes ?? item.sizeBytes, language),
     useStatusText(item, percent),
   ];
+  const remove = (): void => void content.remove([id]);
   const button = (
     action: 'retry' | 'download' | 'delete',
     testID: string,
@@ -70,12 +79,19 @@ export const ItemRow = memo(function ItemRow({ item }: { readonly item: ContentI
           </View>
         )}
       </View>
-      <Wrap>
-        {status === 'failed' && button('retry', `retry-${id}`, () => content.request([id]))}
-        {status === 'available'
-          ? button('download', `restore-${id}`, () => content.request([id]))
-          : button('delete', `delete-${id}`, () => void content.remove([id]))}
-      </Wrap>
+      {!asking && (
+        <Wrap>
+          {status === 'failed' && button('retry', `retry-${id}`, () => content.request([id]))}
+          {status === 'available'
+            ? button('download', `restore-${id}`, () => content.request([id]))
+            : button('delete', `delete-${id}`, item.listed ? remove : () => onAsk(item))}
+        </Wrap>
+      )}
+      {asking && (
+        <View style={styles.question}>
+          <DeleteQuestion question={t('askFinal', { title })} onDelete={remove} onClose={() => onAsk(null)} />
+        </View>
+      )}
     </View>
   );
 });
@@ -89,6 +105,7 @@ const styles = StyleSheet.create({
     gap: SPACE.s,
   },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 180, gap: SPACE.xs },
+  question: { width: '100%', gap: SPACE.s },
   track: { height: 6, borderRadius: 3, overflow: 'hidden', backgroundColor: COLORS.lip },
   bar: { flex: 1, backgroundColor: FAMILIES.green.deep },
 });

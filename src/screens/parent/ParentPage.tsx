@@ -30,11 +30,13 @@ type ParentPageProps = {
   readonly title: string;
   /** Room for two columns of panels. */
   readonly wide?: boolean;
+  /** Something that the parent is watching. Each change keeps the page open, as a touch does. */
+  readonly activity?: string;
   readonly children: ReactNode;
 };
 
 /** The frame of every page behind the parent question. Its route also belongs in `PARENT_SCREENS`. */
-export function ParentPage({ name, title, wide = false, children }: ParentPageProps): ReactElement {
+export function ParentPage({ name, title, wide = false, activity, children }: ParentPageProps): ReactElement {
   const go = useGo();
   const t = useParentStrings();
   const backLabel = useCornerStrings()('back');
@@ -52,7 +54,7 @@ export function ParentPage({ name, title, wide = false, children }: ParentPagePr
     // A screen reader changes a setting without a touch.
     const stops = [touches.watch(() => onActivity()), settings.use.subscribe(() => onActivity())];
     return () => stops.forEach((stop) => stop());
-  }, [onActivity, showing]);
+  }, [onActivity, showing, activity]);
 
   const column = wide ? styles.wide : styles.narrow;
   return (
