@@ -12,6 +12,7 @@ import { ParentPage } from '../parent/ParentPage';
 import { TodayPanel } from '../parent/TodayPanel';
 import { useGo } from '../routes';
 import { LimitPanel } from './LimitPanel';
+import { OfflineStatus } from './OfflineStatus';
 import { QuestionPanel } from './QuestionPanel';
 import { useSettingsStrings } from './strings';
 import { TodayChanges } from './TodayChanges';
@@ -78,6 +79,7 @@ export function SettingsScreen(): ReactElement {
               label={t('about')}
               onPress={() => go.open('About')}
             />
+            <OfflineStatus />
           </Panel>
           <QuestionPanel />
           <WeekPanel />

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
 import { createSavedStore, type SavedStore } from '@/kit/stores/savedStore';
+import { createBackoff } from '@/utils/backoff';
 
 import { urlOf } from './address';
 import { CATALOG_PATH, LIMITS, parseCatalog } from './catalog';
@@ -12,7 +13,7 @@ import type { NetworkInfo } from './networkInfo';
 import { createQueue, type Queue } from './queue';
 import { recover } from './recover';
 import { fetchText } from './request';
-import { createBackoff, type RetryPolicy } from './retryPolicy';
+import type { RetryPolicy } from './retryPolicy';
 import type { Changes, SavedList } from './savedList';
 import { createShelf, type Shelf } from './shelf';
 

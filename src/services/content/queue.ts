@@ -1,5 +1,7 @@
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
+import { type Backoff, createBackoff } from '@/utils/backoff';
+
 import { urlOf } from './address';
 import { CATALOG_PATH } from './catalog';
 import { type Failure, failureOf, isRefusal } from './failure';
@@ -8,7 +10,7 @@ import type { FileStore } from './fileStore';
 import { type ContentItem, folderOf, isPending, wanted } from './item';
 import { copyOf } from './record';
 import { isServed } from './request';
-import { type Backoff, createBackoff, type RetryPolicy } from './retryPolicy';
+import type { RetryPolicy } from './retryPolicy';
 import type { Shelf } from './shelf';
 
 type QueueOptions = {
