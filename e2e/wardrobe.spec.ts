@@ -133,7 +133,7 @@ test('a drop near the doll is in, and a drop far away is not', async ({ app, par
   expect(await worn(app)).toEqual({ ...FIRST, clothes: 'winter-coat' });
 });
 
-test('an idle child is shown the wand once, and Bobi's question shows in the mirror until it is answered', async ({
+test('an idle child is shown the wand once, and what Bobi wonders shows in the mirror', async ({
   app,
   parent,
   fingers,
