@@ -4,31 +4,30 @@ const SKY = { x: 130, y: 8 };
 const AREAS = { tent: 'screen-tent', tree: 'screen-tree', cinema: 'screen-picture-house' };
 const voices = (sounds: string[]) => sounds.filter((sound) => sound.startsWith('voice/'));
 
-for (const [locale, language, hour, greeting] of [
+for (const [locale, language, hour, light] of [
   ['tr-TR', 'tr', 8, 'morning'],
-  ['en-GB', 'en', 13, 'day'],
-  ['de-DE', 'en', 19, 'evening'],
+  ['de-DE', 'en', 22, 'night'],
 ] as const) {
   test.describe(`on a ${locale} device`, () => {
-    test.use({ locale });
-    test(`the guides give the ${greeting} greeting once, then welcome the child back`, async ({
+    test.use({ locale, timezoneId: 'Europe/Istanbul' });
+    test(`the guides say who they are in the ${light}, and at the next launch greet a friend`, async ({
       app,
       page,
       fingers,
     }) => {
-      await page.clock.setSystemTime(new Date(2027, 0, 6, hour));
+      await page.clock.setSystemTime(new Date(Date.UTC(2027, 0, 6, hour - 3)));
       await app.launch();
       await fingers.tap(SKY);
-      await app.expectToHear(new RegExp(`^voice/${language}/garden-${greeting}`));
+      await app.expectToHear(new RegExp(`^voice/${language}/garden-${light}`));
+      expect(voices(await app.heard())[0]).toBe(`voice/${language}/garden-elaIntroduces`);
       await app.go('hotspot-tent', 'screen-tent');
       await app.go('back', 'screen-garden');
       await app.expectToHear(/garden-back/);
-      expect(voices(await app.heard())).toEqual([
-        `voice/${language}/garden-elaIntroduces`,
-        expect.stringContaining(`garden-${greeting}`),
-        expect.stringContaining('garden-tent'),
-        expect.stringContaining('garden-back'),
-      ]);
+
+      await app.restart();
+      await fingers.tap(SKY);
+      await app.expectToHear(/garden-(winter|\w+Name)/);
+      expect((await app.heard()).join()).not.toContain('elaIntroduces');
     });
   });
 }
@@ -84,60 +83,6 @@ test('two doors at once open one, and a double tap on back goes back once', asyn
   await expect(app.see(/^screen-/)).toHaveAttribute('data-testid', 'screen-picture-house');
 });
 
-test('each plaything answers with its own sound and motion', async ({ app, page, fingers }) => {
-  await app.launch();
-  await fingers.tap(SKY);
-  for (const [prop, sound] of Object.entries({
-    flower: 'bloom',
-    snail: 'peep',
-    bird: 'bird',
-    puddle: 'ripple',
-  })) {
-    const before = await app.see(`prop-${prop}`).screenshot();
-    await fingers.tap(`prop-${prop}`);
-    await page.waitForTimeout(500);
-    expect((await app.see(`prop-${prop}`).screenshot()).equals(before)).toBe(false);
-    await app.expectToHear(new RegExp(`^sounds/${sound}`));
-  }
-});
-
-test('Bobi fetches the ball, tapped or flicked, and brings it back', async ({ app, fingers }) => {
-  await app.launch();
-  const seat = await fingers.locate('guide-dog');
-  const ball = await fingers.locate('prop-ball');
-  const fromSeat = async () => Math.round((await fingers.locate('guide-dog')).x - seat.x);
-  const often = { intervals: [50] };
-
-  await fingers.tap(ball);
-  await expect.poll(fromSeat, often).toBeLessThan(-150);
-  await expect.poll(fromSeat).toBe(0);
-  await expect(app.see('prop-ball').locator('svg')).not.toHaveCount(0);
-
-  await fingers.drag(ball, { x: ball.x + 70, y: ball.y - 10 });
-  await expect.poll(fromSeat, often).toBeGreaterThan(100);
-  await expect.poll(fromSeat).toBe(0);
-});
-
-test('the guides give changing answers, one voice at a time, and stroking rolls Bobi over', async ({
-  app,
-  fingers,
-}) => {
-  await app.launch();
-  await fingers.tap(SKY);
-  await app.expectToHear(/elaIntroduces/);
-  await app.forgetHeard();
-  for (const guide of ['girl', 'girl', 'girl', 'dog', 'dog']) await fingers.tap(`guide-${guide}`);
-  expect(new Set(voices(await app.heard())).size).toBe(5);
-  expect(voices(await app.sounding()).length).toBeLessThanOrEqual(1);
-
-  const { x, y } = await fingers.locate('guide-dog');
-  await fingers.down({ x: x - 25, y });
-  await fingers.move({ x: x + 25, y });
-  await fingers.move({ x: x - 25, y });
-  await fingers.up();
-  expect((await app.heard()).at(-1)).toMatch(/garden-bobi(Tummy|Roll)/);
-});
-
 test('an idle child is invited once, then left in peace', async ({ app, page, fingers }) => {
   await page.clock.install();
   await app.launch();
@@ -158,7 +103,7 @@ test('the sound switch and the background silence the Garden at once, and the sw
   await app.setInBackground(true);
   expect(await app.sounding()).toEqual([]);
   await app.setInBackground(false);
-  await fingers.tap('guide-girl');
+  await fingers.tap('cloud');
   await fingers.tap('sound');
   expect(await app.sounding()).toEqual([]);
 
@@ -181,28 +126,10 @@ test('reduce motion is followed live: nothing travels', async ({ app, page, fing
   await expect.poll(travelling).toBeGreaterThan(0);
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await expect.poll(travelling).toBe(0);
-  for (const thing of ['prop-ball', 'prop-flower', 'prop-bird', 'prop-puddle', 'prop-snail', 'guide-girl']) {
+  for (const thing of ['prop-ball', 'prop-puddle', 'prop-bird', 'cloud', 'prop-snail', 'guide-girl']) {
     await fingers.tap(thing, { ms: 200 });
     expect(await travelling()).toBe(0);
   }
-});
-
-test('under reduce motion Bobi fades from place to place, and is whole again at the end', async ({
-  app,
-  page,
-  fingers,
-}) => {
-  const faintest = () =>
-    app.see('guide-dog').evaluate((dog) => {
-      const holders = [...dog.querySelectorAll(':scope > * > *')];
-      return Math.min(...holders.map((holder) => Number(getComputedStyle(holder).opacity)));
-    });
-  await page.emulateMedia({ reducedMotion: 'reduce' });
-  await app.launch();
-  await fingers.tap('prop-ball');
-  await expect.poll(faintest, { intervals: [20] }).toBeLessThan(0.9);
-  await expect(app.see('prop-ball').locator('svg')).not.toHaveCount(0);
-  expect(await faintest()).toBe(1);
 });
 
 test('the Garden has no words, and survives a resize in mid-play', async ({ app, page, fingers }) => {
@@ -210,7 +137,7 @@ test('the Garden has no words, and survives a resize in mid-play', async ({ app,
   await fingers.tap('prop-ball');
   for (const size of SCREEN_SIZES) {
     await page.setViewportSize(size);
-    for (const thing of await app.see(/^(hotspot|prop)-|^guide-girl/).all())
+    for (const thing of await app.see(/^(hotspot|prop|carry|visitor|guide)-/).all())
       await expect(thing).toBeInViewport({ ratio: 0.99 });
   }
   expect(await app.see('screen-garden').innerText()).not.toMatch(/\p{L}/u);

@@ -1,90 +1,134 @@
 import { TOUCH } from '@/constants/sizes';
-import { BOBI_SHAPE, ELA_SHAPE } from '@/kit/guides/poses';
 import type { Stage } from '@/kit/screen/stageLayout';
-import { type Box, clamp, type Size } from '@/utils/geometry';
+import { type Box, clamp, type Point, type Size } from '@/utils/geometry';
 
+/** The four doors. */
 export const PLACES = ['tree', 'cinema', 'tent', 'sleep'] as const;
 export type Place = (typeof PLACES)[number];
 
-export const PLAYTHINGS = ['bird', 'flower', 'puddle', 'snail'] as const;
-export type Plaything = (typeof PLAYTHINGS)[number];
+/** What can be carried. `toy` is the one that changes with the season. */
+export const TOYS = ['ball', 'can', 'toy'] as const;
+export type Toy = (typeof TOYS)[number];
 
-type Thing = Place | Plaything | 'ball' | 'ela';
+export const PROPS = [
+  'bed',
+  'puddle',
+  'snail',
+  'bird',
+  'visitor',
+  'doll',
+  'drawing',
+  'cloud',
+  'sun',
+] as const;
+export type Prop = (typeof PROPS)[number];
 
-/** Where a thing's feet stand, as parts of the safe area, and how large it is drawn. */
-type Footing = readonly [x: number, y: number, scale: number];
+export const FIXTURES = [...PLACES, ...TOYS, ...PROPS] as const;
+type Fixture = (typeof FIXTURES)[number];
 
-type Composition = Record<Thing | 'sun', Footing> & { readonly horizon: number };
+/** Where a thing's foot stands, as parts of the safe area, and how large it is drawn. */
+type Footing = readonly [x: number, y: number, scale?: number];
 
-const GUIDE_SCALE = 0.47;
+/** The footing of `guides` is the middle of the pair at launch, and their size at the front of the lawn. */
+type Composition = Record<Fixture | 'guides', Footing> & { readonly horizon: number };
+
+const SMALL: Size = { width: TOUCH.control, height: TOUCH.control };
 
 /** In points, on the smallest phone. */
-const SIZES: Record<Thing, Size> = {
-  tent: { width: 144, height: 150 },
-  tree: { width: 172, height: 196 },
-  cinema: { width: 146, height: 140 },
-  sleep: { width: 140, height: 140 },
-  bird: { width: TOUCH.control, height: 84 },
-  flower: { width: 72, height: 90 },
-  puddle: { width: 112, height: TOUCH.control },
-  snail: { width: 92, height: 70 },
-  ball: { width: TOUCH.control, height: TOUCH.control },
-  ela: { width: ELA_SHAPE.width * GUIDE_SCALE, height: ELA_SHAPE.height * GUIDE_SCALE },
+const SIZES: Record<Fixture, Size> = {
+  tent: { width: 116, height: 120 },
+  tree: { width: 142, height: 161 },
+  cinema: { width: 116, height: 111 },
+  sleep: { width: 116, height: 120 },
+  ball: SMALL,
+  can: SMALL,
+  toy: SMALL,
+  bed: { width: 80, height: TOUCH.control },
+  puddle: { width: 88, height: TOUCH.control },
+  snail: SMALL,
+  bird: SMALL,
+  visitor: SMALL,
+  doll: SMALL,
+  drawing: SMALL,
+  cloud: { width: 88, height: TOUCH.control },
+  sun: SMALL,
 };
 
 const PHONE: Composition = {
-  horizon: 0.53,
-  sun: [0.745, 0.115, 0.85],
-  tent: [0.12, 0.69, 1],
-  tree: [0.335, 0.6, 1],
-  bird: [0.525, 0.35, 1],
-  cinema: [0.665, 0.63, 1],
-  sleep: [0.888, 0.69, 1],
-  flower: [0.075, 0.99, 1],
-  puddle: [0.25, 0.99, 1],
-  ela: [0.465, 0.98, 1],
-  ball: [0.745, 0.99, 1],
-  snail: [0.905, 0.99, 1],
+  horizon: 0.46,
+  sun: [0.462, 0.2],
+  cloud: [0.765, 0.188],
+  tent: [0.094, 0.59],
+  tree: [0.298, 0.492],
+  drawing: [0.463, 0.482],
+  bird: [0.567, 0.27],
+  cinema: [0.714, 0.512],
+  sleep: [0.906, 0.59],
+  doll: [0.07, 0.795],
+  bed: [0.07, 1],
+  can: [0.2, 1],
+  snail: [0.318, 1],
+  guides: [0.49, 0.99, 0.385],
+  ball: [0.672, 1],
+  puddle: [0.805, 1],
+  toy: [0.94, 1],
+  visitor: [0.925, 0.795],
 };
 
 const TABLET: Composition = {
-  horizon: 0.43,
-  sun: [0.74, 0.12, 1.15],
-  tent: [0.13, 0.66, 1.08],
-  tree: [0.33, 0.51, 1.12],
-  bird: [0.53, 0.33, 1],
-  cinema: [0.685, 0.5, 1.04],
-  sleep: [0.89, 0.7, 1],
-  flower: [0.08, 0.94, 1],
-  puddle: [0.25, 0.96, 1.05],
-  ela: [0.455, 0.9, 1.12],
-  ball: [0.75, 0.93, 0.9],
-  snail: [0.9, 0.96, 1],
+  horizon: 0.42,
+  sun: [0.462, 0.165],
+  cloud: [0.72, 0.165],
+  tent: [0.095, 0.57, 1.03],
+  tree: [0.3, 0.45],
+  drawing: [0.465, 0.438],
+  bird: [0.568, 0.285],
+  cinema: [0.715, 0.46, 1.02],
+  sleep: [0.905, 0.57, 1.02],
+  doll: [0.075, 0.755],
+  bed: [0.075, 0.94],
+  can: [0.205, 0.985],
+  snail: [0.322, 1],
+  guides: [0.49, 0.85, 0.44],
+  ball: [0.665, 1],
+  puddle: [0.8, 0.975],
+  toy: [0.935, 0.93],
+  visitor: [0.92, 0.755],
 };
 
 const UPRIGHT: Composition = {
-  horizon: 0.335,
-  sun: [0.64, 0.1, 0.85],
-  tree: [0.26, 0.405, 1],
-  bird: [0.555, 0.275, 1],
-  cinema: [0.78, 0.41, 1],
-  tent: [0.215, 0.625, 1],
-  sleep: [0.79, 0.625, 1],
-  ela: [0.36, 0.85, 1],
-  ball: [0.87, 0.85, 1],
-  flower: [0.115, 0.97, 1],
-  puddle: [0.45, 0.98, 1],
-  snail: [0.83, 0.98, 1],
+  horizon: 0.365,
+  sun: [0.34, 0.115],
+  cloud: [0.62, 0.125],
+  tree: [0.205, 0.385],
+  drawing: [0.505, 0.385],
+  bird: [0.53, 0.245],
+  cinema: [0.8, 0.395, 1.1],
+  tent: [0.18, 0.575, 1.05],
+  sleep: [0.82, 0.575, 1.05],
+  doll: [0.11, 0.705],
+  bed: [0.125, 0.85],
+  can: [0.11, 0.985],
+  snail: [0.345, 1],
+  guides: [0.5, 0.83, 0.42],
+  puddle: [0.615, 1],
+  ball: [0.89, 0.985],
+  toy: [0.89, 0.85],
+  visitor: [0.89, 0.705],
 };
 
-export type GardenLayout = Record<Thing | 'bobi' | 'sun', Box> & {
+export type GardenLayout = Record<Fixture, Box> & {
   readonly screen: Size;
   /** Points for each point of the smallest phone. */
   readonly unit: number;
   /** The foot of the fence. */
   readonly horizon: number;
-  /** Where the ball may come to rest: a strip of grass behind the guides and the playthings. */
+  /** The safe area below the fence. */
   readonly lawn: Box;
+  /** Between the two guides' feet, at launch. */
+  readonly meetingPoint: Point;
+  /** Points for each unit of a guide's drawing, at the front of the lawn. */
+  readonly guideScale: number;
 };
 
 export function layOutGarden({ width, height, safe, portrait }: Stage): GardenLayout {
@@ -94,38 +138,37 @@ export function layOutGarden({ width, height, safe, portrait }: Stage): GardenLa
   const squareness = clamp((1.8 - safe.width / safe.height) / 0.4, 0, 1);
   const blend = (read: (composition: Composition) => number): number =>
     portrait ? read(UPRIGHT) : read(PHONE) + (read(TABLET) - read(PHONE)) * squareness;
+  const scaleOf = (name: Fixture | 'guides'): number => unit * blend((all) => all[name][2] ?? 1);
+  const footing = (name: Fixture | 'guides'): Point => ({
+    x: safe.x + safe.width * blend((all) => all[name][0]),
+    y: safe.y + safe.height * blend((all) => all[name][1]),
+  });
 
-  function stand(thing: Thing | 'sun', size: Size): Box {
-    const scale = Math.max(
-      unit * blend((all) => all[thing][2]),
-      TOUCH.control / Math.min(size.width, size.height),
-    );
+  function stand(name: Fixture): Box {
+    const size = SIZES[name];
+    const scale = Math.max(scaleOf(name), TOUCH.control / Math.min(size.width, size.height));
     const [wide, tall] = [size.width * scale, size.height * scale];
-    const left = safe.x + safe.width * blend((all) => all[thing][0]) - wide / 2;
-    const top = safe.y + safe.height * blend((all) => all[thing][1]) - tall;
-    return { x: clamp(left, safe.x, safe.x + safe.width - wide), y: top, width: wide, height: tall };
+    const { x, y } = footing(name);
+    return {
+      x: clamp(x - wide / 2, safe.x, safe.x + safe.width - wide),
+      y: y - tall,
+      width: wide,
+      height: tall,
+    };
   }
 
-  const things = Object.fromEntries(
-    Object.entries(SIZES).map(([thing, size]) => [thing, stand(thing as Thing, size)]),
-  ) as Record<Thing, Box>;
-  const { ela, ball } = things;
-  const guideScale = ela.height / ELA_SHAPE.height;
-  const bobiSize = { width: BOBI_SHAPE.width * guideScale, height: BOBI_SHAPE.height * guideScale };
-  const sun = stand('sun', { width: 96, height: 96 });
-
+  const horizon = safe.y + safe.height * blend((all) => all.horizon);
   return {
-    ...things,
-    bobi: { ...bobiSize, x: ela.x + ela.width, y: ela.y + ela.height - bobiSize.height },
-    sun: { ...sun, y: sun.y + sun.height / 2 },
+    ...(Object.fromEntries(FIXTURES.map((name) => [name, stand(name)])) as Record<Fixture, Box>),
     screen: { width, height },
     unit,
-    horizon: safe.y + safe.height * blend((all) => all.horizon),
-    lawn: {
-      x: safe.x + ball.width / 2,
-      y: ela.y + ela.height - 78 * unit,
-      width: safe.width - ball.width,
-      height: 8 * unit,
-    },
+    horizon,
+    lawn: { ...safe, y: horizon, height: safe.y + safe.height - horizon },
+    meetingPoint: footing('guides'),
+    guideScale: scaleOf('guides'),
   };
+}
+
+export function footOf(box: Box): Point {
+  return { x: box.x + box.width / 2, y: box.y + box.height };
 }

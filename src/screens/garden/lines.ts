@@ -46,6 +46,7 @@ export const lines = declareLines('garden', {
   elaHello: ela('Hello there, my friend!', 'Merhaba arkadaşım, nasılsın?'),
   elaClap: ela("Let's clap our hands!", 'Hadi, el çırpalım!'),
   elaPat: ela('Bobi loves a gentle pat.', "Gel, Bobi'yi sevelim."),
+  elaBoots: ela('I have my red boots on!', 'Kırmızı çizmelerimi giydim!'),
   elaJump: ela('Look how high I can jump!', 'Bak, nasıl zıplıyorum!'),
   elaTickle: ela('Oh, that tickles!', 'Ay, çok gıdıklandım!'),
   elaYawn: ela('That was a great big yawn.', 'Bak, kocaman esnedim.'),
@@ -76,6 +77,7 @@ export const lines = declareLines('garden', {
   bobiDig: bobi("I'm digging with my paws!", 'Patilerimle yeri kazıyorum!'),
 
   flowerOpens: ela('Look, the flower is opening!', 'Bak, çiçek açıyor!'),
+  flowerPink: ela('It has pink petals.', 'Bak, yaprakları pembe.'),
   bedSeed: ela('A little seed is sleeping here.', 'Burada minik bir tohum uyuyor.'),
   bedWater: bobi('Water helps a seed to grow.', 'Tohumlar suyla büyür.'),
   bedSprout: ela('Look at the tiny green leaves.', 'Bak, minicik yeşil yapraklar.'),
@@ -119,9 +121,4 @@ export const lines = declareLines('garden', {
   invitePuddle: ela('What happens if we touch the puddle?', 'Suya dokunsak ne olur?'),
   inviteCloud: ela('What happens if we touch the cloud?', 'Buluta dokunsak ne olur?'),
   inviteTent: ela('Shall we look inside the tent?', 'Çadırın içine bakalım mı?'),
-  eveningMoon: bobi('Good evening! Here comes the moon.', 'İyi akşamlar! Bak, ay dede çıktı.'),
-  backGrass: bobi('The grass is so soft here.', 'Çimenler ne kadar yumuşak.'),
-  elaBoots: ela('I have my red boots on!', 'Kırmızı çizmelerimi giydim!'),
-  flowerPink: ela('It has pink petals.', 'Bak, yaprakları pembe.'),
-  inviteFlower: ela('What happens if we touch the flower?', 'Çiçeğe dokunsak ne olur?'),
 });

@@ -1,102 +1,66 @@
-import { type Art, art, CLOUD, dot, group, oval, repeat, shape, slab, star, stroke } from '@/utils/art';
-import { type Box, boxAround, centreOf, distance, distanceToBox, inset, type Point } from '@/utils/geometry';
+import type { Daylight, Season } from '@/kit/calendar/calendar';
+import {
+  type Art,
+  art,
+  blossoms,
+  circlePath,
+  CLOUD,
+  dots,
+  group,
+  oval,
+  places,
+  repeat,
+  shape,
+  slab,
+  star,
+  stroke,
+} from '@/utils/art';
+import { distanceToBox, inset, type Point } from '@/utils/geometry';
 
-import type { Daylight } from '../daylight';
-import { type GardenLayout, type Place, PLACES, PLAYTHINGS } from '../layout';
+import { FIXTURES, footOf, type GardenLayout, PLACES, TOYS } from '../layout';
 import { PAINT } from './paints';
-import { daisy, TUFT } from './plants';
+import { inLight, type Land, landIn, SKIES } from './palettes';
+import { leaf } from './plants';
+import { BIRD } from './playthings';
 
-const LIGHTS = {
-  morning: {
-    sky: ['#CBE5F5', '#F8EBDD', '#FDDDB8'],
-    cloud: '#FFF6EE',
-    farHill: '#E0EBC8',
-    nearHill: '#CFE5B6',
-    hedge: '#A9D59C',
-    fence: '#FFF9EE',
-    lawn: '#BEE0A2',
-    foreground: '#ABD693',
-    path: '#F8E6C0',
-  },
-  day: {
-    sky: ['#AEDDF5', '#D6EEF8', '#F4F6E8'],
-    cloud: '#FFFFFF',
-    farHill: '#D3EBD0',
-    nearHill: '#C3E5B4',
-    hedge: '#98D198',
-    fence: '#FFFBF2',
-    lawn: '#B2DD9F',
-    foreground: '#9FD290',
-    path: '#F4E4C1',
-  },
-  evening: {
-    sky: ['#8D88CC', '#E3A9C6', '#FBD0A6'],
-    cloud: '#F9D5D8',
-    farHill: '#BBB4C8',
-    nearHill: '#A3BDAA',
-    hedge: '#7BAA8E',
-    fence: '#F8E6DE',
-    lawn: '#9BC499',
-    foreground: '#89B88D',
-    path: '#E6CFB2',
-  },
-} as const;
-
-type Light = (typeof LIGHTS)[Daylight];
+type Setting = {
+  readonly layout: GardenLayout;
+  readonly season: Season;
+  readonly daylight: Daylight;
+  readonly land: Land;
+};
 
 function at({ x, y }: Point, scale: number, ...shapes: string[]): string {
-  return group(`translate(${x} ${y}) scale(${scale})`, ...shapes);
+  return group(`translate(${x.toFixed(1)} ${y.toFixed(1)}) scale(${scale.toFixed(3)})`, ...shapes);
 }
 
-function footOf(box: Box): Point {
-  return { x: box.x + box.width / 2, y: box.y + box.height };
+/** The nth of any number of points that cover a unit square evenly, with no rows. */
+function scattered(index: number): Point {
+  return { x: (index * 0.7549) % 1, y: (index * 0.5698) % 1 };
 }
 
-function sleepyFace(colour: string): string {
-  return (
-    stroke('M-12-2q3 4 7 0M5-2q3 4 7 0M-4 7q4 4 8 0', colour, 1.8) +
-    dot(-14, 5, 3.4, PAINT.coral, 0.35) +
-    dot(14, 5, 3.4, PAINT.coral, 0.35)
-  );
-}
-
-function sunOrMoon(daylight: Daylight): string {
-  if (daylight === 'evening') {
-    return (
-      dot(0, 0, 36, PAINT.moon, 0.2) +
-      dot(0, 0, 25, '#FDF0C4') +
-      dot(-9, -14, 4, PAINT.moon) +
-      sleepyFace('#B98F3E')
-    );
-  }
-  const ray = (index: number): string => group(`rotate(${index * 30})`, stroke('M0-32v-6', '#FADB7E', 4));
-  const glow =
-    daylight === 'day' ? repeat(12, ray) : dot(0, 0, 46, '#FDE2A8', 0.4) + dot(0, 0, 35, '#FDD998', 0.6);
-  return glow + dot(0, 0, 25, daylight === 'day' ? '#FADB7E' : '#FBCB7A') + sleepyFace('#C48D35');
-}
-
-function sky({ screen, sun, unit, horizon }: GardenLayout, daylight: Daylight): string {
-  const { sky: bands, cloud } = LIGHTS[daylight];
+export function drawSky({ screen, unit, horizon }: GardenLayout, daylight: Daylight): Art {
+  const { bands, cloud } = SKIES[daylight];
   const stops = bands.map((colour, index) => `<stop offset="${index / 2}" stop-color="${colour}"/>`);
-  const inSky = (x: number, y: number): Point => ({ x: screen.width * x, y: horizon * y });
-  const stars = repeat(14, (index) => {
-    const { x, y } = inSky(((index * 0.382) % 1) * 0.96 + 0.02, 0.06 + ((index * 0.29) % 0.4));
-    return star(x, y, (1.6 + (index % 3)) * unit, '#FFF3CF');
-  });
-  const sunCentre = centreOf(sun);
-  return [
+  const inSky = ({ x, y }: Point): Point => ({ x: screen.width * x, y: horizon * y });
+  const specks = places(70, (index) =>
+    inSky({ ...scattered(index), y: ((index * index * 0.137) % 1) * 0.8 }),
+  );
+  const bright = (index: number): string => {
+    const { x, y } = inSky({ x: (0.07 + index * 0.382) % 1, y: 0.07 + ((index * 0.29) % 0.5) });
+    return star(x, y, (2.4 + (index % 3)) * unit, PAINT.moon);
+  };
+  // Pale and low, so that no child takes them for the cloud that answers.
+  const farClouds = [
+    at(inSky({ x: 0.165, y: 0.36 }), unit * 0.62, shape(CLOUD, cloud, 0.55)),
+    at(inSky({ x: 0.86, y: 0.55 }), unit * 0.45, shape(CLOUD, cloud, 0.5)),
+  ];
+  return art(
+    [0, 0, screen.width, horizon],
     `<defs><linearGradient id="sky" x1="0" y1="0" x2="0" y2="1">${stops.join('')}</linearGradient></defs>`,
-    slab(0, 0, screen.width, horizon + 20 * unit, 0, 'url(#sky)'),
-    daylight === 'evening' ? stars : '',
-    at(
-      { ...sunCentre, y: sunCentre.y + (daylight === 'morning' ? 14 * unit : 0) },
-      sun.width / 96,
-      sunOrMoon(daylight),
-    ),
-    at(inSky(0.15, 0.42), unit * 0.9, shape(CLOUD, cloud, 0.92)),
-    at(inSky(0.475, 0.13), unit * 0.7, shape(CLOUD, cloud, 0.85)),
-    at(inSky(0.84, 0.44), unit * 0.62, shape(CLOUD, cloud, 0.85)),
-  ].join('');
+    slab(0, 0, screen.width, horizon, 0, 'url(#sky)'),
+    ...(daylight === 'night' ? [dots(specks, 0.8 * unit, '#D9D6F5'), repeat(16, bright)] : farClouds),
+  );
 }
 
 /** Rolling ground from edge to edge, whose top swings by `swell` about `top`. */
@@ -106,102 +70,108 @@ function ground({ screen }: GardenLayout, top: number, swell: number, colour: st
   return shape(`${crest}V${screen.height}H0z`, colour);
 }
 
-function boundary(layout: GardenLayout, light: Light): string {
+function lanterns(across: number): string {
+  const swags = Math.ceil(across / 51);
+  const bulbs = places(swags * 2, (index) => ({ x: 22 + (index >> 1) * 51 + (index % 2) * 25, y: -14 }));
+  return (
+    stroke(`M9-22${'q25.5 14 51 0'.repeat(swags)}`, '#4B4780', 1) +
+    dots(bulbs, 6, 'rgba(255,226,150,0.3)') +
+    dots(bulbs, 2.6, '#FFE9A8')
+  );
+}
+
+function boundary({ layout, season, daylight, land }: Setting): string {
   const { screen, unit, horizon, bird } = layout;
   const across = screen.width / unit;
-  const bush = (index: number): string =>
-    dot(index * 31, -12 - ((index * 7) % 11), 17 + ((index * 5) % 7), light.hedge);
-  const pickets = repeat(Math.ceil(across / 17), (index) => `M${4 + index * 17} 6v-26l5-6l5 6v26z`);
-  const post = footOf(bird);
+  const bushes = (shrink: number, drop: number): string =>
+    repeat(Math.ceil(across / 31) + 1, (index) =>
+      circlePath(index * 31, drop - 14 - ((index * 7) % 11), 17 + ((index * 5) % 7) - shrink),
+    );
+  const posts = Math.ceil(across / 17);
+  const pickets = repeat(posts, (index) => `M${4 + index * 17} 6v-26l5-6l5 6v26z`);
+  const snowCaps = repeat(posts, (index) => `M${4.5 + index * 17}-21l4.5-5l4.5 5`);
+  const perch = footOf(bird);
+  const houseScale = bird.width / 104;
+  const floor = perch.y + 57 * houseScale;
   return [
-    ground(layout, horizon - 46 * unit, -26 * unit, light.farHill),
-    ground(layout, horizon - 34 * unit, 30 * unit, light.nearHill),
-    at({ x: 0, y: horizon }, unit, repeat(Math.ceil(across / 31) + 1, bush)),
-    slab(post.x - 2.5 * unit, post.y - 6 * unit, 5 * unit, horizon - post.y + 6 * unit, 0, PAINT.woodShade),
-    at({ x: 0, y: horizon }, unit, slab(0, -16, across, 4, 0, light.fence), shape(pickets, light.fence)),
+    ground(layout, horizon - 46 * unit, -26 * unit, land.farHill),
+    ground(layout, horizon - 34 * unit, 30 * unit, land.nearHill),
+    at({ x: 0, y: horizon }, unit, shape(bushes(0, 0), land.hedgeTop), shape(bushes(0.5, 5), land.hedge)),
+    slab(perch.x - 2.5 * unit, floor - unit, 5 * unit, horizon - floor, 0, PAINT.woodShade),
+    at({ x: perch.x, y: floor }, houseScale, BIRD.house.markup),
+    at(
+      { x: 0, y: horizon },
+      unit,
+      slab(0, -16, across, 4, 0, land.fence),
+      shape(pickets, land.fence),
+      season === 'winter' ? stroke(snowCaps, land.hedgeTop, 3.5) : '',
+      daylight === 'night' ? lanterns(across) : '',
+    ),
   ].join('');
 }
 
-function clearingOf({ ela, bobi, unit }: GardenLayout): Box {
-  const centre = { x: (ela.x + bobi.x + bobi.width) / 2, y: ela.y + ela.height - 10 * unit };
-  return boxAround(centre, (ela.width + bobi.width) * 1.24, 54 * unit);
-}
-
-/** A point on the curve from a place's door, at 0, to the clearing, at 1. */
-function alongPath(layout: GardenLayout, place: Place, along: number): Point {
-  const door = footOf(layout[place]);
-  const end = centreOf(clearingOf(layout));
-  const drop = end.y - door.y;
-  // A long way down, the path makes for the middle at once, so that it passes between the nearer places.
-  const early = drop > 2 * Math.abs(end.x - door.x) + 120 * layout.unit;
-  return {
-    x: door.x + (end.x - door.x) * (early ? 1 - (1 - along) ** 5 : along * (0.32 + 0.68 * along)),
-    y: door.y - 8 * layout.unit + (drop - 6 * layout.unit) * (early ? along : along * (1.24 - 0.24 * along)),
-  };
-}
-
-function pathTo(layout: GardenLayout, place: Place): Point[] {
-  return Array.from({ length: 25 }, (_, step) => alongPath(layout, place, step / 24));
-}
-
-function lawn(layout: GardenLayout, light: Light): string {
-  const { screen, unit, horizon } = layout;
-  const clearing = clearingOf(layout);
-  const paths = PLACES.map(
-    (place) =>
-      `M${pathTo(layout, place)
-        .map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`)
-        .join('L')}`,
+function lawn({ layout, season, daylight, land }: Setting): string {
+  const { screen, unit, horizon, meetingPoint } = layout;
+  const shade = season === 'winter' ? '#4F7BB0' : PAINT.shadow;
+  const toyShadows = TOYS.map((toy) =>
+    at(footOf(layout[toy]), layout[toy].width / 64, oval(0, -5, 21, 4, shade, 0.2)),
   );
-  const shadows = PLACES.map((place) => {
-    const { x, y } = footOf(layout[place]);
-    return oval(
-      x,
-      y - 4 * unit,
-      layout[place].width * (place === 'tree' ? 0.4 : 0.54),
-      9 * unit,
-      PAINT.shadow,
-      0.17,
+  const doorsteps = PLACES.map((place) => {
+    const door = footOf(layout[place]);
+    const lean = Math.sign(meetingPoint.x - door.x);
+    return at(
+      door,
+      unit,
+      daylight === 'night' && place !== 'tree' ? oval(0, 3, 62, 15, PAINT.moon, 0.14) : '',
+      oval(0, -3, (layout[place].width / unit) * (place === 'tree' ? 0.38 : 0.52), 7, shade, 0.17),
+      place === 'tree'
+        ? ''
+        : oval(lean * 6, 7, 14, 3.6, land.stone) + oval(lean * 27, 14, 11, 3.4, land.stone),
     );
   });
   return [
-    ground(layout, horizon + unit, 5 * unit, light.lawn),
-    ground(layout, horizon + (screen.height - horizon) * 0.6, -12 * unit, light.foreground),
-    stroke(paths.join(''), light.path, 21 * unit),
-    oval(centreOf(clearing).x, centreOf(clearing).y, clearing.width / 2, clearing.height / 2, light.path),
-    ...shadows,
+    ground(layout, horizon + unit, 5 * unit, land.lawn),
+    ground(layout, horizon + (screen.height - horizon) * 0.56, -14 * unit, land.foreground),
+    ...doorsteps,
+    ...toyShadows,
   ].join('');
 }
 
-/** Grass and daisies, sown evenly wherever nothing stands and no path runs. */
-function meadow(layout: GardenLayout): string {
+/** What the season strews on the grass, wherever nothing stands. It is small, so that it is not taken for a toy. */
+function strewn({ layout, season, daylight, land }: Setting): string {
   const { screen, unit, horizon } = layout;
-  const things = ([...PLACES, ...PLAYTHINGS, 'ball', 'ela', 'bobi'] as const).map((thing) =>
-    inset(layout[thing], 4 * unit),
-  );
-  const taken = [...things, clearingOf(layout)];
-  const trodden = PLACES.flatMap((place) => pathTo(layout, place));
-  const colours = [PAINT.cream, PAINT.purple, PAINT.yellow, PAINT.cream, PAINT.coral];
-  const top = horizon + 16 * unit;
-  const depth = screen.height - top - 10 * unit;
-  return repeat(Math.round((screen.width * depth) / (1100 * unit * unit)), (index) => {
-    const spot = { x: screen.width * ((index * 0.7549) % 1), y: top + depth * ((index * 0.5698) % 1) };
-    if (taken.some((box) => distanceToBox(spot, box) < 9 * unit)) return '';
-    if (trodden.some((step) => distance(step, spot) < 20 * unit)) return '';
-    const plant = index % 2 === 0 ? TUFT : daisy(colours[index % colours.length] ?? PAINT.cream);
-    return at({ x: spot.x, y: spot.y + 8 * unit }, unit * 0.72, plant);
-  });
+  const taken = FIXTURES.map((name) => inset(layout[name], 4 * unit));
+  const top = horizon + 14 * unit;
+  const depth = screen.height - top - 6 * unit;
+  const spots = places(Math.round((screen.width * depth) / (1500 * unit * unit)), scattered)
+    .map(({ x, y }) => ({ x: screen.width * x, y: top + depth * y }))
+    .filter((spot) => taken.every((box) => distanceToBox(spot, box) > 6 * unit))
+    .map(({ x, y }) => ({ x: Math.round(x / unit), y: Math.round(y / unit) }));
+  const share = (part: number): Point[] => spots.filter((_, index) => index % 4 === part);
+  const lit = (colour: string): string => inLight(colour, daylight);
+  const marks = (path: string, where: Point[]): string =>
+    where.map(({ x, y }) => `M${x} ${y}${path}`).join('');
+  const tufts = stroke(marks('v-7m-3.5 7l-2-5m9 5l2-5', [...share(0), ...share(2)]), land.tuft, 1.6);
+  const fallen = (where: Point[], colour: string): string =>
+    where.map((spot) => at(spot, 0.36, group(`rotate(${(spot.x % 70) - 35})`, leaf(lit(colour))))).join('');
+  const flowers = (where: Point[], petal: string, middle: string): string =>
+    blossoms(where, 4, lit(petal), lit(middle));
+  const looks: Record<Season, () => string> = {
+    spring: () =>
+      tufts + flowers(share(1), PAINT.cream, PAINT.yellow) + flowers(share(3), '#F9C3D6', PAINT.cream),
+    summer: () =>
+      tufts + flowers(share(1), '#FBDD6E', '#F0A54F') + flowers(share(3), PAINT.cream, PAINT.yellow),
+    autumn: () => tufts + fallen(share(1), '#E8914A') + fallen(share(3), '#D9694F'),
+    winter: () =>
+      stroke(marks('q7-5 15-1q4-2 8 1', [...share(0), ...share(3)]), land.tuft, 1.6) +
+      dots([...share(1), ...share(2)], 1.6, land.hedgeTop),
+  };
+  return at({ x: 0, y: 0 }, unit, looks[season]());
 }
 
-/** Everything that never moves, drawn to fit this very screen. */
-export function drawBackdrop(layout: GardenLayout, daylight: Daylight): Art {
-  const light = LIGHTS[daylight];
+/** Everything on the ground that never moves, drawn to fit this very screen. */
+export function drawLand(layout: GardenLayout, season: Season, daylight: Daylight): Art {
+  const setting = { layout, season, daylight, land: landIn(season, daylight) };
   const { width, height } = layout.screen;
-  return art(
-    [0, 0, width, height],
-    sky(layout, daylight),
-    boundary(layout, light),
-    lawn(layout, light),
-    meadow(layout),
-  );
+  return art([0, 0, width, height], boundary(setting), lawn(setting), strewn(setting));
 }

@@ -34,6 +34,11 @@ export const HOUSE = {
     shape('M-102-62q50-26 100-8t104-10v40h-204z', '#CDE8C4'),
     softShape('M-12-118l38 22l-38 22z', PAINT.blueShade, 12),
   ),
+  snow: art(
+    [-184, -348, 368, 160],
+    stroke('M-166-209l166-119l166 119M74-322h42', '#BCD4EA', 22),
+    stroke('M-166-213l166-119l166 119M74-326h42', '#FFFFFF', 20),
+  ),
   leftCurtain: art([-104, -154, 70, 116], ...curtain),
   rightCurtain: art([34, -154, 70, 116], group('scale(-1 1)', ...curtain)),
   frame: art(

@@ -1,44 +1,49 @@
-import type { ComponentType, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Effect } from '@/kit/sound/library';
 import { useDirector } from '@/kit/sound/useDirector';
 import { Tappable } from '@/kit/touch/Tappable';
-import { atOrigin, type Box } from '@/utils/geometry';
+import { atOrigin, placeAt } from '@/utils/geometry';
 
-import type { Place } from '../layout';
+import { useGo } from '../../routes';
+import { footOf, type Place } from '../layout';
 import { useGardenStrings } from '../strings';
-import { PictureHouse, type PlaceProps, PlayTent, SleepBower, StoryTree } from './places';
+import { useGarden } from '../useGardenPlay';
+import { standingAt } from './layers';
+import { PictureHouse, PlayTent, SleepBower, StoryTree } from './places';
 
-const KINDS: Record<Place, { Look: ComponentType<PlaceProps>; sound: Effect }> = {
-  tent: { Look: PlayTent, sound: 'cloth' },
-  tree: { Look: StoryTree, sound: 'leaves' },
-  cinema: { Look: PictureHouse, sound: 'curtain' },
-  sleep: { Look: SleepBower, sound: 'lull' },
-};
+const KINDS = {
+  tent: { Look: PlayTent, sound: 'cloth', opens: 'PlayTent' },
+  tree: { Look: StoryTree, sound: 'leaves', opens: 'StoryTree' },
+  cinema: { Look: PictureHouse, sound: 'curtain', opens: 'PictureHouse' },
+  sleep: { Look: SleepBower, sound: 'lull', opens: 'Sleep' },
+} as const;
 
 export const PLACE_SOUNDS: readonly Effect[] = Object.values(KINDS).map(({ sound }) => sound);
 
-type HotspotProps = { readonly place: Place; readonly box: Box; readonly onOpen: () => void };
-
-export function Hotspot({ place, box, onOpen }: HotspotProps): ReactElement {
+export function Hotspot({ place }: { readonly place: Place }): ReactElement {
   const t = useGardenStrings();
+  const go = useGo();
   const { effect } = useDirector();
-  const { Look, sound } = KINDS[place];
+  const box = useGarden().layout[place];
+  const { Look, sound, opens } = KINDS[place];
   return (
-    <Tappable
-      box={box}
-      label={t(place)}
-      testID={`hotspot-${place}`}
-      onDown={() => effect(sound)}
-      onTap={onOpen}
-    >
-      {(pressed) => (
-        <View style={[StyleSheet.absoluteFill, pressed && styles.swollen]}>
-          <Look box={atOrigin(box)} touched={pressed} />
-        </View>
-      )}
-    </Tappable>
+    <View style={[placeAt(box), standingAt(footOf(box).y)]}>
+      <Tappable
+        box={atOrigin(box)}
+        label={t(place)}
+        testID={`hotspot-${place}`}
+        onDown={() => effect(sound)}
+        onTap={() => go.open(opens)}
+      >
+        {(pressed) => (
+          <View style={[StyleSheet.absoluteFill, pressed && styles.swollen]}>
+            <Look box={atOrigin(box)} touched={pressed} />
+          </View>
+        )}
+      </Tappable>
+    </View>
   );
 }
 

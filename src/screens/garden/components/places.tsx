@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
 import { Joint, Part, Puppet } from '@/kit/motion/puppet';
 import type { Box } from '@/utils/geometry';
@@ -6,9 +6,10 @@ import type { Box } from '@/utils/geometry';
 import { BOWER } from '../art/bower';
 import { HOUSE } from '../art/house';
 import { TENT } from '../art/tent';
-import { TREE } from '../art/tree';
+import { crownArt, TREE_BOUNDS, trunkArt } from '../art/tree';
+import { useGarden } from '../useGardenPlay';
 
-export type PlaceProps = { readonly box: Box; readonly touched: boolean };
+type PlaceProps = { readonly box: Box; readonly touched: boolean };
 
 /** Quick enough to be seen within a short tap. */
 const ANSWER = { ms: 130, easing: 'ease-out' } as const;
@@ -37,20 +38,20 @@ export function PlayTent({ box, touched }: PlaceProps): ReactElement {
 }
 
 export function StoryTree({ box, touched }: PlaceProps): ReactElement {
+  const { season } = useGarden();
+  const [trunk, crown] = useMemo(() => [trunkArt(season), crownArt(season)] as const, [season]);
   return (
-    <Puppet box={box} bounds={TREE.bounds}>
-      <Part art={TREE.trunk} />
-      <Joint {...ANSWER} to={touched ? {} : { y: -40, opacity: 0 }}>
-        <Part art={TREE.looseLeaves} />
-      </Joint>
+    <Puppet box={box} bounds={TREE_BOUNDS}>
+      <Part art={trunk} />
       <Joint {...ANSWER} pivot={{ x: 0, y: -150 }} to={touched ? { rotate: 4, scale: 1.03 } : {}}>
-        <Part art={TREE.crown} />
+        <Part art={crown} />
       </Joint>
     </Puppet>
   );
 }
 
 export function PictureHouse({ box, touched }: PlaceProps): ReactElement {
+  const { season } = useGarden();
   const drawn = touched ? { scaleX: 0.2 } : {};
   return (
     <Puppet box={box} bounds={HOUSE.bounds}>
@@ -62,6 +63,7 @@ export function PictureHouse({ box, touched }: PlaceProps): ReactElement {
         <Part art={HOUSE.rightCurtain} />
       </Joint>
       <Part art={HOUSE.frame} />
+      {season === 'winter' && <Part art={HOUSE.snow} />}
     </Puppet>
   );
 }
@@ -69,11 +71,8 @@ export function PictureHouse({ box, touched }: PlaceProps): ReactElement {
 export function SleepBower({ box, touched }: PlaceProps): ReactElement {
   return (
     <Puppet box={box} bounds={BOWER.bounds}>
-      <Part art={BOWER.arch} />
-      <Joint {...ANSWER} pivot={{ x: 0, y: -170 }} to={touched ? { scale: 1.1 } : { opacity: 0.88 }}>
-        <Part art={BOWER.stars} />
-      </Joint>
-      <Joint {...ANSWER} pivot={{ x: 0, y: -270 }} to={touched ? { rotate: -20 } : {}}>
+      <Part art={BOWER.pavilion} />
+      <Joint {...ANSWER} pivot={{ x: 22, y: -172 }} to={touched ? { rotate: -20 } : {}}>
         <Part art={BOWER.moon} />
       </Joint>
     </Puppet>

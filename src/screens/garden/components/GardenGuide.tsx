@@ -1,0 +1,128 @@
+import { type ReactElement, useRef } from 'react';
+
+import { TOUCH } from '@/constants/sizes';
+import { Bobi } from '@/kit/guides/Bobi';
+import { Ela } from '@/kit/guides/Ela';
+import { Squash } from '@/kit/guides/Squash';
+import { useGuideStrings } from '@/kit/guides/strings';
+import { useSpeaker } from '@/kit/guides/useSpeaker';
+import type { Finger } from '@/kit/touch/router';
+import { Tappable } from '@/kit/touch/Tappable';
+import type { Speaker } from '@/kit/voice/line';
+import type { Art } from '@/utils/art';
+import { footedAt } from '@/utils/framing';
+import { type Box, distance, type Point, type Size } from '@/utils/geometry';
+
+import { CARRIED_ART, HATS } from '../art/carried';
+import { footOf } from '../layout';
+import { carriedBy, namesOf } from '../player/state';
+import { STROKING } from '../scenes/guideScenes';
+import { depthAt, GUIDE_SHAPES, touchBox } from '../standing';
+import { useGarden, useGardenState } from '../useGardenPlay';
+import { standingAt } from './layers';
+import { Traveller } from './Traveller';
+
+/** A finger that has travelled this far on Bobi is stroking him. */
+const STROKE_LENGTH = 60;
+const HANDLES = { ela: 'guide-girl', bobi: 'guide-dog' };
+
+type FigureProps = { readonly box: Box; readonly still?: boolean };
+
+function useCarrying(who: Speaker): Art | undefined {
+  const { season } = useGarden();
+  return useGardenState((state) => {
+    const piece = carriedBy(state, who);
+    return piece && CARRIED_ART[namesOf(state, season)[piece]];
+  });
+}
+
+function ElaFigure(props: FigureProps): ReactElement {
+  const { season } = useGarden();
+  const { gait, pose, facing, hat } = useGardenState((state) => state.ela);
+  const carrying = useCarrying('ela');
+  const standing = useSpeaker() === 'ela' ? 'talk' : 'rest';
+  const shown = gait ? (carrying ? 'carry' : 'walk') : (pose ?? (carrying ? 'hold' : standing));
+  return (
+    <Ela
+      {...props}
+      pose={shown}
+      facing={facing}
+      outfit={season}
+      carrying={carrying}
+      hat={hat ? HATS[hat] : undefined}
+    />
+  );
+}
+
+function BobiFigure(props: FigureProps): ReactElement {
+  const { gait, pose, facing, hat } = useGardenState((state) => state.bobi);
+  const carrying = useCarrying('bobi');
+  const sitting = useSpeaker() === 'bobi' ? 'wag' : 'sit';
+  return (
+    <Bobi
+      {...props}
+      pose={gait ?? pose ?? sitting}
+      facing={facing}
+      carrying={carrying}
+      hat={hat ? HATS[hat] : undefined}
+    />
+  );
+}
+
+function footedIn(outer: Size, inner: Size): Box {
+  return footedAt(outer.width / 2, outer.height, inner);
+}
+
+export function GardenGuide({ who }: { readonly who: Speaker }): ReactElement {
+  const t = useGuideStrings();
+  const { layout, act } = useGarden();
+  const trip = useGardenState((state) => state[who].trip);
+  const walking = useGardenState((state) => state[who].gait !== null);
+  const stroke = useRef<{ length: number; last?: Point }>({ length: 0 });
+
+  function touch(): void {
+    stroke.current = { length: 0 };
+    act({ kind: 'touch', on: who });
+  }
+
+  function strokeOn({ start, at }: Finger): void {
+    const before = stroke.current.length;
+    stroke.current = { length: before + distance(stroke.current.last ?? start, at), last: at };
+    if (before < STROKE_LENGTH && stroke.current.length >= STROKE_LENGTH) {
+      act({ kind: 'scene', scene: { name: 'bobiRolls', steps: STROKING } });
+    }
+  }
+
+  const Figure = who === 'ela' ? ElaFigure : BobiFigure;
+  const { width, height } = GUIDE_SHAPES[who];
+  const size = { width: width * layout.guideScale, height: height * layout.guideScale };
+  // The whole guide shrinks toward the fence, so the touch area is laid out that much larger.
+  const depth = depthAt(layout, trip.to.y);
+  const reach = touchBox(layout, who, trip.to);
+  // Behind the tree, they leave its crown to be a door.
+  const tall = trip.to.y < footOf(layout.tree).y ? TOUCH.control : reach.height;
+  const area = { width: reach.width / depth, height: tall / depth };
+  return (
+    <Traveller
+      trip={trip}
+      size={size}
+      scaleAt={(y) => depthAt(layout, y)}
+      layer={standingAt((walking ? Math.max(trip.from.y, trip.to.y) : trip.to.y) + (who === 'ela' ? 1 : 0))}
+      leftBehind={<Figure box={footedIn(size, size)} still />}
+    >
+      <Tappable
+        box={footedIn(size, area)}
+        label={t(who)}
+        testID={HANDLES[who]}
+        onDown={touch}
+        onMove={who === 'bobi' ? strokeOn : undefined}
+      >
+        {(pressed) => (
+          <Squash pressed={pressed}>
+            <Figure box={footedIn(area, size)} />
+          </Squash>
+        )}
+      </Tappable>
+    </Traveller>
+  );
+}

@@ -1,0 +1,33 @@
+import type { Line } from '@/kit/voice/line';
+
+/** The lines said in the last ten minutes, newest first. */
+export type Talk = readonly { readonly id: string; readonly at: number }[];
+
+export const NOTHING_SAID: Talk = [];
+
+/** From the start of one line to the start of the next. A line that has been heard of late waits longer. */
+const GAP_MS = { fresh: 3200, heard: 10_000 };
+const MOST_IN_A_MINUTE = 9;
+/** However a child plays, no line comes more often than this. */
+export const MOST_REPEATS = 4;
+export const REPEAT_WINDOW_MS = 600_000;
+
+/** The least recently said of these, or none if it is time for quiet. A needed line skips the pauses. */
+export function chooseLine(
+  talk: Talk,
+  lines: readonly Line[],
+  needed: boolean,
+  now: number,
+): Line | undefined {
+  const within = (ms: number): Talk => talk.filter(({ at }) => now - at <= ms);
+  const sayings = (line: Line): Talk => within(REPEAT_WINDOW_MS).filter(({ id }) => id === line.id);
+  const lastSaid = (line: Line): number => talk.find(({ id }) => id === line.id)?.at ?? -1;
+  const [line] = [...lines].sort((a, b) => lastSaid(a) - lastSaid(b));
+  if (!line || sayings(line).length >= MOST_REPEATS) return undefined;
+  const gap = sayings(line).length === 0 ? GAP_MS.fresh : GAP_MS.heard;
+  return needed || (within(gap).length === 0 && within(60_000).length < MOST_IN_A_MINUTE) ? line : undefined;
+}
+
+export function afterSaying(talk: Talk, { id }: Line, now: number): Talk {
+  return [{ id, at: now }, ...talk.filter(({ at }) => now - at <= REPEAT_WINDOW_MS)];
+}

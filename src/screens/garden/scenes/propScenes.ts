@@ -1,0 +1,191 @@
+import { lines } from '../lines';
+import {
+  bobi,
+  ela,
+  face,
+  near,
+  say,
+  type Scene,
+  send,
+  show,
+  sound,
+  type Step,
+  stir,
+  wait,
+  walk,
+} from '../player/steps';
+
+const WATER = near('puddle', 0.35);
+
+export function splash(overlay: 'splash' | 'bigSplash' = 'splash'): Step[] {
+  return [sound('splash'), show(overlay, WATER), stir('puddle', 'bob')];
+}
+
+export const BOBI_SHAKES: Scene = [bobi('shake'), sound('shake'), show('spray', near('bobi', 0.45))];
+
+export const PUDDLE_SCENES: Record<string, Scene> = {
+  elaSplashes: [
+    walk('ela', near('puddle', 0.3)),
+    ela('jump'),
+    ...splash(),
+    say(lines.puddleJump, lines.puddleBoots),
+    wait(950),
+    ...splash(),
+    wait(950),
+    ...splash(),
+    wait(900),
+  ],
+  bobiDrinks: [
+    walk('bobi', 'puddle', { run: true }),
+    bobi('drink'),
+    sound('lap'),
+    show('ripples', WATER),
+    wait(1900),
+    ...BOBI_SHAKES,
+    wait(1400),
+    bobi('wag'),
+    say(lines.puddleDrink, lines.puddleWet),
+    wait(1200),
+  ],
+  elaBlowsLeaf: [
+    walk('ela', 'puddle'),
+    ela('kneel'),
+    sound('puff'),
+    show('ripples', WATER),
+    stir('puddle', 'bob'),
+    say(lines.puddleLeaf, lines.puddleRings),
+    wait(2600),
+  ],
+};
+
+export const SNAIL_SCENES: Record<string, Scene> = {
+  elaKneelsToSnail: [
+    walk('ela', 'snail'),
+    ela('kneel'),
+    stir('snail', 'nudge'),
+    show('hearts', near('snail', 0.8)),
+    say(lines.snailHello, lines.snailHouse, lines.snailFeelers),
+    wait(2800),
+  ],
+  bobiSniffsSnail: [
+    walk('bobi', 'snail'),
+    bobi('sniff'),
+    wait(1000),
+    stir('snail', 'hop'),
+    sound('peep'),
+    bobi('jump'),
+    wait(800),
+    bobi('tilt'),
+    say(lines.snailNose, lines.snailSlow),
+    wait(1800),
+  ],
+};
+
+export const BIRD_SCENES: Record<string, Scene> = {
+  birdSings: [
+    walk('ela', 'bird'),
+    ela('point'),
+    sound('bird'),
+    stir('bird', 'dance'),
+    show('notes', near('bird', 0.6, -26)),
+    say(lines.birdSings, lines.birdBlue),
+    wait(2500),
+  ],
+  birdOnEla: [
+    send('bird', near('ela', 0.92), { ms: 1200 }),
+    wait(1200),
+    ela('surprised'),
+    sound('bird'),
+    stir('bird', 'bob'),
+    say(lines.birdHead),
+    wait(2600),
+  ],
+  bobiChasesBird: [
+    send('bird', near('bobi', 1.5, 30), { ms: 1100 }),
+    wait(1000),
+    stir('bird', 'flutter'),
+    bobi('jump'),
+    sound('bark'),
+    wait(700),
+    say(lines.birdFly, lines.birdMorning),
+    wait(2000),
+  ],
+};
+
+/** For a bed that has been watered this many times, and is not yet ripe. */
+export function bedScenes(waterings: number): Record<string, Scene> {
+  const seen = [lines.bedSeed, lines.bedSprout][waterings] ?? lines.bedBud;
+  return {
+    elaLooksAtBed: [walk('ela', 'bed'), ela('kneel'), say(seen), wait(2200), stir('can', 'hop'), wait(600)],
+    bobiSniffsBed: [
+      walk('bobi', 'bed'),
+      bobi('sniff'),
+      wait(900),
+      face('bobi', 'can'),
+      bobi('paw'),
+      stir('can', 'hop'),
+      say(lines.bedWater),
+      wait(2000),
+    ],
+  };
+}
+
+export const DOLL_SCENES: Record<string, Scene> = {
+  elaGreetsDoll: [
+    walk('ela', 'doll'),
+    ela('kneel'),
+    stir('doll', 'dance'),
+    show('hearts', near('doll', 0.9)),
+    say(lines.dollHello),
+    wait(2600),
+  ],
+  bobiNapsByDoll: [
+    walk('bobi', 'doll'),
+    bobi('wag'),
+    say(lines.dollSits),
+    wait(1600),
+    bobi('sleep'),
+    wait(2200),
+  ],
+};
+
+export const DRAWING_SCENES: Record<string, Scene> = {
+  bobiAdmiresDrawing: [walk('bobi', 'drawing'), bobi('wag'), say(lines.drawingYours), wait(2400)],
+  elaAdmiresDrawing: [
+    walk('ela', 'drawing'),
+    ela('clap'),
+    say(lines.drawingColours, lines.drawingBlank),
+    wait(2400),
+  ],
+};
+
+export const SUN_SCENES: Record<string, Scene> = {
+  elaWavesAtSun: [ela('wave'), say(lines.sunHello), wait(2200)],
+  bobiSunbathes: [bobi('stretch'), say(lines.sunWarm), wait(1500), bobi('roll'), wait(1600)],
+};
+
+export const MOON_SCENES: Record<string, Scene> = {
+  elaWavesAtMoon: [ela('wave'), say(lines.moonHello), wait(2200)],
+  bobiHearsOwl: [sound('owl'), bobi('tilt'), wait(1400), say(lines.moonLight), wait(1600)],
+};
+
+/** The rain itself begins with the touch, and a rainbow follows whatever is touched meanwhile. */
+export const SHOWER: Scene = [
+  ela('umbrella'),
+  say(lines.rainUmbrella, lines.rainPatter),
+  walk('bobi', 'ela', { meanwhile: true }),
+  stir('puddle', 'swell'),
+  show('ripples', WATER),
+  wait(2000),
+  stir('snail', 'dance'),
+  show('ripples', WATER),
+  wait(2200),
+  stir('snail', 'nudge'),
+  wait(1400),
+  ...BOBI_SHAKES,
+  ela('point'),
+  say(lines.rainbowLook, lines.rainbowColours),
+  wait(1500),
+  bobi('wag'),
+  wait(1600),
+];

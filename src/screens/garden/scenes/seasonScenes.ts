@@ -1,0 +1,263 @@
+import type { SeasonToy } from '../player/state';
+import {
+  bobi,
+  ela,
+  near,
+  say,
+  send,
+  show,
+  sound,
+  type Step,
+  stir,
+  vanish,
+  wait,
+  walk,
+  wear,
+} from '../player/steps';
+import { toyLines } from '../toyLines';
+import { BOBI_SHAKES, splash } from './propScenes';
+import type { ToyScenes } from './toyScenes';
+
+const KITE: ToyScenes = {
+  ela: [stir('toy', 'flutter'), ela('jump'), sound('hop'), say(toyLines.kiteEla), wait(3200)],
+  bobi: [
+    stir('toy', 'dance'),
+    bobi('jump'),
+    sound('bark'),
+    wait(1600),
+    bobi('wag'),
+    say(toyLines.kiteBobi),
+    wait(1800),
+  ],
+  bed: [
+    stir('toy', 'dance'),
+    stir('bed', 'sway'),
+    show('petals', near('bed', 0.35)),
+    say(toyLines.kiteBed),
+    wait(3200),
+  ],
+  puddle: [
+    stir('toy', 'hop'),
+    wait(500),
+    ...splash(),
+    say(toyLines.kitePuddle),
+    wait(1200),
+    stir('toy', 'shake'),
+    show('spray', near('toy', 0.3)),
+    wait(1600),
+  ],
+  snail: [
+    stir('snail', 'float'),
+    stir('toy', 'float'),
+    sound('twinkle'),
+    say(toyLines.kiteSnail),
+    wait(4200),
+  ],
+  bird: [
+    send('bird', near('toy', 0, 44), { ms: 700 }),
+    sound('bird'),
+    wait(700),
+    stir('bird', 'dance'),
+    stir('toy', 'dance'),
+    say(toyLines.kiteBird),
+    wait(2600),
+  ],
+  lawn: [
+    stir('toy', 'flutter'),
+    bobi('bark'),
+    sound('bark'),
+    say(toyLines.kiteLawn),
+    wait(900),
+    bobi('wag'),
+    wait(2400),
+  ],
+};
+
+const BUBBLES: ToyScenes = {
+  ela: [
+    wait(700),
+    show('bubbles', near('ela', 0.2, -14)),
+    ela('giggle'),
+    say(toyLines.bubblesEla),
+    wait(2600),
+  ],
+  bobi: [
+    bobi('tilt'),
+    wait(1300),
+    bobi('jump'),
+    sound('pop'),
+    show('sparkles', near('bobi', 0.9, 20)),
+    say(toyLines.bubblesBobi),
+    wait(1900),
+  ],
+  bed: [
+    stir('bed', 'grow'),
+    wait(900),
+    show('bubbles', near('bed', 0.5)),
+    sound('bloom'),
+    say(toyLines.bubblesBed),
+    wait(2500),
+  ],
+  puddle: [
+    wait(500),
+    show('foam', near('puddle', 0.3)),
+    sound('soap'),
+    say(toyLines.bubblesPuddle),
+    wait(3000),
+  ],
+  snail: [
+    stir('snail', 'float'),
+    show('bigBubble', near('snail')),
+    say(toyLines.bubblesSnail),
+    wait(3800),
+    sound('pop'),
+    wait(400),
+  ],
+  bird: [
+    wait(700),
+    stir('bird', 'flutter'),
+    sound('pop'),
+    say(toyLines.bubblesBird),
+    wait(800),
+    sound('pop'),
+    show('sparkles', near('bird', 0.9)),
+    wait(2000),
+  ],
+  lawn: [wait(600), show('bigBubble', near('lawn')), bobi('jump'), say(toyLines.bubblesLawn), wait(2800)],
+};
+
+const RAKE: ToyScenes = {
+  ela: [
+    show('leafPile', near('ela', -0.02)),
+    wait(600),
+    ela('jump'),
+    sound('leaves'),
+    say(toyLines.rakeEla),
+    wait(2600),
+  ],
+  bobi: [
+    show('leafPile', near('bobi', -0.05, -14)),
+    wait(600),
+    bobi('roll'),
+    sound('leaves'),
+    say(toyLines.rakeBobi),
+    wait(2800),
+  ],
+  bed: [
+    wait(500),
+    show('leafBoats', near('bed', 0.42)),
+    stir('bed', 'sway'),
+    say(toyLines.rakeBed),
+    wait(2800),
+  ],
+  puddle: [
+    wait(500),
+    sound('ripple'),
+    show('leafBoats', near('puddle', 0.3)),
+    say(toyLines.rakePuddle),
+    wait(3000),
+  ],
+  snail: [
+    show('leafPile', near('snail', 0.04)),
+    wait(500),
+    say(toyLines.rakeSnail),
+    wait(2500),
+    stir('snail', 'leap'),
+    sound('peep'),
+    wait(1300),
+  ],
+  bird: [
+    stir('bird', 'hop'),
+    sound('bird'),
+    wait(900),
+    send('bird', 'home', { ms: 1000 }),
+    say(toyLines.rakeBird),
+    wait(1000),
+    show('oneLeaf', near('bird', 0.1, 14)),
+    wait(1700),
+  ],
+  lawn: [
+    show('leafPile', near('lawn')),
+    say(toyLines.rakeLawn),
+    walk('bobi', near('lawn', 0.04), { run: true }),
+    bobi('jump'),
+    sound('leaves'),
+    show('leaves', near('lawn', 0.4)),
+    wait(2000),
+  ],
+};
+
+export function snowballBursts(): Step[] {
+  return [sound('snow'), show('snowPuff', near('toy', 0.3)), vanish('toy')];
+}
+
+const SNOWBALL: ToyScenes = {
+  ela: [
+    ...snowballBursts(),
+    wear('ela', 'snow'),
+    ela('surprised'),
+    say(toyLines.snowballEla),
+    wait(1500),
+    ela('giggle'),
+    wait(1400),
+  ],
+  bobi: [
+    ...snowballBursts(),
+    wear('bobi', 'snow'),
+    bobi('pant'),
+    say(toyLines.snowballBobi),
+    wait(2200),
+    wear('bobi', null),
+    ...BOBI_SHAKES,
+    wait(1300),
+  ],
+  bed: [
+    ...snowballBursts(),
+    show('snowHeap', near('bed', 0.32)),
+    stir('bed', 'grow'),
+    say(toyLines.snowballBed),
+    wait(2800),
+  ],
+  puddle: [
+    ...splash(),
+    wait(700),
+    vanish('toy'),
+    show('ripples', near('puddle', 0.35)),
+    walk('bobi', 'puddle', { run: true }),
+    bobi('sniff'),
+    say(toyLines.snowballPuddle),
+    wait(2200),
+  ],
+  snail: [
+    ...snowballBursts(),
+    show('snowSnail', near('snail', 0.06, 52)),
+    stir('snail', 'dance'),
+    say(toyLines.snowballSnail),
+    wait(2800),
+  ],
+  bird: [
+    ...snowballBursts(),
+    wait(600),
+    stir('bird', 'shake'),
+    sound('bird'),
+    show('snowPuff', near('bird', 0.4)),
+    say(toyLines.snowballBird),
+    wait(2200),
+  ],
+  lawn: [
+    ...snowballBursts(),
+    show('snowman', near('lawn')),
+    walk('bobi', 'lawn', { run: true }),
+    bobi('wag'),
+    ela('clap'),
+    say(toyLines.snowballLawn),
+    wait(2400),
+  ],
+};
+
+export const SEASON_SCENES: Record<SeasonToy, ToyScenes> = {
+  kite: KITE,
+  bubbles: BUBBLES,
+  rake: RAKE,
+  snowball: SNOWBALL,
+};
