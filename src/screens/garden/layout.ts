@@ -123,6 +123,8 @@ export type GardenLayout = Record<Fixture, Box> & {
   readonly unit: number;
   /** The foot of the fence. */
   readonly horizon: number;
+  /** Under the bird. A touch on it is a touch on the bird. */
+  readonly birdhouse: Box;
   /** The safe area below the fence. */
   readonly lawn: Box;
   /** Between the two guides' feet, at launch. */
@@ -158,11 +160,13 @@ export function layOutGarden({ width, height, safe, portrait }: Stage): GardenLa
   }
 
   const horizon = safe.y + safe.height * blend((all) => all.horizon);
+  const bird = stand('bird');
   return {
     ...(Object.fromEntries(FIXTURES.map((name) => [name, stand(name)])) as Record<Fixture, Box>),
     screen: { width, height },
     unit,
     horizon,
+    birdhouse: { ...bird, y: footOf(bird).y, height: Math.min(bird.height * 0.6, horizon - footOf(bird).y) },
     lawn: { ...safe, y: horizon, height: safe.y + safe.height - horizon },
     meetingPoint: footing('guides'),
     guideScale: scaleOf('guides'),

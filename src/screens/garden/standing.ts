@@ -44,6 +44,7 @@ export function isFree(layout: GardenLayout, who: Speaker, feet: Point, taken: r
     box.x >= lawn.x &&
     box.x + box.width <= lawn.x + lawn.width &&
     !FIXTURES.some((name) => overlaps(box, layout[name])) &&
+    !overlaps(box, layout.birdhouse) &&
     !taken.some((other) => overlaps(box, other))
   );
 }

@@ -75,7 +75,7 @@ function lanterns(across: number): string {
   const bulbs = places(swags * 2, (index) => ({ x: 22 + (index >> 1) * 51 + (index % 2) * 25, y: -14 }));
   return (
     stroke(`M9-22${'q25.5 14 51 0'.repeat(swags)}`, '#4B4780', 1) +
-    dots(bulbs, 6, 'rgba(255,226,150,0.3)') +
+    shape(bulbs.map(({ x, y }) => circlePath(x, y, 6)).join(''), '#FFE296', 0.3) +
     dots(bulbs, 2.6, '#FFE9A8')
   );
 }

@@ -135,7 +135,7 @@ function picture(...shapes: string[]): Art {
 
 const LOOKS: Record<Exclude<Overlay, 'string'>, () => readonly [Art, readonly Frame[]]> = {
   touchRing: () => [
-    picture(oval(0, 0, 26, 8, '#FFFFFF', 0.35), ring(26, '#FFFFFF'), ring(28, 'rgba(70,110,120,0.3)')),
+    picture(oval(0, 0, 26, 8, '#FFFFFF', 0.35), ring(26, '#FFFFFF'), ring(28, '#9DBFC4')),
     SPREAD,
   ],
   ripples: () => [picture(ring(30, '#FFFFFF'), ring(17, '#FFFFFF')), SPREAD],

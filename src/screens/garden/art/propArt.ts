@@ -53,7 +53,7 @@ export function peggedArt({ box, markup }: Art): Art {
     [-54, -62, 108, 108],
     group(
       'rotate(-3)',
-      slab(-41, -38, 84, 82, 4, 'rgba(90,60,40,0.22)'),
+      slab(-41, -38, 84, 82, 4, '#D5C8B4'),
       slab(-42, -41, 84, 82, 4, '#FFFFFF'),
       group(`translate(-37 -36) scale(${74 / box.width}) translate(${-box.x} ${-box.y})`, markup),
       peg(-30),

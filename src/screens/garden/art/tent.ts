@@ -36,7 +36,7 @@ export const TENT = {
       shape('M-142-178h72q-4 98-28 180h-56q-11 0-10-10z', PAINT.cream),
       shape('M-142-178h38l-22 180h-28q-11 0-10-10z', PAINT.coral),
     ),
-    slab(-143, -180, 286, 32, 0, 'rgba(120,60,50,0.1)'),
+    shape('M-143-180h286v32h-286z', '#783C32', 0.1),
     stroke('M0-300v-48', PAINT.woodShade, 7),
     softShape('M6-350q26-4 52 14q-24 14-52 14z', PAINT.yellow, 4),
     shape('M0-306q-60 92-168 127h336q-108-35-168-127z', PAINT.coral),

@@ -24,6 +24,8 @@ import { Traveller } from './Traveller';
 
 /** A finger that has travelled this far on Bobi is stroking him. */
 const STROKE_LENGTH = 60;
+/** Guides are stacked this much nearer than they stand, so that a toy in the same row does not hide their play. */
+const FORWARD = { ela: 17, bobi: 16 };
 const HANDLES = { ela: 'guide-girl', bobi: 'guide-dog' };
 
 type FigureProps = { readonly box: Box; readonly still?: boolean };
@@ -99,15 +101,17 @@ export function GardenGuide({ who }: { readonly who: Speaker }): ReactElement {
   // The whole guide shrinks toward the fence, so the touch area is laid out that much larger.
   const depth = depthAt(layout, trip.to.y);
   const reach = touchBox(layout, who, trip.to);
-  // Behind the tree, they leave its crown to be a door.
-  const tall = trip.to.y < footOf(layout.tree).y ? TOUCH.control : reach.height;
+  const nearest = walking ? Math.max(trip.from.y, trip.to.y) : trip.to.y;
+  const behindTree = nearest < footOf(layout.tree).y;
+  // There they leave its crown to be a door.
+  const tall = behindTree ? TOUCH.control : reach.height;
   const area = { width: reach.width / depth, height: tall / depth };
   return (
     <Traveller
       trip={trip}
       size={size}
       scaleAt={(y) => depthAt(layout, y)}
-      layer={standingAt((walking ? Math.max(trip.from.y, trip.to.y) : trip.to.y) + (who === 'ela' ? 1 : 0))}
+      layer={standingAt(nearest + (behindTree ? 0 : FORWARD[who] * layout.unit))}
       leftBehind={<Figure box={footedIn(size, size)} still />}
     >
       <Tappable

@@ -178,11 +178,10 @@ export function Bird(): ReactElement {
   const { layout, act } = useGarden();
   const { trip, place, facing } = useGardenState((state) => state.pieces.bird);
   const art = birdArt(useAwake('bird') || place !== 'home');
-  const house = { ...layout.bird, y: layout.bird.y + layout.bird.height, height: layout.bird.height * 0.6 };
   const houseView = useTouchTarget({ onDown: () => act({ kind: 'touch', on: 'bird' }) });
   return (
     <>
-      <View ref={houseView} collapsable={false} style={placeAt(house)} />
+      <View ref={houseView} collapsable={false} style={placeAt(layout.birdhouse)} />
       <Traveller trip={trip} size={layout.bird} layer={IN_THE_AIR}>
         <Touchable
           name="bird"

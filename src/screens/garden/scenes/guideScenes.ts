@@ -41,8 +41,7 @@ export const GAMES = {
   bobiHides: [
     say(lines.hideGo),
     ela('hideEyes'),
-    walk('bobi', BESIDE_TREE, { run: true }),
-    walk('bobi', near('tree', 0.03, 50)),
+    walk('bobi', near('tree', -0.01, 30), { run: true }),
     bobi('hide'),
     sound('leaves'),
     wait(1400),
@@ -50,7 +49,7 @@ export const GAMES = {
     ela('talk'),
     callOut(lines.hideWhere),
     waitToBeFound(5000),
-    walk('bobi', near('tree', 0.03, 80), { run: true }),
+    walk('bobi', near('tree', -0.2, 60), { run: true }),
     bobi('jump'),
     ela('clap'),
     sound('bark'),
