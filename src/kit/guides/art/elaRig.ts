@@ -25,8 +25,7 @@ export type ElaPlan = {
   readonly grip?: Grip;
   /** Drawn behind her head, about her waist. */
   readonly prop?: Art;
-  /** In place of her own, and drawn about the ground. */
-  readonly legs?: Art;
+
   readonly stances?: Stances;
   /** How far the bones go from their stances: a move or a turn is added, and a scale replaces. */
   readonly swing?: Posture['swing'];
@@ -50,9 +49,7 @@ function rigOf(plan: ElaPlan): Rig {
     const farLeg = front
       ? art([-34, -14, 54, 100], group('scale(-1 1)', clothes.leg))
       : { ...leg, markup: inShade(leg.markup) };
-    const legs = plan.legs
-      ? [plan.legs]
-      : [bone('farLeg', front ? -21 : 0, -82, farLeg), bone('nearLeg', front ? 21 : 0, -82, leg)];
+    const legs = [bone('farLeg', front ? -21 : 0, -82, farLeg), bone('nearLeg', front ? 21 : 0, -82, leg)];
     const torso = art([-70, -118, 140, 142], clothes.torso(view));
     const head = elaHead(view, front ? 0 : -6, front ? -96 : -93, face, extras);
     const far = armBone('far', front ? -37 : 10, -78, { arm: plan.far, clothes, flip: -1 });
