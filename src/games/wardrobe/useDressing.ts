@@ -99,7 +99,7 @@ export function useDressing({ read, save }: DollStore, { react, onChoice }: Cues
     director.effect('cloth');
     director.speak(nameOf(piece), ...(reply ? [reply] : chance.remark(item, now)));
     // One flight after another across the same place would flash.
-    const flies = !calm && item !== 'no-glasses' && now - startedAt.current.flight >= LANDED_MS;
+    const flies = item !== 'no-glasses' && now - startedAt.current.flight >= LANDED_MS;
     startedAt.current.flight = now;
     setFlying(flies ? { piece, from } : null);
     putOn(category, flies ? NEARLY_LANDED_MS : 0);

@@ -1,19 +1,7 @@
 import { createElement, type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  art,
-  atOrigin,
-  type Box,
-  CrossFade,
-  Drawing,
-  group,
-  Moving,
-  placeAt,
-  type Point,
-  type Size,
-  useReduceMotion,
-} from '@/kit';
+import { atOrigin, type Box, Drawing, group, Moving, placeAt, type Point, type Size } from '@/kit';
 
 import { DOLL_BOUNDS, EYE_LEVEL, HIP, NECK, SHOULDER } from '../art/body';
 import { LAYER_BOUNDS, layersOf } from '../art/doll';
@@ -22,8 +10,6 @@ import { onDoll } from '../layout';
 import type { DollId, Outfit } from '../outfit';
 import { BLINK, type DollJoint, type Reaction } from '../reactions';
 
-const CHANGE_MS = 260;
-const CALM_CHANGE_MS = 700;
 const TURN_MS = 380;
 const REST = {};
 
@@ -42,30 +28,24 @@ type LayerProps = {
   readonly markup: string;
   /** Draws its mirror image, on the left. */
   readonly left?: boolean;
-  /** Each names the drawing itself, and never one that is fading away. */
+  /** The first names the drawing, and any others name views that hold only it. */
   readonly handles?: readonly string[];
 };
 
-function Layer({ doll, bounds, markup, left, handles = [] }: LayerProps): ReactElement {
-  const { y, width, height } = bounds;
-  const x = left ? -bounds.x - width : bounds.x;
-  const box = onDoll(doll, { x, y, width, height });
-  const draw = (shown: string): ReactElement => {
-    const [own, ...around] = shown === markup ? handles : [];
-    const drawn = art([x, y, width, height], left ? group('scale(-1 1)', shown) : shown);
-    if (handles.length <= 1) return <Drawing art={drawn} box={box} testID={own} />;
-    return (
-      <View testID={around[0]} style={placeAt(box)}>
-        <View testID={around[1]} style={StyleSheet.absoluteFill}>
-          <Drawing art={drawn} testID={own} />
-        </View>
-      </View>
-    );
-  };
+/** Changes in place, with no cross-fade: ten more animated views would slow the game's opening. */
+function Layer({ doll, bounds, markup, left, handles = [] }: LayerProps): ReactElement | null {
+  if (!markup) return null;
+  const own = left ? { ...bounds, x: -bounds.x - bounds.width } : bounds;
+  const drawn = { box: own, markup: left ? group('scale(-1 1)', markup) : markup };
+  const box = onDoll(doll, own);
+  const [name, outer, inner] = handles;
+  if (!outer) return <Drawing art={drawn} box={box} testID={name} />;
   return (
-    <CrossFade value={markup} ms={useReduceMotion() ? CALM_CHANGE_MS : CHANGE_MS}>
-      {(shown) => (shown ? draw(shown) : null)}
-    </CrossFade>
+    <View testID={outer} style={placeAt(box)}>
+      <View testID={inner} style={StyleSheet.absoluteFill}>
+        <Drawing art={drawn} testID={name} />
+      </View>
+    </View>
   );
 }
 
