@@ -15,6 +15,8 @@ export type Invitation = 'wand' | 'mirror';
 export type Prompts = {
   readonly wonder: Wonder | undefined;
   readonly invitation: Invitation | undefined;
+  /** The child has found this, and needs no invitation to it. */
+  readonly onTried: (thing: Invitation) => void;
   /** Ends Bobi's wondering, and gives his reply to this answer. */
   readonly onChoice: (item: Item) => Line | undefined;
 };
@@ -24,7 +26,7 @@ export function usePrompts(clothes: Item<'clothes'>, met: Set<Invitation>): Prom
   const director = useDirector();
   const [wondering] = useState(() => createWondering(Math.random));
   const [wonder, setWonder, readWonder] = useLiveState<Wonder | undefined>(() => undefined);
-  const [invitation, invite] = usePose<Invitation>();
+  const [invitation, invite] = usePose<Invitation | undefined>();
 
   useIdle(LULL_MS, () => {
     const next = wonder ? undefined : wondering.next(clothes, performance.now());
@@ -49,5 +51,10 @@ export function usePrompts(clothes: Item<'clothes'>, met: Set<Invitation>): Prom
     return asked && replyTo(asked, item);
   }
 
-  return { wonder, invitation, onChoice };
+  function onTried(thing: Invitation): void {
+    met.add(thing);
+    invite(undefined, 0);
+  }
+
+  return { wonder, invitation, onTried, onChoice };
 }

@@ -35,7 +35,7 @@ export function raincoat(cloth: Cloth): Garment {
     leg: slab(-13, -134, 26, 102, 4, '#4F6FA8') + stripes(5, -88, 12, 26, '#A9C8EA'),
     body: [
       cut('raincoat', top(298, 60), cloth, stroke('M-66 296Q0 315 66 296', deep, 9)),
-      stroke('M-5 180V305', deep, 2.4),
+      stroke('M-5 180V302', deep, 2.4),
       mirrored(
         shape('M0 176L15 161Q28 163 31 172L20 191Z', deep),
         group('rotate(-7 34 266)', slab(21, 254, 25, 25, 8, deep), slab(19.5, 251, 28, 9, 4, light)),

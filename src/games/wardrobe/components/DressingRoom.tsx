@@ -52,7 +52,7 @@ export function DressingRoom({ layout, dolls, store, hats, met, onGoOut }: Dress
   const [dealDollLine] = useState(() => createDeck(DOLL_LINES, Math.random));
   const [act, strike] = usePose<Act>();
   const react = (next: Act): void => strike(next, REACTION_MS);
-  const { wonder, invitation, onChoice } = usePrompts(chosen.clothes.item, met);
+  const { wonder, invitation, onTried, onChoice } = usePrompts(chosen.clothes.item, met);
   const { shown, flying, sweeping, ...dressing } = useDressing(store, { react, onChoice });
   const [leaving, setLeaving] = useState(false);
   const departure = useLater();
@@ -74,7 +74,7 @@ export function DressingRoom({ layout, dolls, store, hats, met, onGoOut }: Dress
 
   function goOut(): void {
     if (leaving) return;
-    met.add('mirror');
+    onTried('mirror');
     setLeaving(true);
     director.effect('twinkle');
     departure.after(STEPPING_IN_MS, () => onGoOut(inMirror));
@@ -176,7 +176,7 @@ export function DressingRoom({ layout, dolls, store, hats, met, onGoOut }: Dress
         doll={layout.doll}
         things={things}
         beckoning={invitation === 'wand'}
-        onDown={() => met.add('wand')}
+        onDown={() => onTried('wand')}
         onSweep={sweep}
       />
     </>
