@@ -66,7 +66,13 @@ test('a film obeys its control, the sound switch and the background, and ends at
   await expect(app.see(/^video-/)).toHaveCount(2);
   await app.go('video-rain', 'screen-video');
   await family.watchesFilm();
-  await app.fingers.tap('play-pause');
+  await test.step('a double tap pauses it', async () => {
+    await app.stopClock();
+    await app.fingers.tap('play-pause');
+    await expect(app.see('play-pause')).toHaveAccessibleName('Play');
+    await app.fingers.tap('play-pause');
+    await page.clock.resume();
+  });
   await app.fingers.tap('sound');
   await expect.poll(() => family.film()).toMatchObject({ paused: true, muted: true });
   await app.go('play-pause', 'screen-video');

@@ -1,10 +1,11 @@
+import { gameIds } from '../../scripts/lib/gameIds';
 import type { App } from './app';
 import { expect } from './test';
 
-export const GAMES = [
-  ...['fruit', 'numbers', 'wardrobe', 'colouring', 'piano', 'car-wash', 'animal-homes'],
-  ...['balloons', 'memory', 'attention', 'letters', 'body', 'animals'],
-];
+export const GAMES = gameIds();
+
+/** `npm run soak` gives the long tests their full length. */
+export const SOAK = process.env.npm_lifecycle_event === 'soak';
 
 /** What a family must have downloaded for every screen to have something on it. */
 export const DOWNLOADS = [

@@ -1,4 +1,5 @@
 import { drawingFaults, svgIn } from '../../../jest/drawingFaults';
+import { gameIds } from '../../lib/gameIds';
 import { PHONE_SCRIPTS, readBundle } from '../bundle';
 import { stockedHost } from '../host';
 import { Phone } from '../Phone';
@@ -43,9 +44,13 @@ describe.each(['android', 'ios'])('the %s release bundle', (platform) => {
       steps = [await launch(phone, bundle), ...(await visitEveryScreen(phone))];
     });
 
-    it('reaches each screen and all thirteen games', () => {
+    it('reaches each screen and every game', () => {
       const screens = new Set(steps.map(({ screen }) => screen));
-      expect([...screens].filter((screen) => screen.startsWith('game-'))).toHaveLength(13);
+      expect([...screens].filter((screen) => screen.startsWith('game-')).sort()).toEqual(
+        gameIds()
+          .map((id) => `game-${id}`)
+          .sort(),
+      );
       expect([...screens].filter((screen) => !screen.startsWith('game-')).sort()).toEqual(
         'about book cinema downloads garden gate picture-house settings sleep tent tree video window'.split(
           ' ',

@@ -32,9 +32,7 @@ function Listen(): ReactElement {
   return (
     <>
       {shown.map((chart) => (
-        <Round key={page} turn={page + 1}>
-          <ChartBoard chart={chart} area={area} handle="item" onTap={listening.tell} />
-        </Round>
+        <ChartBoard key={page} chart={chart} area={area} handle="item" onTap={listening.tell} />
       ))}
       <MoreArrow onTap={turn} />
       <Companions box={guides} withoutEla {...listening.guides} />

@@ -5,7 +5,6 @@ import {
   type Box,
   COLORS,
   Drawing,
-  FAMILIES,
   type Finger,
   type Move,
   Moving,
@@ -109,7 +108,7 @@ const styles = StyleSheet.create({
   card: {
     overflow: 'hidden',
     borderRadius: RADIUS.panel,
-    backgroundColor: FAMILIES.green.tint,
+    backgroundColor: COLORS.card,
     boxShadow: `0 5px 0 ${COLORS.lip}`,
   },
 });

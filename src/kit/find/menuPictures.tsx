@@ -9,9 +9,10 @@ import type { Box } from '@/utils/geometry';
 /** Three things from the game. The first is the one that is heard, and the second the one that is found. */
 export type Samples = readonly [PictureSource, PictureSource, PictureSource];
 
+/** On the left, since that is the way that the animals face. */
 const SOUND_WAVES = art(
   [0, 0, 100, 100],
-  stroke('M74 42q6 8 0 16M82 35q11 15 0 30M90 28q15 22 0 44', FAMILIES.purple.deep, 4),
+  stroke('M26 37q-6 8 0 16M18 30q-11 15 0 30M10 23q-15 22 0 44', FAMILIES.purple.deep, 4),
 );
 
 const LENS = art(
@@ -30,7 +31,7 @@ function part(box: Box, x: number, y: number, side: number): Box {
 export function drawListening([heard]: Samples, box: Box): ReactElement {
   return (
     <>
-      <Picture source={heard} box={part(box, 0, 15, 70)} />
+      <Picture source={heard} box={part(box, 30, 15, 70)} />
       <Drawing art={SOUND_WAVES} box={part(box, 0, 0, 100)} />
     </>
   );
