@@ -56,17 +56,11 @@ export async function blobOf(folder: string, name: string): Promise<Blob> {
 
 /** Makes `bytes` the file's end, from `start`, which is 0 or the file's size. */
 export async function writePiece(key: Key, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
-  const [folder, name] = key;
-  async function put(piece: Schema['pieces']['value']): Promise<void> {
-    const { store, done } = (await database()).transaction('pieces', 'readwrite');
-    await Promise.all([
-      store.delete(IDBKeyRange.bound(key, [folder, name, []])),
-      store.put(piece, key),
-      done,
-    ]);
-  }
-  // Safari's private windows store no Blob.
-  await put(new Blob([bytes])).catch(() => put(bytes.slice()));
+  const [folder, name, start] = key;
+  const db = await database();
+  // Safari's private windows store no Blob. WebKit hangs on that refusal if the transaction holds anything else.
+  await db.put('pieces', new Blob([bytes]), key).catch(() => db.put('pieces', bytes.slice(), key));
+  if (start === 0) await db.delete('pieces', IDBKeyRange.bound(key, [folder, name, []], true));
 }
 
 export async function listFolders(): Promise<string[]> {
