@@ -65,6 +65,14 @@ export const ItemRow = memo(function ItemRow({ item, asking, onAsk }: ItemRowPro
     <AdultButton testID={testID} label={t(action)} aria-label={`${t(action)}: ${title}`} onPress={onPress} />
   );
 
+  // In the row's place, so that it is in sight even for a row at the screen's edge.
+  if (asking) {
+    return (
+      <View testID={`download-${id}-${status}`} style={styles.question}>
+        <DeleteQuestion question={t('askFinal', { title })} onDelete={remove} onClose={() => onAsk(null)} />
+      </View>
+    );
+  }
   return (
     <View testID={`download-${id}-${status}`} style={styles.item}>
       <View style={styles.words}>
@@ -79,19 +87,12 @@ export const ItemRow = memo(function ItemRow({ item, asking, onAsk }: ItemRowPro
           </View>
         )}
       </View>
-      {!asking && (
-        <Wrap>
-          {status === 'failed' && button('retry', `retry-${id}`, () => content.request([id]))}
-          {status === 'available'
-            ? button('download', `restore-${id}`, () => content.request([id]))
-            : button('delete', `delete-${id}`, item.listed ? remove : () => onAsk(item))}
-        </Wrap>
-      )}
-      {asking && (
-        <View style={styles.question}>
-          <DeleteQuestion question={t('askFinal', { title })} onDelete={remove} onClose={() => onAsk(null)} />
-        </View>
-      )}
+      <Wrap>
+        {status === 'failed' && button('retry', `retry-${id}`, () => content.request([id]))}
+        {status === 'available'
+          ? button('download', `restore-${id}`, () => content.request([id]))
+          : button('delete', `delete-${id}`, item.listed ? remove : () => onAsk(item))}
+      </Wrap>
     </View>
   );
 });
@@ -105,7 +106,7 @@ const styles = StyleSheet.create({
     gap: SPACE.s,
   },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 180, gap: SPACE.xs },
-  question: { width: '100%', gap: SPACE.s },
+  question: { gap: SPACE.s },
   track: { height: 6, borderRadius: 3, overflow: 'hidden', backgroundColor: COLORS.lip },
   bar: { flex: 1, backgroundColor: FAMILIES.green.deep },
 });
