@@ -5,9 +5,9 @@ import { MORNING, playedToday } from './support/parent';
 import { expect, test } from './support/test';
 
 test('a tab left in the background loses nothing that another has saved', async ({ app, context, page }) => {
-  await context.clock.install({ time: MORNING });
+  await context.clock.setSystemTime(MORNING);
   await app.launch(playedToday(7, 30));
-  await app.openGame('wardrobe');
+  await openHouse(app);
   await app.setInBackground(true);
 
   const tab = await context.newPage();
@@ -20,8 +20,9 @@ test('a tab left in the background loses nothing that another has saved', async 
 
   await page.bringToFront();
   await app.setInBackground(false);
-  await app.fingers.tap('item-raincoat');
-  await expect(app.see('worn-clothes-raincoat')).toBeVisible();
+  await app.go('mode-house', 'sheet-house');
+  await app.fingers.tap(await spotIn(app, 'wall'));
+  await expect.poll(() => savedHouse(app)).toHaveProperty('wall');
   expect(await savedHouse(app)).toHaveProperty('roof');
   await app.setInBackground(true);
 

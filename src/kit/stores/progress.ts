@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import * as v from 'valibot';
 
 import { createSavedStore } from './savedStore';
@@ -33,6 +34,21 @@ export const progress = createSavedStore<{ games: Record<string, GameProgress> }
 
 export function useGameProgress(gameId: string): GameProgress {
   return progress.use((state) => state.games[gameId] ?? FRESH);
+}
+
+/** Counts the times that another browser tab has changed this game's progress. */
+export function useSavesByOtherTabs(gameId: string): number {
+  const [saves, setSaves] = useState(0);
+  useEffect(
+    () =>
+      progress.watchOtherTabs(({ games }, before) => {
+        const textOf = (saved?: GameProgress): string =>
+          JSON.stringify(v.parse(GameProgressSchema, saved ?? {}));
+        if (textOf(games[gameId]) !== textOf(before.games[gameId])) setSaves((count) => count + 1);
+      }),
+    [gameId],
+  );
+  return saves;
 }
 
 export function saveGameProgress(gameId: string, change: Partial<GameProgress>): void {

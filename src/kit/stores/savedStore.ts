@@ -7,6 +7,8 @@ import { onOtherTabsWrite, readShared } from './otherTabs';
 
 type Change<State> = Partial<State> | ((state: State) => Partial<State>);
 
+type Listener<State> = (state: State, before: State) => void;
+
 export type SavedStore<State> = {
   /** A React hook, with `getState` and `subscribe` for use outside React. */
   readonly use: UseBoundStore<Omit<StoreApi<State>, 'setState'>>;
@@ -14,6 +16,8 @@ export type SavedStore<State> = {
   readonly load: () => Promise<void>;
   /** Applies the change on top of what is saved, by this tab or another, and writes the result. */
   readonly save: (change: Change<State>) => void;
+  /** Follows only what other browser tabs save. Gives back the function that stops it. */
+  readonly watchOtherTabs: (listener: Listener<State>) => () => void;
 };
 
 type SavedStoreOptions<State> = {
@@ -46,6 +50,7 @@ export function createSavedStore<State extends object>(options: SavedStoreOption
   let readable = true;
   /** The record as this tab last read or wrote it. */
   let seen: string | null = null;
+  const watchers = new Set<Listener<State>>();
 
   function decode(text: string | null): State {
     try {
@@ -74,7 +79,14 @@ export function createSavedStore<State extends object>(options: SavedStoreOption
     const text = readShared(key);
     if (text === null || text === seen) return;
     seen = text;
+    const before = use.getState();
     use.setState(decode(text), true);
+    watchers.forEach((watcher) => watcher(use.getState(), before));
+  }
+
+  function watchOtherTabs(listener: Listener<State>): () => void {
+    watchers.add(listener);
+    return () => watchers.delete(listener);
   }
 
   async function read(): Promise<void> {
@@ -107,5 +119,5 @@ export function createSavedStore<State extends object>(options: SavedStoreOption
     if (readable) void write();
   }
 
-  return { use, load, save };
+  return { use, load, save, watchOtherTabs };
 }

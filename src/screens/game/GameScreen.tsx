@@ -4,7 +4,12 @@ import { FAMILIES } from '@/constants/colors';
 import { GAMES } from '@/games';
 import { type Game, SetInnerBack } from '@/kit/game/game';
 import { ChildScreen } from '@/kit/screen/ChildScreen';
-import { type GameProgress, saveGameProgress, useGameProgress } from '@/kit/stores/progress';
+import {
+  type GameProgress,
+  saveGameProgress,
+  useGameProgress,
+  useSavesByOtherTabs,
+} from '@/kit/stores/progress';
 import { touches } from '@/kit/touch/touches';
 
 import { type RouteProps, useGo } from '../routes';
@@ -15,7 +20,9 @@ function Play({ game }: { readonly game: Game }): ReactElement {
     (change: Partial<GameProgress>) => saveGameProgress(game.id, change),
     [game.id],
   );
-  return createElement(game.getComponent(), { progress, saveProgress });
+  // A game keeps its own copy of its progress, and would save that over another tab's. So it opens afresh.
+  const key = useSavesByOtherTabs(game.id);
+  return createElement(game.getComponent(), { key, progress, saveProgress });
 }
 
 /** The one screen that hosts every game. */

@@ -76,8 +76,6 @@ export function createSavedList(): SavedList {
   const rows = Array.from({ length: ROWS }, (_, row) =>
     createSavedStore({ name: `content-${row}`, schema: RowSchema }),
   );
-  /** The items that this tab last wrote to a row. */
-  let written: Row['items'] | undefined;
 
   return {
     async load() {
@@ -91,14 +89,11 @@ export function createSavedList(): SavedList {
         const items = wantedRows[index] ?? [];
         const unsaved = useUnsavedStores.getState().includes(`content-${index}`);
         if (!unsaved && changesBetween(row.use.getState(), { items }).size === 0) return;
-        row.save(() => ({ items: (written = all() === first ? items : (spread(all())[index] ?? [])) }));
+        row.save(() => ({ items: all() === first ? items : (spread(all())[index] ?? []) }));
       });
     },
     watch(onChanges) {
-      for (const row of rows)
-        row.use.subscribe(
-          (after, before) => after.items !== written && onChanges(changesBetween(before, after)),
-        );
+      for (const row of rows) row.watchOtherTabs((after, before) => onChanges(changesBetween(before, after)));
     },
   };
 }
