@@ -1,6 +1,7 @@
 import { TEST_CONTENT_URL } from '../scripts/lib/contentSite';
-import { FILM_SECONDS, TEST_MEDIA } from '../scripts/lib/testMedia';
+import { FILM_SECONDS, largeFilm, TEST_MEDIA } from '../scripts/lib/testMedia';
 import { openDownloads, test } from './support/content';
+import { Parent } from './support/parent';
 import { expect } from './support/test';
 
 const FILM = { id: 'rain', kind: 'video' } as const;
@@ -173,8 +174,10 @@ test('a parent checks, retries, deletes and restores, and no other request is ev
   await app.see('retry-rain').tap();
   await expect(app.see('download-rain-ready')).toBeVisible();
 
-  await app.see('delete-rain').tap();
-  await app.see('delete-apple').tap();
+  const parent = new Parent(app);
+  await app.wait(500);
+  await parent.press('delete-rain');
+  await parent.press('delete-apple');
   await expect(app.see('storage-used')).toHaveText('0 MB used on this device');
   await context.setOffline(true);
   await expect(app.see('notice-offline')).toContainText('Offline, will try later');
@@ -194,13 +197,12 @@ test('a parent checks, retries, deletes and restores, and no other request is ev
 });
 
 test('a full disk fails the item and suggests deleting', async ({ app, family, page, context, site }) => {
-  await family.launchWith([PHOTO]);
   const devtools = await context.newCDPSession(page);
-  const { usage } = await devtools.send('Storage.getUsageAndQuota', { origin: site });
-  await devtools.send('Storage.overrideQuotaForOrigin', { origin: site, quotaSize: usage + 10_000 });
+  await devtools.send('Storage.overrideQuotaForOrigin', { origin: site, quotaSize: 12_000_000 });
   family.publish(PHOTO, FILM);
+  family.host.files.set('rain/1/tr.mp4', largeFilm(14_000_000));
+  await app.launch();
   await openDownloads(app);
-  await app.see('check-content').tap();
   await expect(app.see('download-rain-failed')).toContainText('not enough storage');
   await expect(app.see('notice-lowStorage')).toBeVisible();
   await expect(app.see('download-apple-ready')).toBeVisible();

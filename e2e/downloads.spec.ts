@@ -8,11 +8,6 @@ import { expect } from './support/test';
 const MB = 1_000_000;
 const pictures = (...ids: string[]) => ids.map((id) => ({ id, kind: 'picture' as const }));
 
-/** From here on, the time between two taps is what the test says, however slow the machine. */
-async function stopClock({ page }: App) {
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
-}
-
 async function doubleTap({ page, fingers }: App, handle: string, gapMs: number) {
   await page.getByTestId(handle).scrollIntoViewIfNeeded();
   const spot = await fingers.locate(handle);
@@ -25,15 +20,14 @@ async function doubleTap({ page, fingers }: App, handle: string, gapMs: number) 
 test.describe('on a tablet', () => {
   test.use({ viewport: { width: 1180, height: 820 } });
 
-  test('a double tap acts once, and a final deletion is asked about', async ({ app, family, page }) => {
-    await page.clock.install();
+  test('a double tap acts once, and a final deletion is asked about', async ({ app, family }) => {
     await family.launchWith(pictures('a', 'b', 'c', 'd'));
     family.publish(...pictures('c', 'd', 'e', 'f'));
     for (const id of 'ef') family.host.fail(`${id}/1/picture.jpg`, 'huge', 1);
     await openDownloads(app);
     await app.see('check-content').tap();
     await expect(app.see(/-failed$/)).toHaveCount(2);
-    await stopClock(app);
+    await app.stopClock();
 
     await doubleTap(app, 'retry-all', 150);
     await expect(app.see(/-ready$/)).toHaveCount(6);
@@ -70,7 +64,6 @@ test('with no createWritable, a film finishes on a link that keeps dropping, acr
   page,
 }) => {
   await page.addInitScript(() => Reflect.deleteProperty(FileSystemFileHandle.prototype, 'createWritable'));
-  await page.clock.install();
   family.publishFilm(largeFilm(40 * MB));
   family.host.habits.dropEvery = 5 * MB;
   await app.launch();
@@ -111,13 +104,12 @@ test('Downloads stays open while a download moves, and closes once it stands sti
   family,
   page,
 }) => {
-  await page.clock.install();
   family.publish({ id: 'rain', kind: 'video' });
   await family.connectBy('cellular');
   await app.launch();
   await openDownloads(app);
   await expect(app.see('download-rain-queued')).toBeVisible();
-  await stopClock(app);
+  await app.stopClock();
   await page.clock.fastForward(80_000);
   await family.connectBy('wifi');
   await expect(app.see('download-rain-ready')).toBeVisible();
