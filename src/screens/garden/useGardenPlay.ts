@@ -41,6 +41,10 @@ export function useGardenPlay(layout: GardenLayout, today: Today): GardenPlay {
     const { crop, waterings } = gardenStore.use.getState();
     return createStore(() => restingGarden(layout, { crop, waterings }));
   });
+  useEffect(
+    () => gardenStore.watchOtherTabs(({ crop, waterings }) => store.setState({ bed: { crop, waterings } })),
+    [store],
+  );
   const { speak, effect } = useDirector();
   const timer = useLater();
 
