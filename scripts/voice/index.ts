@@ -39,8 +39,9 @@ async function render(
   scratch: string,
   threads: number,
   minutes: number,
+  takes: number,
 ): Promise<string[]> {
-  const waiting = (): number => cues.filter((cue) => nextTake(cue, library) !== undefined).length;
+  const waiting = (): number => cues.filter((cue) => (nextTake(cue, library) ?? takes) < takes).length;
   if (waiting() === 0) return [];
   ['ffmpeg', 'espeak-ng', 'python3'].forEach(requireProgram);
   installModels();
@@ -49,11 +50,18 @@ async function render(
   try {
     for (const engine of new Set(cues.map(({ language }) => engineOf(language))))
       await Promise.all(processes.map(engine.load));
-    const studios = processes.map((models) => openStudio(models, scratch));
-    return await renderCues(cues, library, studios, () => {
-      console.log(`${waiting()} to go`);
-      return Date.now() < end;
-    });
+    // With two batches each, a process has work while ffmpeg finishes its last clips.
+    const studios = [...processes, ...processes].map((models) => openStudio(models, scratch));
+    return await renderCues(
+      cues,
+      library,
+      studios,
+      () => {
+        console.log(`${waiting()} to go`);
+        return Date.now() < end;
+      },
+      takes,
+    );
   } finally {
     processes.forEach((models) => models.close());
   }
@@ -72,6 +80,7 @@ async function main(scratch: string): Promise<void> {
       recordings: { type: 'string' },
       recheck: { type: 'string' },
       retake: { type: 'boolean' },
+      takes: { type: 'string' },
       only: { type: 'string', multiple: true, default: [''] },
       minutes: { type: 'string' },
       threads: { type: 'string', default: '2' },
@@ -82,6 +91,7 @@ async function main(scratch: string): Promise<void> {
     throw new Error(`There is no command "${command}". The only one is booth.`);
   const threads = countFrom('threads', values.threads);
   const minutes = values.minutes === undefined ? Infinity : countFrom('minutes', values.minutes);
+  const takes = values.takes === undefined ? Infinity : countFrom('takes', values.takes);
   const cues = cuesOf(findLines(join(ROOT, 'src')));
   const chosen = cues.filter(({ name }) => values.only.some((start) => name.startsWith(start)));
   if (chosen.length === 0) throw new Error('--only takes the start of a clip name, such as tr/garden.');
@@ -106,7 +116,7 @@ async function main(scratch: string): Promise<void> {
   writeFileSync(SHEET, recordingSheet(cues, library));
   const wanted = values.retake ? chosen : chosen.filter((cue) => nextTake(cue, library) === 0);
   errors.push(
-    ...(await render(wanted, library, scratch, threads, minutes)),
+    ...(await render(wanted, library, scratch, threads, minutes, takes)),
     ...describeFaults(cues, library),
   );
 

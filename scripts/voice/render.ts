@@ -6,7 +6,7 @@ import type { Library } from './library';
 import { badnessOf, type Hearing } from './recognition';
 
 /** Whisper decodes several clips at once for little more than the cost of one. */
-const BATCH_SIZE = 6;
+const BATCH_SIZE = 8;
 
 export interface Studio {
   /** Renders a finished clip and gives its path. */
@@ -20,12 +20,14 @@ interface Job {
 }
 
 /** Every line gets a clip before any gets a retake, and the worst are taken again first. */
-function nextBatch(cues: readonly Cue[], library: Library): Job[] {
+function nextBatch(cues: readonly Cue[], library: Library, takes: number): Job[] {
   const jobs = cues
     .flatMap((cue) => {
       const take = nextTake(cue, library);
       const best = renderingOf(cue, library);
-      return take === undefined ? [] : [{ cue, take, urgency: best ? badnessOf(cue, best) / take : 0 }];
+      return take === undefined || take >= takes
+        ? []
+        : [{ cue, take, urgency: best ? badnessOf(cue, best) / take : 0 }];
     })
     // Whisper pads a batch to its longest clip, so first takes go by length.
     .sort(
@@ -62,6 +64,7 @@ export async function renderCues(
   library: Library,
   studios: readonly Studio[],
   goOn: () => boolean,
+  takes: number = Infinity,
 ): Promise<string[]> {
   const free = new Set(cues);
   const errors: string[] = [];
@@ -89,7 +92,8 @@ export async function renderCues(
   await Promise.all(
     studios.map(async (studio) => {
       let batch: Job[];
-      while ((batch = nextBatch([...free], library)).length > 0 && goOn()) await renderBatch(batch, studio);
+      while ((batch = nextBatch([...free], library, takes)).length > 0 && goOn())
+        await renderBatch(batch, studio);
     }),
   );
   return errors;

@@ -7,7 +7,7 @@ import type { Models } from './models/bridge';
 import type { Studio } from './render';
 
 /** Whisper's usual 30 s window is nearly all padding here, and costs about ten times as much. */
-const QUICK_CHECK = { model: 'whisper', window: 5, beams: 2 };
+const QUICK_CHECK = { model: 'whisper', window: 5, beams: 1 };
 
 /** The chosen engines and Whisper small, working in the folder `scratch`. */
 export function openStudio(models: Models, scratch: string): Studio {

@@ -17,21 +17,21 @@ export interface Delivery {
   readonly accent?: Accent;
 }
 
-/** Kokoro has no Turkish. Its French voice has the ü and ö, and a Hindi voice the even, careful rhythm. */
+/** Kokoro has no Turkish. Its Italian voices have the nearest vowels, and its Hindi ones the even rhythm. */
 export const CAST: Record<Language, Record<Speaker, Delivery>> = {
   tr: {
     ela: {
-      timbre: ['ff_siwis', 'ff_siwis', 'ef_dora', 'ef_dora'],
-      melody: ['hm_psi'],
-      speed: 0.96,
-      pitch: 1.9,
-      formants: 1.08,
+      timbre: ['if_sara', 'af_sarah', 'hm_omega'],
+      melody: ['hm_omega', 'hm_psi'],
+      speed: 1.02,
+      pitch: 1.85,
+      formants: 1.07,
     },
     bobi: {
-      timbre: ['ff_siwis', 'ff_siwis', 'em_alex', 'bm_george'],
-      melody: ['hm_psi'],
-      speed: 0.9,
-      pitch: 1.05,
+      timbre: ['im_nicola', 'hm_omega', 'am_michael', 'if_sara'],
+      melody: ['hm_omega', 'hm_psi'],
+      speed: 1.02,
+      pitch: 1.07,
       formants: 1,
     },
   },
@@ -52,11 +52,9 @@ interface Variation {
 export const VARIATIONS: Record<Language, readonly Variation[]> = {
   tr: [
     { pace: 1 },
-    { pace: 1.05, tint: ['ff_siwis', 'ff_siwis', 'ff_siwis'], accent: { ı: 'ɨ', r: 'r', o: 'ɔ' } },
-    { pace: 0.97, tint: ['ff_siwis', 'bf_emma', 'bf_emma'], accent: { ı: 'ɨ', ö: 'øː', c: 'dʒ' } },
-    { pace: 1.02, tint: ['ff_siwis', 'zf_xiaoxiao'], accent: { ı: 'ə', ü: 'yː', ğ: '', c: 'dʤ' } },
-    { pace: 1.1, tint: ['ff_siwis', 'af_heart', 'jf_alpha'], accent: { e: 'ɛ', o: 'ɔ', ğ: 'ɰ' } },
-    { pace: 0.95, tint: ['ff_siwis', 'hm_psi'], accent: { ı: 'ɯː', ö: 'œ', ü: 'yː' } },
+    { pace: 0.94, tint: ['if_sara', 'af_kore'], accent: { ı: 'ɨ', ü: 'yː', ö: 'øː', o: 'ɔ' } },
+    { pace: 0.96, tint: ['ff_siwis', 'ff_siwis', 'ff_siwis'], accent: { i: 'i', ı: 'ɨ', c: 'dʒ' } },
+    { pace: 1.07, tint: ['if_sara', 'bf_isabella'], accent: { ü: 'yː', u: 'ʊ', ç: 'tʃ', v: 'ʋ', ğ: '' } },
   ],
   en: [{ pace: 1 }, { pace: 0.92 }, { pace: 1.08 }, { pace: 1.16 }],
 };

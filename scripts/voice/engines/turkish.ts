@@ -6,8 +6,8 @@ export type Accent = Readonly<Record<string, string>>;
 /** Each letter as the nearest sound that Kokoro knows. Letters left out stand for themselves. */
 // prettier-ignore
 const SOUNDS: Accent = {
-  c: 'ʤ', ç: 'ʧ', g: 'ɡ', ğ: 'ː', ı: 'ɯ', j: 'ʒ', ö: 'ø', r: 'ɾ', ş: 'ʃ', ü: 'y', y: 'j',
-  â: 'aː', î: 'iː', û: 'uː', q: 'k', w: 'v', x: 'ks',
+  a: 'ɑ', c: 'ʤ', ç: 'ʧ', g: 'ɡ', ğ: 'ː', ı: 'ɯ', i: 'ɪ', j: 'ʒ', ö: 'ø', r: 'ɾ', ş: 'ʃ', ü: 'y', y: 'j',
+  â: 'ɑː', î: 'iː', û: 'uː', q: 'k', w: 'v', x: 'ks',
 };
 
 const VOWEL = /[aâeıiîoöuûü]/;
@@ -35,12 +35,12 @@ function soundOf(word: string, index: number, accent: Accent): string {
   const next = word.charAt(index + 1);
   if (letter === 'ğ' && /[ei]/.test(word.charAt(index - 1))) return 'j';
   if (letter === 'ğ' && /[ou]/.test(word.charAt(index - 1)) && VOWEL.test(next)) return 'w';
-  // A tap is lost at the end of a syllable.
-  if (letter === 'r' && !VOWEL.test(next)) return 'r';
+  // Said alone, İ must stand well apart from I.
+  if (word === 'i') return 'i';
   if (letter === 'e' && /[lmnr]/.test(next) && !VOWEL.test(word.charAt(index + 2))) return 'ɛ';
   // Given ɯ, Kokoro ends a question with a hiss.
   if (word === 'mı' && letter === 'ı') return 'ə';
-  if (word === 'tane' && letter === 'a') return 'aː';
+  if (word === 'tane' && letter === 'a') return 'ɑː';
   if (word === 'evet' && next === 't') return 'ɛ';
   return accent[letter] ?? SOUNDS[letter] ?? letter;
 }

@@ -21,9 +21,9 @@ def load(folder):
     with open(f"{folder}/kokoro-tokens.json", encoding="utf8") as tokens:
         phoneme_ids = json.load(tokens)["model"]["vocab"]
 
-    def speak(phonemes, haste, leadIn, style, speed, pitch, file):
+    def speak(phonemes, haste, edgeHaste, leadIn, style, speed, pitch, file):
         known = [(phoneme_ids[p], factor) for p, factor in zip(phonemes, haste) if p in phoneme_ids]
-        ids, factors = zip((0, 1), *known, (0, 1))
+        ids, factors = zip((0, edgeHaste), *known, (0, edgeHaste))
         floats = {"style": [style], "speed": np.multiply(factors, speed), "pitch": [pitch]}
         inputs = {name: np.array(value, np.float32) for name, value in floats.items()}
         waveform, frames = model.run(None, {"input_ids": np.array([ids], np.int64), **inputs})

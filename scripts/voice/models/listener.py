@@ -1,6 +1,8 @@
 """Transcribes clips with a Whisper model, and says which language it takes each for when it is not told."""
 
+import re
 import subprocess
+from concurrent.futures import ThreadPoolExecutor
 from functools import cache
 
 import ctranslate2
@@ -9,6 +11,8 @@ from faster_whisper.feature_extractor import FeatureExtractor
 from tokenizers import Tokenizer
 
 RATE = 16000
+# In a short window Whisper sometimes writes its whole transcript again and again.
+REPEATS = re.compile(r"^(.{10,}?[.!?]) \1.*")
 
 
 def decode(file):
@@ -24,7 +28,8 @@ def load(folder):
 
     def hear(files, language, model, window, beams):
         whisper, tokenizer, spectrogram = open_model(model)
-        clips = [decode(file) for file in files]
+        with ThreadPoolExecutor(len(files)) as pool:
+            clips = list(pool.map(decode, files))
         seconds = min(30, max(window, 2 + max(map(len, clips)) // RATE))
         windows = np.stack([spectrogram(np.pad(c, (RATE // 5, seconds * RATE)))[:, : seconds * 100] for c in clips])
         encoded = whisper.encode(ctranslate2.StorageView.from_array(np.ascontiguousarray(windows)))
@@ -33,7 +38,7 @@ def load(folder):
         results = whisper.generate(encoded, prompts, beam_size=beams, max_length=min(448, 16 * seconds))
         return [
             {
-                "heard": tokenizer.decode(result.sequences_ids[0]).strip(),
+                "heard": REPEATS.sub(r"\1", tokenizer.decode(result.sequences_ids[0]).strip()),
                 "takenFor": languages[0][0][2:-2],
                 "languageOdds": round(dict(languages)[token], 2),
             }

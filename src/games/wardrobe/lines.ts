@@ -42,7 +42,7 @@ export const lines = declareLines('wardrobe', {
   duru: ela("It's Duru's turn!", "Sıra Duru'da!"),
   dollWaves: ela('The doll is waving to you!', 'Bebek sana el sallıyor!'),
   dollHello: bobi('Hello there, little doll!', 'Merhaba, küçük bebek!'),
-  dollHair: ela('Our doll has soft woolly hair.', 'Bebeğin saçları yumuşacık yünden.'),
+  dollHair: ela('Our doll has soft woolly hair.', 'Bebeğin yün saçları yumuşacık.'),
 
   spellHocus: ela('Hocus pocus, one, two, three!', 'Hokus pokus, bir, iki, üç!'),
   spellTwinkle: ela('Twinkle, twinkle, little wand!', 'Pırıl pırıl parla, değnek!'),

@@ -58,7 +58,7 @@ export const toyLines = declareLines('garden', {
   rakeEla: ela("I'm jumping in the leaves!", 'Yaprakların içinde zıplıyorum!'),
   rakeBobi: bobi('I love rolling in leaves!', 'Yapraklarda yuvarlanmaya bayılırım!'),
   rakeBed: ela('The leaves make a warm blanket.', 'Yapraklar toprağa yorgan oldu.'),
-  rakePuddle: bobi('Lots of little leaf boats!', 'Bir sürü yaprak kayık oldu!'),
+  rakePuddle: bobi('Lots of little leaf boats!', 'Yapraklar minik kayıklar oldu!'),
   rakeSnail: ela('Who is under the leaves?', 'Yaprakların altında kim var?'),
   rakeBird: ela('The bird takes a leaf home.', 'Kuş yuvasına yaprak götürüyor.'),
   rakeLawn: ela('What a big pile of leaves!', 'Kocaman bir yaprak yığını!'),
@@ -69,6 +69,6 @@ export const toyLines = declareLines('garden', {
   snowballBed: ela('The snow makes a soft blanket.', 'Kar, toprağın üstünü örttü.'),
   snowballPuddle: bobi('Where did it go? It melted!', 'Kartopu nerede? Suda eridi!'),
   snowballSnail: ela('Look, a snail made of snow!', 'Bak, kardan bir salyangoz!'),
-  snowballBird: ela('The bird shakes off the snow.', 'Kuş üstündeki karı silkeliyor.'),
+  snowballBird: ela('The bird shakes off the snow.', 'Kuş üstündeki karları silkeliyor.'),
   snowballLawn: ela('We made a little snowman!', 'Küçük bir kardan adam yaptık!'),
 });
