@@ -52,12 +52,12 @@ describe('scoring a transcript', () => {
 
 describe('phonemes', () => {
   test.each([
-    ['Çiçek açıyor!', 'ʧiʧˈek aʧˈɯjor!'],
-    ['Bakalım mı?', 'bakalˈɯm mə?'],
-    ['Şimdi 3 çileği', 'ʃˈimdi ˈyʧ ʧilejˈi'],
-    ['Sarı bir arı', 'saɾˈɯ bir aɾˈɯ'],
-    ['Bir tane', 'bˈir taːnˈe'],
-    ["Ela'nın B", 'elanˈɯn bˈe'],
+    ['Çiçek açıyor!', 'ʧɪʧˈek ɑʧˈɯjoɾ!'],
+    ['Bakalım mı?', 'bɑkɑlˈɯm mə?'],
+    ['Şimdi 3 çileği', 'ʃˈɪmdɪ ˈyʧ ʧɪlejˈɪ'],
+    ['Sarı bir arı', 'sɑɾˈɯ bɪɾ ɑɾˈɯ'],
+    ['Bir tane', 'bˈɪɾ tɑːnˈe'],
+    ["Ela'nın B", 'elɑnˈɯn bˈe'],
   ])('%s', (text, phonemes) => {
     expect(turkishPhonemes(text)).toBe(phonemes);
   });
@@ -72,13 +72,16 @@ describe('phonemes', () => {
   test('only a lone word gets a lead-in, which ends where the word begins', () => {
     const { phonemes, leadIn } = readingOf('Dört.', 'tr');
     expect(leadIn).toBeGreaterThan(0);
-    expect(phonemes.slice(leadIn)).toBe(' dˈørt.');
-    expect(readingOf('Dört elma.', 'tr')).toMatchObject({ phonemes: 'dˈørt ɛlmˈa.', leadIn: 0 });
+    expect(phonemes.slice(leadIn)).toBe(' dˈøɾt.');
+    expect(readingOf('Dört elma.', 'tr')).toMatchObject({ phonemes: 'dˈøɾt ɛlmˈɑ.', leadIn: 0 });
   });
 
-  test('only the closing mı of a question is hurried', () => {
+  test('only the gaps between words and the end of a phrase are hurried', () => {
     const { phonemes, haste } = readingOf('Sarı mı?', 'tr');
-    expect(haste.flatMap((factor, index) => (factor > 1 ? [phonemes.slice(index)] : []))).toEqual(['ə?']);
+    expect(haste.flatMap((factor, index) => (factor > 1 ? [phonemes.slice(index)] : []))).toEqual([
+      ' mə?',
+      'ə?',
+    ]);
   });
 
   test('the letter A is told from the article', () => {
