@@ -10,7 +10,7 @@ export function bubble(x: number, y: number, radius: number): string {
   const rim = `M${x - radius} ${y}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`;
   const shine = `M${x - radius * 0.55} ${y - radius * 0.2}q${radius * 0.1} ${-radius * 0.35} ${radius * 0.4} ${-radius * 0.4}`;
   return (
-    dot(x, y, radius, '#E4F5FD', 0.5) +
+    dot(x, y, radius, '#E4F5FD', radius > 20 ? 0.25 : 0.5) +
     stroke(rim, '#7CC0E2', Math.min(1.6, radius * 0.2)) +
     stroke(shine, '#FFFFFF', Math.min(2.4, radius * 0.24))
   );

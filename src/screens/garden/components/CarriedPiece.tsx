@@ -61,7 +61,6 @@ export function CarriedPiece({ piece }: { readonly piece: Carried }): ReactEleme
     width,
     height: (width * art.box.height) / art.box.width,
   });
-  const flying = arc && (stirring?.take ?? -Infinity) < trip.since - 1;
   const look = {
     // A guide draws what they hold.
     opacity: isGuide(place) || place === 'gone' ? 0 : 1,
@@ -92,7 +91,7 @@ export function CarriedPiece({ piece }: { readonly piece: Carried }): ReactEleme
         onDrop={drop}
       >
         <Moving
-          move={flying ? arcOver(state, layout.unit) : stirring}
+          move={arc ? arcOver(state, layout.unit) : stirring}
           unit={layout.unit}
           pivot={{ x: size.width / 2, y: size.height * 0.85 }}
         >

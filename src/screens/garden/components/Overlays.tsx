@@ -7,10 +7,11 @@ import { placeAt } from '@/utils/geometry';
 import { overlayLook } from '../art/overlayArt';
 import type { Shown } from '../player/state';
 import { useGarden, useGardenState } from '../useGardenPlay';
-import { ON_THE_GROUND, OVER_ALL } from './layers';
+import { ON_THE_GROUND, OVER_ALL, standingAt } from './layers';
 
 const ORIGIN = { x: 0, y: 0 };
 const UNDERFOOT: readonly Shown['overlay'][] = ['touchRing', 'ripples'];
+const STANDING: readonly Shown['overlay'][] = ['daisy', 'snowman', 'snowSnail'];
 
 const OneOverlay = memo(function OneOverlay({ shown }: { readonly shown: Shown }): ReactElement {
   const { unit } = useGarden().layout;
@@ -21,7 +22,8 @@ const OneOverlay = memo(function OneOverlay({ shown }: { readonly shown: Shown }
     [overlay, at, hand, flip, unit],
   );
   const { x, y, width, height } = art.box;
-  const layer = UNDERFOOT.includes(overlay) ? ON_THE_GROUND : OVER_ALL;
+  const above = STANDING.includes(overlay) ? standingAt(at.y + 16 * unit) : OVER_ALL;
+  const layer = UNDERFOOT.includes(overlay) ? ON_THE_GROUND : above;
   return (
     <View style={[placeAt({ ...at, width: 0, height: 0 }), layer, { transform: [{ scaleX: flip }] }]}>
       <Puppet box={{ x: x * unit, y: y * unit, width: width * unit, height: height * unit }} bounds={art.box}>

@@ -75,7 +75,7 @@ export function setOff(
 export function makeWay(state: GardenState, world: World, who: Speaker, needed: Box): GardenState {
   const { layout } = world;
   const { to } = state[who].trip;
-  if (!overlaps(inset(needed, needed.width * 0.25), touchBox(layout, who, to))) return state;
+  if (!overlaps(inset(needed, 12 * layout.unit), touchBox(layout, who, to))) return state;
   const other = otherGuide(who);
   const taken = [needed, touchBox(layout, other, state[other].trip.to)];
   return setOff(state, world, who, freeSpotNear(layout, who, to, taken), 'walk');
@@ -92,7 +92,12 @@ export function sendPiece(
   const before = state.pieces[piece];
   const from = calm ? before.trip.to : pointOnTrip(before.trip, now);
   const facing = to.x === from.x ? before.facing : facingOf(to.x - from.x);
-  return withPiece(state, piece, { ...look, facing, trip: { from, to, since: now, ms } });
+  const { [piece]: _ended, ...others } = state.stirring;
+  return withPiece(look.arc ? { ...state, stirring: others } : state, piece, {
+    ...look,
+    facing,
+    trip: { from, to, since: now, ms },
+  });
 }
 
 export function putAway(state: GardenState, world: World, piece: Piece): GardenState {
@@ -116,7 +121,9 @@ function clearUp(state: GardenState, world: World, kept: Piece | null): GardenSt
   for (const piece of PIECES) {
     if (piece !== kept && state.pieces[piece].place !== 'finger') state = putAway(state, world, piece);
   }
-  return state;
+  // These come out of a toy, and cannot stay without it.
+  const shown = state.shown.filter(({ overlay }) => overlay !== 'water' && overlay !== 'string');
+  return shown.length < state.shown.length ? { ...state, shown } : state;
 }
 
 /** Stops the last scene where it stands, for a new one to begin. */

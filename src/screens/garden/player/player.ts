@@ -21,7 +21,16 @@ import {
 import { afterSaying, chooseLine } from './speech';
 import { type Carried, type GardenState, GUIDES, homeOf, type Playing, type World } from './state';
 import { bobi, ela, face, hold, near, sound, type Step, wait, walk } from './steps';
-import { boxOf, facingOf, pointOf, pointOnTrip, sideOf, spotBeside } from './whereabouts';
+import {
+  boxOf,
+  facingOf,
+  isPiece,
+  pointOf,
+  pointOnTrip,
+  roomAround,
+  sideOf,
+  spotBeside,
+} from './whereabouts';
 
 export const RAIN_MS = 5500;
 export const RAINBOW_MS = 9000;
@@ -93,11 +102,17 @@ function send(state: GardenState, world: World, step: StepOf<'send'>): GardenSta
     return sendPiece(state, world, piece, homeOf(world.layout, piece), { place: 'home', ms, arc, tilt });
   }
   const sent = sendPiece(state, world, piece, pointOf(state, world, to), { place: 'away', ms, arc, tilt });
-  // Bobi steps aside for what comes down where he sits.
-  const landed =
-    to.up === 0 && to.of !== 'bobi' ? makeWay(sent, world, 'bobi', boxOf(sent, world, piece)) : sent;
   // A tipped can points at what it waters.
-  return tilt ? withPiece(landed, piece, { facing: facingOf(-sideOf(state, world, to.of)) }) : landed;
+  return tilt ? withPiece(sent, piece, { facing: facingOf(-sideOf(state, world, to.of)) }) : sent;
+}
+
+function stir(state: GardenState, { now }: World, { thing, motion }: StepOf<'stir'>): GardenState {
+  const before = state.stirring[thing];
+  if (before?.motion === motion && now - before.since < RESTIR_MS) return state;
+  const until = now + Math.max(AWAKE_MS, MOTIONS[motion].ms);
+  const stirred = { ...state, stirring: { ...state.stirring, [thing]: { motion, since: now, until } } };
+  // A piece makes one move at a time, and would fly its old arc again once this one was over.
+  return isPiece(state, thing) ? withPiece(stirred, thing, { arc: false }) : stirred;
 }
 
 function show(state: GardenState, world: World, { overlay, at }: StepOf<'show'>): GardenState {
@@ -137,15 +152,10 @@ export function takeStep(state: GardenState, world: World, step: Step): GardenSt
       return send(state, world, step);
     case 'vanish':
       return withPiece(state, step.piece, { place: 'gone' });
-    case 'stir': {
-      const before = state.stirring[step.thing];
-      if (before?.motion === step.motion && now - before.since < RESTIR_MS) return state;
-      const until = now + Math.max(AWAKE_MS, MOTIONS[step.motion].ms);
-      return {
-        ...state,
-        stirring: { ...state.stirring, [step.thing]: { motion: step.motion, since: now, until } },
-      };
-    }
+    case 'stir':
+      return stir(state, world, step);
+    case 'makeRoom':
+      return makeWay(state, world, step.who, roomAround(state, world, step.around));
     case 'show':
       return show(state, world, step);
     case 'sound':

@@ -23,6 +23,7 @@ export type Step =
   | { readonly do: 'pose'; readonly who: 'ela'; readonly pose: ElaPose | null; readonly ms?: number }
   | { readonly do: 'pose'; readonly who: 'bobi'; readonly pose: BobiPose | null; readonly ms?: number }
   | { readonly do: 'face'; readonly who: Speaker; readonly toward: Subject | 'tree' }
+  | { readonly do: 'makeRoom'; readonly who: Speaker; readonly around: Subject }
   | { readonly do: 'wear'; readonly who: Speaker; readonly hat: Hat | null }
   | { readonly do: 'pickUp'; readonly who: Speaker; readonly piece: Carried }
   | { readonly do: 'hold'; readonly who: Speaker; readonly piece: Carried }
@@ -57,6 +58,11 @@ export function bobi(pose: BobiPose | null, ms?: number): Step {
 
 export function face(who: Speaker, toward: Subject | 'tree'): Step {
   return { do: 'face', who, toward };
+}
+
+/** Steps back from a thing, if in the way. The scene goes on meanwhile. */
+export function makeRoom(who: Speaker, around: Subject): Step {
+  return { do: 'makeRoom', who, around };
 }
 
 export function wear(who: Speaker, hat: Hat | null): Step {

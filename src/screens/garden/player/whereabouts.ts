@@ -12,7 +12,7 @@ export function isGuide(subject: string): subject is Speaker {
   return subject === 'ela' || subject === 'bobi';
 }
 
-function isPiece(state: GardenState, subject: string): subject is Piece {
+export function isPiece(state: GardenState, subject: string): subject is Piece {
   return subject in state.pieces;
 }
 
@@ -49,8 +49,16 @@ export function pointOf(state: GardenState, world: World, { of, up, out }: Where
 /** The foot of a piece that this guide carries, in Ela's hands or Bobi's mouth. */
 export function gripOf(state: GardenState, world: World, who: Speaker, feet: Point): Point {
   const { width, height } = figureBox(world.layout, who, feet);
-  const reach = who === 'ela' ? 0.2 : 0.6;
-  return { x: feet.x + sideOf(state, world, who) * width * reach, y: feet.y - height * 0.15 };
+  // While it is in use it is held out, and leaves the guide's middle for a touch on the guide.
+  const reach = who === 'ela' && state.chosen ? width * 0.2 : world.layout.ball.width * 0.6;
+  return { x: feet.x + sideOf(state, world, who) * reach, y: feet.y - height * 0.15 };
+}
+
+/** The thing, and the grass on the side that it is played from. */
+export function roomAround(state: GardenState, world: World, subject: Subject): Box {
+  const box = boxOf(state, world, subject);
+  const extra = 60 * world.layout.unit;
+  return { ...box, x: box.x - (sideOf(state, world, subject) < 0 ? extra : 0), width: box.width + extra };
 }
 
 /** Where a guide stands to play with something. */

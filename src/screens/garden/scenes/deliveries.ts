@@ -1,8 +1,10 @@
 import type { Toy } from '../layout';
 import type { SeasonToy } from '../player/state';
 import {
+  bobi,
   ela,
   face,
+  makeRoom,
   near,
   pickUp,
   type Scene,
@@ -10,10 +12,12 @@ import {
   show,
   sound,
   type Step,
+  stir,
   wait,
   walk,
   type Where,
 } from '../player/steps';
+import { isGuide } from '../player/whereabouts';
 import type { Target } from './toyScenes';
 
 export type Receiver = Target | 'visitor' | 'doll';
@@ -33,71 +37,116 @@ const LANDINGS: Record<Receiver, Where> = {
   lawn: near('lawn'),
 };
 
+const KITE_SPOTS: Record<Receiver, Where> = {
+  ela: near('ela', 1.1, 50),
+  bobi: near('bobi', 1.3),
+  bed: near('bed', 0.8, 54),
+  puddle: near('puddle', 0.35),
+  snail: near('snail', 0.6),
+  bird: near('bird', 0, 50),
+  visitor: near('visitor', 0.4, 58),
+  doll: near('doll', 0.4, 58),
+  lawn: near('lawn', 1.5),
+};
+
 function glide(toy: Toy, to: Where, tilt?: number): Step[] {
   return [send(toy, to, { ms: 250, tilt }), wait(250)];
 }
 
+/** The guides step out of the way and watch. */
+function onlookers(to: Receiver): Step[] {
+  if (isGuide(to)) return [];
+  return [
+    makeRoom('ela', to),
+    makeRoom('bobi', to),
+    face('ela', to),
+    face('bobi', to),
+    ela('point', 2400),
+    bobi('wag', 2400),
+  ];
+}
+
 function thrown(toy: Toy): Delivery {
   return (to, dragged) => {
-    if (dragged) return [face('ela', toy), ...glide(toy, LANDINGS[to])];
+    if (dragged) return [...onlookers(to), ...glide(toy, LANDINGS[to])];
     return [
       pickUp('ela', toy),
       face('ela', to),
-      ela('throw'),
+      ela('throw', 800),
       wait(300),
       sound('kick'),
       send(toy, LANDINGS[to], { ms: 800, arc: true }),
       wait(500),
-      ela(null),
+      ...onlookers(to),
       wait(300),
     ];
   };
 }
 
-/** For a toy that Ela works with her hands. The bird flies down to her, since she cannot reach its house. */
-function handled(toy: Toy, pose: 'pour' | 'blow', tilt: number, work: (at: Where) => Step[]): Delivery {
-  return (to, dragged) => {
-    const high = to === 'bird' ? 0.3 : 0.7;
-    if (dragged) return [...glide(toy, near(to, high + 0.1, 36), tilt), ...work(near(to, high))];
-    if (to === 'ela') {
-      return [pickUp('ela', toy), ...glide(toy, near(to, 0.88, 40), tilt), ...work(near(to, 0.85, 4))];
-    }
-    const meet =
-      to === 'bird'
-        ? [face('ela', 'sun'), send('bird', near('ela', 0, 56), { ms: 900 }), wait(900)]
-        : [walk('ela', to), ...(to === 'bobi' ? [face('bobi', 'ela')] : [])];
-    return [pickUp('ela', toy), ...meet, ela(pose, 2200), wait(250), ...work(near('ela', 0.05, 58))];
+const BIRD_COMES_DOWN = [face('ela', 'sun'), send('bird', near('ela', 0, 56), { ms: 900 }), wait(900)];
+
+/** Ela takes the toy there and works it with her hands. She cannot reach the birdhouse, so the bird comes to her. */
+function byHand(toy: Toy, to: Receiver, pose: 'pour' | 'blow'): Step[] {
+  const approaches: Partial<Record<Receiver, Step[]>> = {
+    ela: [],
+    bobi: [walk('ela', 'bobi'), face('bobi', 'ela')],
+    bird: BIRD_COMES_DOWN,
   };
+  return [pickUp('ela', toy), ...(approaches[to] ?? [walk('ela', to)]), ela(pose, 2200), wait(250)];
 }
 
+function heldOver(toy: Toy, to: Receiver, tilt: number): [Step[], Where] {
+  const up = to === 'ela' ? 0.88 : to === 'bird' ? 0.3 : 0.7;
+  return [[...onlookers(to), ...glide(toy, near(to, up + 0.08, 38), tilt)], near(to, up)];
+}
+
+const poured: Delivery = (to, dragged) => {
+  // She cannot pour over her own head, so there the can tips by itself.
+  const [steps, at] =
+    dragged || to === 'ela' ? heldOver('can', to, 35) : [byHand('can', to, 'pour'), near('ela', 0.05, 58)];
+  return [
+    ...(!dragged && to === 'ela' ? [pickUp('ela', 'can')] : []),
+    ...steps,
+    sound('pour'),
+    show('water', at),
+  ];
+};
+
+const blown: Delivery = (to, dragged) => {
+  const [steps, at] = dragged ? heldOver('toy', to, 10) : [byHand('toy', to, 'blow'), near('ela', 0.3, 62)];
+  return [...steps, sound('bubbles'), show('bubbles', at)];
+};
+
+/** The rake stays on the ground, whoever it is brought to. */
+const raked: Delivery = (to, dragged) => {
+  const ground = to === 'bird' ? near('ela', 0, 100) : near(to, 0, 56);
+  const alone = [
+    ...glide('toy', ground, 10),
+    stir('toy', 'shake'),
+    ...(to === 'bird' ? BIRD_COMES_DOWN : onlookers(to)),
+  ];
+  return [...(dragged ? alone : byHand('toy', to, 'pour')), sound('rake'), show('leaves', near(to, 0.15))];
+};
+
 const flown: Delivery = (to, dragged) => {
-  const heights: Partial<Record<Receiver, number>> = {
-    ela: 1.1,
-    bobi: 1.3,
-    puddle: 0.35,
-    bird: 0,
-    lawn: 1.5,
-  };
-  const overhead = near(to, heights[to] ?? 0.8, to === 'bird' || to === 'ela' ? 50 : 0);
   return [
     ...(dragged ? [] : [pickUp('ela', 'toy')]),
     sound('wind'),
-    send('toy', overhead, { ms: 900 }),
+    send('toy', KITE_SPOTS[to], { ms: 900 }),
+    ...onlookers(to),
     wait(900),
     face('ela', 'toy'),
     ela('point'),
-    show('string', near('toy', 0.5)),
+    // It lifts the snail too far for a string to follow.
+    ...(to === 'snail' ? [] : [show('string', near('toy', 0.55))]),
   ];
 };
 
 export const DELIVERIES: Record<'ball' | 'can' | SeasonToy, Delivery> = {
   ball: thrown('ball'),
-  can: handled('can', 'pour', 35, (at) => [sound('pour'), show('water', at)]),
+  can: poured,
   kite: flown,
-  bubbles: handled('toy', 'blow', 10, (at) => [
-    sound('bubbles'),
-    show('bubbles', { ...at, up: at.up + 0.2 }),
-  ]),
-  rake: handled('toy', 'pour', 20, (at) => [sound('rake'), show('leaves', at)]),
+  bubbles: blown,
+  rake: raked,
   snowball: thrown('toy'),
 };

@@ -19,7 +19,7 @@ import { BOBI_SHAKES, splash } from './propScenes';
 import type { ToyScenes } from './toyScenes';
 
 const KITE: ToyScenes = {
-  ela: [stir('toy', 'flutter'), ela('jump'), sound('hop'), say(toyLines.kiteEla), wait(3200)],
+  ela: [stir('toy', 'dance'), ela('jump'), sound('hop'), say(toyLines.kiteEla), wait(3200)],
   bobi: [
     stir('toy', 'dance'),
     bobi('jump'),
@@ -63,7 +63,7 @@ const KITE: ToyScenes = {
     wait(2600),
   ],
   lawn: [
-    stir('toy', 'flutter'),
+    stir('toy', 'dance'),
     bobi('bark'),
     sound('bark'),
     say(toyLines.kiteLawn),
@@ -136,7 +136,7 @@ const RAKE: ToyScenes = {
     wait(2600),
   ],
   bobi: [
-    show('leafPile', near('bobi', -0.05, -14)),
+    show('leafPile', near('bobi', -0.08, 26)),
     wait(600),
     bobi('roll'),
     sound('leaves'),
