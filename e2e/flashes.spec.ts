@@ -91,3 +91,17 @@ for (const [screen, handle] of [
     expectCalm(`${screen}, ${handle}`, film);
   });
 }
+
+test('what a toy does in the Garden never flashes', async ({ app, fingers }) => {
+  await app.launch();
+  const toys = ['prop-ball', ...(await app.namesAfter('carry-')).map((name) => `carry-${name}`)];
+  const others = ['guide-girl', 'prop-flower', 'prop-snail', 'prop-bird'];
+  const film = await Film.begin(app);
+  for (const toy of toys) {
+    for (const target of ['guide-dog', 'prop-puddle', ...(SOAK ? others : [])]) {
+      await fingers.drag(toy, target);
+      await film.watch(3000);
+    }
+  }
+  expectCalm('garden, toys', film);
+});

@@ -20,9 +20,6 @@ for (const [locale, language, hour, light] of [
       await fingers.tap(SKY);
       await app.expectToHear(new RegExp(`^voice/${language}/garden-${light}`));
       expect(voices(await app.heard())[0]).toBe(`voice/${language}/garden-elaIntroduces`);
-      await app.go('hotspot-tent', 'screen-tent');
-      await app.go('back', 'screen-garden');
-      await app.expectToHear(/garden-back/);
 
       await app.restart();
       await fingers.tap(SKY);
@@ -31,6 +28,21 @@ for (const [locale, language, hour, light] of [
     });
   });
 }
+
+test('a picked flower goes back in the bed while the child is away, who is then welcomed back', async ({
+  app,
+  page,
+  fingers,
+}) => {
+  await app.launch({ garden: { waterings: 3 } });
+  await fingers.tap('prop-flower');
+  await expect(page.getByTestId('carry-flower')).toHaveCount(1);
+  await app.go('hotspot-tent', 'screen-tent');
+  await expect(page.getByTestId('carry-flower')).toHaveCount(0);
+  await app.go('back', 'screen-garden');
+  await app.expectToHear(/garden-back/);
+  expect(await app.saved('garden')).toMatchObject({ waterings: 3 });
+});
 
 test('each place opens with a guide naming it, beside a resting thumb, and has a way back', async ({
   app,
@@ -133,7 +145,8 @@ test('reduce motion is followed live: nothing travels', async ({ app, page, fing
 });
 
 test('the Garden has no words, and survives a resize in mid-play', async ({ app, page, fingers }) => {
-  await app.launch();
+  // With no limit there is no note for a parent.
+  await app.launch({ settings: { dailyLimitMin: null } });
   await fingers.tap('prop-ball');
   for (const size of SCREEN_SIZES) {
     await page.setViewportSize(size);

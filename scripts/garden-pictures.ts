@@ -25,6 +25,7 @@ const TARGETS = [
   'visitor',
   'lawn',
 ];
+const HOURS = ['08', '13', '19', '22'];
 const FRAMES = 8;
 const STEP_MS = 200;
 const SAVED = {
@@ -166,11 +167,11 @@ async function main([folder, only = '.']: string[]): Promise<void> {
     mkdirSync(folder, { recursive: true });
     const wanted = new RegExp(only);
     for (const screen of SCREENS.filter(({ width }) => wanted.test(`seasons-${width}`))) {
-      const pictures = await seasons(screen, ['13', '22'], 1);
+      const pictures = await seasons(screen, HOURS, 1);
       await sheet(
         pictures,
-        screen.width < screen.height ? 4 : 2,
-        Math.min(screen.width, 844),
+        HOURS.length,
+        Math.min(screen.width, 640),
         join(folder, `seasons-${screen.width}.png`),
       );
     }

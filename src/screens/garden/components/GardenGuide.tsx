@@ -119,6 +119,7 @@ export function GardenGuide({ who }: { readonly who: Speaker }): ReactElement {
         label={t(who)}
         testID={HANDLES[who]}
         onDown={touch}
+        onEnter={touch}
         onMove={who === 'bobi' ? strokeOn : undefined}
       >
         {(pressed) => (

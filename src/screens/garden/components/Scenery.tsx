@@ -2,15 +2,16 @@ import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { Drawing } from '@/components/Drawing';
+import { TOUCH } from '@/constants/sizes';
 import type { Move } from '@/kit/motion/moves';
 import { Moving } from '@/kit/motion/Moving';
 import { useButtonRole } from '@/kit/touch/useButtonRole';
 import { useTouchTarget } from '@/kit/touch/useTouchTarget';
-import { footOf } from '../layout';
-import { placeAt } from '@/utils/geometry';
+import { distance, placeAt } from '@/utils/geometry';
 
 import { drawLand, drawSky } from '../art/backdrop';
 import { RAIN_REPEAT, rainArt, rainbowArt } from '../art/sky';
+import { footOf } from '../layout';
 import { RAIN_MS, RAINBOW_MS } from '../player/player';
 import { useGardenStrings } from '../strings';
 import { useGarden, useGardenState } from '../useGardenPlay';
@@ -76,7 +77,11 @@ export function Lawn(): ReactElement {
   const view = useTouchTarget({
     backdrop: true,
     onDown: ({ at }) => act({ kind: 'press', on: 'lawn', at }),
-    onEnd: ({ at }, ending) => ending !== 'cancel' && act({ kind: 'touch', on: 'lawn', at }),
+    onEnd({ start, at }, ending) {
+      // A palm that has lain still points nowhere, but a stroke does, where it ends.
+      const pointed = ending === 'tap' || (ending === 'lift' && distance(start, at) > TOUCH.control);
+      if (pointed) act({ kind: 'touch', on: 'lawn', at });
+    },
   });
   // A screen reader has no point to give, so the guides cross to the other side.
   const button = useButtonRole(t('lawn'), () => {

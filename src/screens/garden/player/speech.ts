@@ -1,6 +1,6 @@
 import type { Line } from '@/kit/voice/line';
 
-/** The lines said in the last ten minutes, newest first. */
+/** The lines that were said, newest first. */
 export type Talk = readonly { readonly id: string; readonly at: number }[];
 
 export const NOTHING_SAID: Talk = [];
@@ -8,6 +8,8 @@ export const NOTHING_SAID: Talk = [];
 /** From the start of one line to the start of the next. A line that has been heard of late waits longer. */
 const GAP_MS = { fresh: 3200, heard: 10_000 };
 const MOST_IN_A_MINUTE = 9;
+/** Far more than ten minutes can hold. */
+const REMEMBERED = 600;
 /** However a child plays, no line comes more often than this. */
 export const MOST_REPEATS = 4;
 export const REPEAT_WINDOW_MS = 600_000;
@@ -20,14 +22,14 @@ export function chooseLine(
   now: number,
 ): Line | undefined {
   const within = (ms: number): Talk => talk.filter(({ at }) => now - at <= ms);
-  const sayings = (line: Line): Talk => within(REPEAT_WINDOW_MS).filter(({ id }) => id === line.id);
   const lastSaid = (line: Line): number => talk.find(({ id }) => id === line.id)?.at ?? -1;
   const [line] = [...lines].sort((a, b) => lastSaid(a) - lastSaid(b));
-  if (!line || sayings(line).length >= MOST_REPEATS) return undefined;
-  const gap = sayings(line).length === 0 ? GAP_MS.fresh : GAP_MS.heard;
+  const repeats = within(REPEAT_WINDOW_MS).filter(({ id }) => id === line?.id).length;
+  if (repeats >= MOST_REPEATS) return undefined;
+  const gap = repeats === 0 ? GAP_MS.fresh : GAP_MS.heard;
   return needed || (within(gap).length === 0 && within(60_000).length < MOST_IN_A_MINUTE) ? line : undefined;
 }
 
 export function afterSaying(talk: Talk, { id }: Line, now: number): Talk {
-  return [{ id, at: now }, ...talk.filter(({ at }) => now - at <= REPEAT_WINDOW_MS)];
+  return [{ id, at: now }, ...talk.slice(0, REMEMBERED)];
 }
