@@ -58,7 +58,8 @@ export function listenToSound(): void {
       (sound) => sound.startedAt === undefined && path.endsWith(sound.path),
     );
     if (asked) Object.assign(asked, state);
-    else window.played.push({ path, ...state });
+    // A line that is not listed by now was forgotten while it loaded.
+    else if (!path.includes('assets/voice/')) window.played.push({ path, ...state });
     start.call(this);
   };
   source.stop = function () {
