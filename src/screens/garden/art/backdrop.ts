@@ -39,7 +39,8 @@ function scattered(index: number): Point {
   return { x: (index * 0.7549) % 1, y: (index * 0.5698) % 1 };
 }
 
-export function drawSky({ screen, unit, horizon }: GardenLayout, daylight: Daylight): Art {
+export function drawSky(layout: GardenLayout, daylight: Daylight): Art {
+  const { screen, unit, horizon } = layout;
   const { bands, cloud } = SKIES[daylight];
   const stops = bands.map((colour, index) => `<stop offset="${index / 2}" stop-color="${colour}"/>`);
   const inSky = ({ x, y }: Point): Point => ({ x: screen.width * x, y: horizon * y });
@@ -48,6 +49,7 @@ export function drawSky({ screen, unit, horizon }: GardenLayout, daylight: Dayli
   );
   const bright = (index: number): string => {
     const { x, y } = inSky({ x: (0.07 + index * 0.382) % 1, y: 0.07 + ((index * 0.29) % 0.5) });
+    if (distanceToBox({ x, y }, layout.sun) === 0) return '';
     return star(x, y, (2.4 + (index % 3)) * unit, PAINT.moon);
   };
   // Pale and low, so that no child takes them for the cloud that answers.
@@ -148,7 +150,7 @@ function strewn({ layout, season, daylight, land }: Setting): string {
     .filter((spot) => taken.every((box) => distanceToBox(spot, box) > 6 * unit))
     .map(({ x, y }) => ({ x: Math.round(x / unit), y: Math.round(y / unit) }));
   const share = (part: number): Point[] => spots.filter((_, index) => index % 4 === part);
-  const lit = (colour: string): string => inLight(colour, daylight);
+  const lit = (colour: string): string => inLight(colour, season, daylight);
   const marks = (path: string, where: Point[]): string =>
     where.map(({ x, y }) => `M${x} ${y}${path}`).join('');
   const tufts = stroke(marks('v-7m-3.5 7l-2-5m9 5l2-5', [...share(0), ...share(2)]), land.tuft, 1.6);

@@ -2,9 +2,9 @@ import type { Daylight, Season } from '@/kit/calendar/calendar';
 
 /** What changes with the time of day. The land's colours are multiplied by `light`. */
 export const SKIES = {
-  morning: { bands: ['#BFE0F5', '#F3EBE0', '#FDDDB8'], cloud: '#FFF8F0', light: '#FFFCF2' },
+  morning: { bands: ['#BFE0F5', '#F3EBE0', '#FDDDB8'], cloud: '#FFF8F0', light: '#FFFEFB' },
   day: { bands: ['#A9DBF5', '#D0ECF8', '#F0F6EC'], cloud: '#FFFFFF', light: '#FFFFFF' },
-  evening: { bands: ['#9A93D4', '#E7AFC6', '#FBD0A6'], cloud: '#FBE0E0', light: '#F2E0E6' },
+  evening: { bands: ['#9A93D4', '#E7AFC6', '#FBD0A6'], cloud: '#FBE0E0', light: '#FAF0EE' },
   night: { bands: ['#23245A', '#393A7E', '#5E5A9E'], cloud: '#7C7CB8', light: '#6E92DC' },
 } as const satisfies Record<Daylight, object>;
 
@@ -57,15 +57,21 @@ const LANDS = {
 
 export type Land = Record<keyof (typeof LANDS)[Season], string>;
 
+/** In the moonlight that suits grass, snow would look like water. */
+const MOON_ON_SNOW = '#ADAFD8';
+
 /** A `#RRGGBB` colour as it looks in this light. */
-export function inLight(colour: string, daylight: Daylight): string {
-  const { light } = SKIES[daylight];
+export function inLight(colour: string, season: Season, daylight: Daylight): string {
+  const light = season === 'winter' && daylight === 'night' ? MOON_ON_SNOW : SKIES[daylight].light;
   const channel = (hex: string, at: number): number => parseInt(hex.slice(at, at + 2), 16);
   const mixed = [1, 3, 5].map((at) => Math.round((channel(colour, at) * channel(light, at)) / 255));
   return `rgb(${mixed.join(',')})`;
 }
 
 export function landIn(season: Season, daylight: Daylight): Land {
-  const colours = Object.entries(LANDS[season]).map(([part, colour]) => [part, inLight(colour, daylight)]);
+  const colours = Object.entries(LANDS[season]).map(([part, colour]) => [
+    part,
+    inLight(colour, season, daylight),
+  ]);
   return Object.fromEntries(colours) as Land;
 }

@@ -17,7 +17,7 @@ import {
 
 // The tree stands in front of whoever is a little above its foot.
 const BESIDE_TREE = near('tree', 0.03, 78);
-const BEHIND_TREE = near('tree', 0.03, 22);
+const BEHIND_TREE = near('tree', 0.03, 32);
 
 function peek(): Step[] {
   return [
