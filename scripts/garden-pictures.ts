@@ -14,7 +14,7 @@ import { serveFolder } from './lib/serveFolder';
 const PHONE = { width: 844, height: 390 };
 const SMALL_PHONE = { width: 640, height: 360 };
 const SCREENS = [SMALL_PHONE, PHONE, { width: 1180, height: 820 }, { width: 390, height: 844 }];
-const DAYS = { kite: '04-14', bubbles: '07-13', rake: '10-16', snowball: '01-08' };
+const DAYS = { kite: '04-14', bubbles: '07-13', rake: '10-16', snowball: '01-09' };
 const TARGETS = [
   'guide-girl',
   'guide-dog',
@@ -161,7 +161,7 @@ async function main([folder, only = '.']: string[]): Promise<void> {
 
   if (!folder) {
     await sheet(await seasons(PHONE, ['13'], 1), 2, PHONE.width, 'docs/pictures/seasons.png');
-    const playing = await picture(PHONE, `${DAYS.bubbles}T13`, 2, ['carry-bubbles', 'guide-dog'], 1200);
+    const playing = await picture(PHONE, `${DAYS.bubbles}T13`, 2, 'cloud', 8200);
     await sharp(playing).png({ palette: true }).toFile('docs/pictures/garden.png');
   } else {
     mkdirSync(folder, { recursive: true });

@@ -117,8 +117,10 @@ export const BALL_SCENES: ToyScenes = {
     wait(1100),
     face('ela', 'bobi'),
     ela('clap'),
+    wait(900),
+    bobi('wag'),
     say(lines.ballBack, lines.ballThanks),
-    wait(1800),
+    wait(1400),
   ],
 };
 
