@@ -11,8 +11,6 @@ const EVENING_MS = 120_000;
 const TOO_LATE_MS = 20_000;
 /** The warning waits this long at most for a guide to finish speaking. */
 const PATIENCE_MS = 8000;
-/** A new screen speaks first, or its greeting would cut the warning short. */
-const GREETING_MS = 2000;
 
 /** No guide talks over a story or a film. A child who leaves one in time is told then. */
 const NARRATED: readonly (keyof Routes)[] = ['Book', 'Video'];
@@ -20,13 +18,11 @@ const NARRATED: readonly (keyof Routes)[] = ['Book', 'Video'];
 /** Whether the light is warm, as it is for the last two minutes of the day's play. */
 export const useEvening = create<boolean>(() => false);
 
-let showing: { readonly screen: keyof Routes | null; readonly since: number } = { screen: null, since: 0 };
 let waitingSince: number | null = null;
 
 /** Call at each tick, with the play screen that is showing, if there is one. */
 export function followEvening(screen: keyof Routes | null, leftMs: number): void {
   const now = performance.now();
-  if (screen !== showing.screen) showing = { screen, since: now };
   // Sleep Time is night already: a warm light would brighten it, and a voice could wake the child.
   const evening = screen !== null && screen !== 'Sleep' && leftMs <= EVENING_MS;
   useEvening.setState(evening, true);
@@ -35,10 +31,8 @@ export function followEvening(screen: keyof Routes | null, leftMs: number): void
     return;
   }
   waitingSince ??= now;
-  if (now - showing.since < GREETING_MS) return;
   if (useSounding.getState().talking && now - waitingSince < PATIENCE_MS) return;
   waitingSince = null;
-  director.speak(lines.restSoon);
-  // With the sound off nothing was said, so it is still to be said.
-  if (useSounding.getState().talking) recordWarning();
+  // Muted, or cut short by a change of screen, it is still to be said.
+  director.speakWhole(lines.restSoon, recordWarning);
 }

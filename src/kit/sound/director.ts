@@ -35,6 +35,8 @@ export type Director = {
   readonly speak: (...utterances: Utterance[]) => void;
   /** Says these once the line that is playing ends, in place of any that were waiting. */
   readonly speakNext: (...utterances: Utterance[]) => void;
+  /** Says a line that only `hush` cuts short, and reports its end. The newest of what is asked meanwhile follows it. */
+  readonly speakWhole: (line: Line, onSaid: () => void) => void;
   readonly stopSpeaking: () => void;
   readonly effect: (effect: Effect) => void;
   /** Loads effects that must start without delay. */
@@ -58,6 +60,7 @@ export function createDirector({ audible, language }: Surroundings): Director {
   let voice: Playing | undefined;
   let music: Playing | undefined;
   let waiting: Utterance[] = [];
+  let onWholeSaid: (() => void) | undefined;
   let fade: ReturnType<typeof setInterval> | undefined;
 
   function mayStart(): boolean {
@@ -74,9 +77,20 @@ export function createDirector({ audible, language }: Surroundings): Director {
   function sayWhatWaits(): void {
     voice?.stop();
     const next = mayStart() ? waiting.shift() : undefined;
-    voice = next === undefined ? undefined : output?.voice(next, language(), sayWhatWaits);
+    voice = next === undefined ? undefined : output?.voice(next, language(), endVoice);
     const speaker = voice && typeof next === 'object' && 'speaker' in next ? next.speaker : null;
     update({ speaker, talking: voice !== undefined });
+  }
+
+  function endVoice(): void {
+    onWholeSaid?.();
+    onWholeSaid = undefined;
+    sayWhatWaits();
+  }
+
+  function speak(...utterances: Utterance[]): void {
+    waiting = utterances;
+    if (!onWholeSaid) sayWhatWaits();
   }
 
   function stopMusic(): void {
@@ -88,18 +102,17 @@ export function createDirector({ audible, language }: Surroundings): Director {
     attach(attached) {
       output = attached;
     },
-    speak(...utterances) {
-      waiting = utterances;
-      sayWhatWaits();
-    },
+    speak,
     speakNext(...utterances) {
       waiting = utterances;
       if (!voice) sayWhatWaits();
     },
-    stopSpeaking() {
-      waiting = [];
-      sayWhatWaits();
+    speakWhole(line, onSaid) {
+      if (onWholeSaid) return;
+      speak(line);
+      if (voice) onWholeSaid = onSaid;
     },
+    stopSpeaking: () => speak(),
     effect(effect) {
       if (mayStart()) output?.effect(effect, useSounding.getState().volume);
     },
@@ -121,6 +134,7 @@ export function createDirector({ audible, language }: Surroundings): Director {
     hush() {
       clearInterval(fade);
       fade = undefined;
+      onWholeSaid = undefined;
       waiting = [];
       voice?.stop();
       voice = undefined;

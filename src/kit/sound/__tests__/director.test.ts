@@ -55,6 +55,35 @@ it('says a waiting line after the one that is playing', () => {
   expect([names(), useSounding.getState().speaker]).toEqual([['tr/cow'], null]);
 });
 
+it('lets no later line cut a whole one short, and then says the newest', () => {
+  const { director, names, finish } = setUp();
+  const onSaid = jest.fn();
+  director.speakWhole(lines.one, onSaid);
+  director.speak('cow');
+  director.stopSpeaking();
+  director.speakWhole(lines.one, onSaid);
+  director.speak(lines.two);
+  expect([names(), onSaid.mock.calls.length]).toEqual([['tr/test-one'], 0]);
+  finish();
+  expect([names(), onSaid.mock.calls.length]).toEqual([['tr/test-two'], 1]);
+  director.speak('cow');
+  expect(names()).toEqual(['tr/cow']);
+});
+
+it('does not report a whole line that was hushed or muted', () => {
+  const { director, world, names, finish } = setUp();
+  const onSaid = jest.fn();
+  director.speakWhole(lines.one, onSaid);
+  director.hush();
+  world.audible = false;
+  director.speakWhole(lines.one, onSaid);
+  world.audible = true;
+  director.speak(lines.two);
+  expect(names()).toEqual(['tr/test-two']);
+  finish();
+  expect(onSaid).not.toHaveBeenCalled();
+});
+
 it('dips music beneath a voice', () => {
   const { director, playing, finish } = setUp();
   director.playMusic('lullaby');
