@@ -29,11 +29,11 @@ export function GateKey({ ref, value, gate, onChoose }: GateKeyProps): ReactElem
       testID={erases ? 'gate-erase' : `gate-${gate.question.typed ? 'key' : 'answer'}-${value}`}
       collapsable={false}
       {...button}
-      aria-disabled={!gate.awake}
+      aria-disabled={!gate.keysLit}
       style={[
         styles.key,
         !erases && styles.outlined,
-        !gate.awake && styles.asleep,
+        !gate.keysLit && styles.unlit,
         gate.pressed === value && styles.pressed,
       ]}
     >
@@ -52,6 +52,6 @@ const styles = StyleSheet.create({
     borderRadius: SPACE.s + SPACE.xs,
   },
   outlined: { borderWidth: 1.5, borderColor: COLORS.quietInk },
-  asleep: { opacity: 0.35 },
+  unlit: { opacity: 0.35 },
   pressed: { backgroundColor: COLORS.lip },
 });

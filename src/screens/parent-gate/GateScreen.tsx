@@ -107,7 +107,7 @@ export function GateScreen({ route }: RouteProps<'Gate'>): ReactElement {
                 {question.keys.map(drawKey)}
               </View>
               <Writing kind="small" quiet style={styles.centred}>
-                {t(!gate.awake ? 'wait' : typed ? 'type' : 'choose')}
+                {t(!gate.keysLit ? 'wait' : typed ? 'type' : 'choose')}
               </Writing>
             </>
           )}

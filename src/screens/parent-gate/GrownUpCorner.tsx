@@ -20,6 +20,8 @@ import { useGrownUpStrings } from './cornerStrings';
 import { HoldRing } from './HoldRing';
 
 const NOTE_MS = { hold: 3000, oneFinger: 4000, limit: 7000 } as const;
+/** As a share of the corner's touch area, which is wider than the icon. */
+const ICON_ENDS_AT = 0.7;
 
 /** An object, so that the same note shown again starts its time again. */
 type Note = { readonly about: keyof typeof NOTE_MS };
@@ -30,19 +32,14 @@ function firstNote(): Note | null {
   return settingsOpened || dailyLimitMin === null ? null : { about: 'limit' };
 }
 
-/** Takes no touches, so play goes on beneath it. */
+/** A thin strip along the top edge, above the Garden's places. It takes no touches. */
 function CornerNote({ about }: Note): ReactElement {
   const { leftCorner, rightCorner } = useStage();
   const t = useGrownUpStrings();
   const minutes = settings.use((state) => state.dailyLimitMin ?? 0);
-  const x = leftCorner.x + leftCorner.width;
+  const x = leftCorner.x + leftCorner.width * ICON_ENDS_AT;
   return (
-    <View
-      style={[
-        styles.beside,
-        { left: x, top: leftCorner.y, width: rightCorner.x - x, minHeight: leftCorner.height },
-      ]}
-    >
+    <View style={[styles.beside, { left: x, top: leftCorner.y, width: rightCorner.x - x }]}>
       <View style={styles.note}>
         <Writing kind="small" testID={about === 'limit' ? 'limit-note' : 'grown-up-hint'}>
           {t(about, { minutes })}
@@ -120,14 +117,15 @@ const styles = StyleSheet.create({
   beside: {
     position: 'absolute',
     alignItems: 'flex-start',
-    justifyContent: 'center',
-    paddingVertical: SPACE.s,
+    paddingTop: SPACE.xs,
     pointerEvents: 'none',
   },
   note: {
-    paddingVertical: SPACE.s,
-    paddingHorizontal: SPACE.m,
-    borderRadius: SPACE.m,
+    paddingVertical: SPACE.xs / 2,
+    paddingHorizontal: SPACE.s,
+    borderRadius: SPACE.s + SPACE.xs,
+    // The square corner points at the icon.
+    borderBottomLeftRadius: 0,
     backgroundColor: COLORS.card,
   },
 });

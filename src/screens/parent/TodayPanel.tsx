@@ -8,7 +8,7 @@ import { COLORS, FAMILIES } from '@/constants/colors';
 import { SPACE } from '@/constants/sizes';
 import { settings } from '@/kit/stores/settings';
 import { GRANTS } from '@/services/screen-time/grants';
-import { grantMinutes, useToday } from '@/services/screen-time/screenTime';
+import { grantMinutes, useTodaysUsage } from '@/services/screen-time/screenTime';
 import { allowanceMs, leftMs } from '@/services/screen-time/usage';
 
 import { useParentStrings } from './strings';
@@ -23,7 +23,7 @@ type TodayPanelProps = {
 /** Today's use, and the buttons that add to its allowance. It has the same rows in every state. */
 export function TodayPanel({ onGranted, children }: TodayPanelProps): ReactElement {
   const t = useParentStrings();
-  const day = useToday();
+  const day = useTodaysUsage();
   const limit = settings.use((state) => state.dailyLimitMin);
   const allowedSeconds = allowanceMs(day, limit) / 1000;
   const unlimited = allowedSeconds === Infinity;

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { type Choice, Choices } from '@/components/Choices';
 import { Notice, Panel } from '@/components/Panel';
 import { DAILY_LIMITS, settings } from '@/kit/stores/settings';
-import { useToday } from '@/services/screen-time/screenTime';
+import { useTodaysUsage } from '@/services/screen-time/screenTime';
 import { leftMs } from '@/services/screen-time/usage';
 
 import { useSettingsStrings } from './strings';
 
 export function LimitPanel(): ReactElement {
   const t = useSettingsStrings();
-  const day = useToday();
+  const day = useTodaysUsage();
   const chosen = settings.use((state) => state.dailyLimitMin);
   const choices = [...DAILY_LIMITS, null].map((minutes): Choice<typeof chosen> => {
     if (minutes === null) return { value: null, label: t('noLimit'), testID: 'limit-none' };

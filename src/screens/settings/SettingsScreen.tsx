@@ -40,6 +40,7 @@ export function SettingsScreen(): ReactElement {
           <TodayPanel>
             <TodayChanges />
           </TodayPanel>
+          <WeekPanel />
         </View>
         <View style={styles.column}>
           <Panel title={t('language')}>
@@ -82,7 +83,6 @@ export function SettingsScreen(): ReactElement {
             <OfflineStatus />
           </Panel>
           <QuestionPanel />
-          <WeekPanel />
         </View>
       </View>
     </ParentPage>

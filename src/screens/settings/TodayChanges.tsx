@@ -7,7 +7,7 @@ import { Writing } from '@/components/Writing';
 import { COLORS } from '@/constants/colors';
 import { SPACE, TOUCH } from '@/constants/sizes';
 import { settings } from '@/kit/stores/settings';
-import { setEndedEarly, undoGrant, useToday } from '@/services/screen-time/screenTime';
+import { setEndedEarly, undoGrant, useTodaysUsage } from '@/services/screen-time/screenTime';
 import { leftMs } from '@/services/screen-time/usage';
 
 import { clockTime } from './dates';
@@ -48,7 +48,7 @@ function Change({ kind, label, undone = false, onUndo }: ChangeProps): ReactElem
 /** "End play for today", then all that was done to today's allowance, each with its time and an Undo. */
 export function TodayChanges(): ReactElement {
   const t = useSettingsStrings();
-  const day = useToday();
+  const day = useTodaysUsage();
   const limit = settings.use((state) => state.dailyLimitMin);
   const { grants, earlyEnd } = day;
   return (

@@ -11,7 +11,7 @@ import type { Box, Size } from '@/utils/geometry';
 import { NIGHT_GARDEN } from './nightArt';
 
 /** What every screen shows of the drawing. A wider one sees more garden, and a taller one mostly more sky. */
-const ALWAYS_SEEN = { wide: 960, upright: 660, above: 400, below: 84 } as const;
+const ALWAYS_SEEN = { wide: 960, upright: 720, above: 400, below: 84 } as const;
 const SKY_SHARE = 0.68;
 
 export function NightScene(): ReactElement {

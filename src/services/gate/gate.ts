@@ -6,7 +6,7 @@ import type { Random } from '@/utils/random';
 import { afterFailure, type Lock, lockAt, lockLeftMs, NO_LOCK } from './lock';
 import { askTyped, askWithAnswers, type Question } from './question';
 
-/** How long the screen must go untouched before the keys wake. */
+/** How long the screen must go untouched before the keys light up. */
 const CALM_MS = 1000;
 const GATE_IDLE_MS = 20_000;
 
@@ -49,9 +49,9 @@ export type Gate = Visit & {
   readonly missed: boolean;
   readonly lockSeconds: number;
   /** On the steady clock: the last touch, or when the question appeared. */
-  readonly stirredAt: number;
-  /** Whether the keys are lit and can be pressed. */
-  readonly awake: boolean;
+  readonly quietSince: number;
+  /** Only lit keys can be pressed. */
+  readonly keysLit: boolean;
   /** The lit key that a lone finger is on. */
   readonly pressed: Key | null;
 };
@@ -72,8 +72,8 @@ export function openGate({ memory, alwaysType, fingersDown }: Visit, now: Moment
     firstDigit: null,
     missed: false,
     lockSeconds: secondsLeft(memory.lock, now),
-    stirredAt: now.steady,
-    awake: false,
+    quietSince: now.steady,
+    keysLit: false,
     pressed: null,
   };
 }
@@ -85,9 +85,9 @@ function passTime(gate: Gate, now: Moment): Gate {
     if (lockSeconds === 0) return { ...gate, outcome: 'closed' };
     return lockSeconds === gate.lockSeconds ? gate : { ...gate, lockSeconds };
   }
-  const stillFor = now.steady - gate.stirredAt;
+  const stillFor = now.steady - gate.quietSince;
   if (stillFor >= GATE_IDLE_MS) return { ...gate, outcome: 'closed' };
-  return !gate.awake && gate.fingersDown === 0 && stillFor >= CALM_MS ? { ...gate, awake: true } : gate;
+  return !gate.keysLit && gate.fingersDown === 0 && stillFor >= CALM_MS ? { ...gate, keysLit: true } : gate;
 }
 
 function answer(gate: Gate, value: number, now: Moment, random: Random): Gate {
@@ -101,7 +101,7 @@ function answer(gate: Gate, value: number, now: Moment, random: Random): Gate {
 
 function press(gate: Gate, key: Key, now: Moment, random: Random): Gate {
   // The keys stay lit between digits, so a parent types at any speed.
-  const typing = { ...gate, awake: true, stirredAt: now.steady };
+  const typing = { ...gate, keysLit: true, quietSince: now.steady };
   if (key === 'erase') return { ...typing, firstDigit: null };
   if (!gate.question.typed) return answer(gate, key, now, random);
   if (gate.firstDigit === null) return { ...typing, firstDigit: key };
@@ -112,14 +112,14 @@ function press(gate: Gate, key: Key, now: Moment, random: Random): Gate {
 export function stepGate(before: Gate, event: GateEvent, now: Moment, random: Random): Gate {
   const gate = before.outcome === 'asking' ? passTime(before, now) : before;
   if (gate.outcome !== 'asking' || event.kind === 'wait') return gate;
-  if (event.kind === 'choose') return gate.awake ? press(gate, event.key, now, random) : gate;
+  if (event.kind === 'choose') return gate.keysLit ? press(gate, event.key, now, random) : gate;
 
   const { kind, spot, fingersDown } = event;
-  const stirred = { ...gate, fingersDown, stirredAt: now.steady, awake: false, pressed: null };
-  if (kind === 'move') return gate.pressed === null || spot === gate.pressed ? gate : stirred;
-  if (kind === 'up' && spot === gate.pressed) return press(stirred, spot, now, random);
-  if (kind !== 'down') return stirred;
+  const touched = { ...gate, fingersDown, quietSince: now.steady, keysLit: false, pressed: null };
+  if (kind === 'move') return gate.pressed === null || spot === gate.pressed ? gate : touched;
+  if (kind === 'up' && spot === gate.pressed) return press(touched, spot, now, random);
+  if (kind !== 'down') return touched;
   if (spot === 'outside') return { ...gate, outcome: 'closed' };
-  const pressesKey = gate.awake && fingersDown === 1 && spot !== 'card';
-  return pressesKey ? { ...stirred, awake: true, pressed: spot } : stirred;
+  const pressesKey = gate.keysLit && fingersDown === 1 && spot !== 'card';
+  return pressesKey ? { ...touched, keysLit: true, pressed: spot } : touched;
 }

@@ -3,7 +3,7 @@ import { type Moment, momentAfter } from '@/utils/moment';
 export const LOCK_MS = 30_000;
 export const TRIES = 3;
 /** Wrong answers are forgotten this long after the last one. */
-export const LAPSE_MS = 600_000;
+const LAPSE_MS = 600_000;
 
 export type Lock = {
   readonly failures: number;

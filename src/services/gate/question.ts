@@ -1,6 +1,6 @@
 import { pick, pickAnother, type Random, shuffled, wholeBetween } from '@/utils/random';
 
-export const ANSWER_COUNT = 4;
+const ANSWER_COUNT = 4;
 export const DIGITS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 0];
 const FACTORS = [3, 4, 5, 6, 7, 8, 9];
 const WIDEST_STEP = 4;

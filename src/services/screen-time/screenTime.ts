@@ -53,11 +53,11 @@ export function refreshDate(): void {
 }
 
 /** Renders again on every counted tick, so no play screen may use it. */
-export function useToday(): UsageDay {
+export function useTodaysUsage(): UsageDay {
   return dayOn(usage.use().days, useDate());
 }
 
-/** As `useToday`, for the last seven days. */
+/** As `useTodaysUsage`, for the last seven days. */
 export function useWeek(): Days {
   return weekUpTo(usage.use().days, useDate());
 }

@@ -60,7 +60,7 @@ describe('answering', () => {
     expect(at.right()).not.toBe(first);
     expect(at.gate).toMatchObject({
       outcome: 'asking',
-      awake: false,
+      keysLit: false,
       missed: true,
       question: { typed: true },
     });
@@ -124,7 +124,7 @@ describe('answering', () => {
     expect(lockFromRecord(record, START)).toEqual(NO_LOCK);
   });
 
-  it("takes a screen reader's answer once the answers are awake", () => {
+  it("takes a screen reader's answer once the answers are lit", () => {
     const at = visit();
     at.send({ kind: 'choose', key: at.right() });
     expect(at.gate.outcome).toBe('asking');
@@ -138,17 +138,17 @@ describe('against mashing', () => {
   it('keeps the answers inert for as long as touches come under a second apart', () => {
     const at = visit();
     for (let tap = 0; tap < 30; tap++) at.tapAfter(999, tap % 2 ? at.right() : at.wrong());
-    expect(at.gate).toMatchObject({ outcome: 'asking', awake: false, memory: { lock: NO_LOCK } });
+    expect(at.gate).toMatchObject({ outcome: 'asking', keysLit: false, memory: { lock: NO_LOCK } });
   });
 
   it('waits for the holding finger, whose lift neither closes nor answers', () => {
     for (const liftedOn of ['outside', 'answer'] as const) {
       const at = visit({ holding: 1 });
       at.wait(3000);
-      expect(at.gate.awake).toBe(false);
+      expect(at.gate.keysLit).toBe(false);
       at.up(liftedOn === 'outside' ? liftedOn : at.right());
       at.wait(1000);
-      expect(at.gate).toMatchObject({ outcome: 'asking', awake: true, memory: { lock: NO_LOCK } });
+      expect(at.gate).toMatchObject({ outcome: 'asking', keysLit: true, memory: { lock: NO_LOCK } });
     }
   });
 
