@@ -183,6 +183,31 @@ test('under reduce motion the wand and an outing only fade', async ({ app, paren
   expect(await properties()).not.toContain('transform');
 });
 
+test('a new colour fades in over the old one, with and without reduce motion', async ({
+  app,
+  parent,
+  fingers,
+  page,
+}) => {
+  await openWardrobe(parent);
+  const fades = await page.evaluateHandle(() => {
+    const seen: string[] = [];
+    document.addEventListener('animationstart', ({ target }) => {
+      const view = target as Element;
+      const [start] = (view.getAnimations()[0]?.effect as KeyframeEffect | undefined)?.getKeyframes() ?? [];
+      if (start?.opacity === '0' && view.querySelector('[data-testid^=worn-clothes]')) seen.push('fade');
+    });
+    return seen;
+  });
+  for (const [index, reducedMotion] of (['no-preference', 'reduce'] as const).entries()) {
+    await page.emulateMedia({ reducedMotion });
+    await fingers.tap('worn-clothes-dungarees');
+    await expect.poll(() => fades.evaluate((seen) => seen.length)).toBe(index + 1);
+    await expect(app.see(/^colour-clothes-/)).toHaveCount(1);
+    await parent.wait(SETTLED_MS);
+  }
+});
+
 test('at every size all eight choices show and work, and a resize loses nothing', async ({
   app,
   parent,

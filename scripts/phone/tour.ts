@@ -72,7 +72,8 @@ export async function visitEveryScreen(phone: Phone): Promise<Step[]> {
   };
 
   await visit('hotspot-tent', async () => {
-    for (const tile of phone.handles('tile-')) await visit(tile);
+    for (const tile of phone.handles('tile-'))
+      await visit(tile, tile === 'tile-wardrobe' ? () => visit('mirror') : undefined);
   });
   await visit('hotspot-tree', visitFirst('book-'));
   await visit('hotspot-cinema', async () => {

@@ -34,6 +34,7 @@ export { Joint, Part, Puppet } from './motion/puppet';
 export { useReduceMotion } from './motion/reduceMotion';
 export { useMove } from './motion/useMove';
 export * from './pure';
+export { Coverable } from './screen/Coverable';
 export { IconControl } from './screen/IconControl';
 export { useShowing } from './screen/showing';
 export { useThrottle, useThrottledValue } from './screen/throttle';

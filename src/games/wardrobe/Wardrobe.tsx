@@ -1,16 +1,27 @@
-import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
-import { Drawing, type GameProps, touches, useDirector, useInnerBack, useLiveState, useStage } from '@/kit';
+import {
+  Coverable,
+  Drawing,
+  type GameProps,
+  touches,
+  useDirector,
+  useInnerBack,
+  useLiveState,
+  useStage,
+  useWarmed,
+} from '@/kit';
 
 import { roomArt } from './art/room';
 import { DressingRoom } from './components/DressingRoom';
-import { OutingScene } from './components/OutingScene';
+import { OPENING_MS, OutingScene } from './components/OutingScene';
 import { layOut } from './layout';
 import type { Dolls } from './outfit';
 import type { OutingId } from './outings';
 import { restoreDolls, toSaved } from './saving';
 import { useGuideHats } from './useGuideHats';
-import type { Invitation } from './usePrompts';
+
+const EFFECTS = ['cloth', 'wand', 'tap', 'pickUp', 'twinkle'] as const;
 
 export function Wardrobe({ progress, saveProgress }: GameProps): ReactElement {
   const stage = useStage();
@@ -19,7 +30,6 @@ export function Wardrobe({ progress, saveProgress }: GameProps): ReactElement {
   const room = useMemo(() => roomArt(stage, layout), [stage, layout]);
   const [dolls, setDolls, read] = useLiveState(() => restoreDolls(progress));
   const [outing, setOuting] = useState<OutingId>();
-  const [met] = useState(() => new Set<Invitation>());
   const hats = useGuideHats();
 
   const save = (next: Dolls): void => {
@@ -33,27 +43,28 @@ export function Wardrobe({ progress, saveProgress }: GameProps): ReactElement {
     setOuting(to);
   };
   useInnerBack(outing ? () => go() : null);
-  useEffect(() => director.warm(['cloth', 'wand', 'tap', 'pickUp', 'twinkle']), [director]);
+  useWarmed(EFFECTS);
 
   return (
     <>
       <Drawing art={room} />
-      {outing ? (
+      <Coverable covered={outing !== undefined} ms={OPENING_MS}>
+        <DressingRoom
+          layout={layout}
+          dolls={dolls}
+          store={{ read, save }}
+          hats={hats}
+          dollIsOut={outing !== undefined}
+          onGoOut={go}
+        />
+      </Coverable>
+      {outing && (
         <OutingScene
           id={outing}
           doll={dolls.current}
           outfit={dolls.outfits[dolls.current]}
           hats={hats}
           from={layout.mirror}
-        />
-      ) : (
-        <DressingRoom
-          layout={layout}
-          dolls={dolls}
-          store={{ read, save }}
-          hats={hats}
-          met={met}
-          onGoOut={go}
         />
       )}
     </>

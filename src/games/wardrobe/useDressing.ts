@@ -6,6 +6,7 @@ import {
   type Line,
   useDirector,
   useLater,
+  usePose,
   useReduceMotion,
   useThrottledValue,
 } from '@/kit';
@@ -57,7 +58,7 @@ export function useDressing({ read, save }: DollStore, { react, onChoice }: Cues
   const outfit = (): Outfit => read().outfits[read().current];
   const [worn, setWorn] = useState(() => ({ doll: read().current, outfit: outfit() }));
   const [flying, setFlying] = useState<Dressing['flying']>(null);
-  const [sweeping, setSweeping] = useState(false);
+  const [sweeping = false, showSweep] = usePose<true>();
   const startedAt = useRef({ flight: -Infinity, sweep: -Infinity });
   const [chance] = useState(() => ({
     wand: createWand(Math.random),
@@ -66,7 +67,6 @@ export function useDressing({ read, save }: DollStore, { react, onChoice }: Cues
   }));
   const arrivals = { clothes: useLater(), shoes: useLater(), glasses: useLater() };
   const landing = useLater();
-  const sweepEnd = useLater();
   const naming = useLater();
 
   function change(dolls: Dolls): void {
@@ -138,11 +138,10 @@ export function useDressing({ read, save }: DollStore, { react, onChoice }: Cues
     const made = chance.wand(outfit());
     const reply = onChoice(made.clothes.item);
     change(dressedIn(read(), made));
-    setSweeping(true);
+    showSweep(true, SWEEP_MS);
     director.effect('wand');
     director.speak(chance.spell());
     for (const category of CATEGORIES) putOn(category, calm ? 0 : SWEEP_PASSES_MS[category]);
-    sweepEnd.after(SWEEP_MS, () => setSweeping(false));
     naming.after(SWEEP_MS, () => {
       const { item, pattern } = made.clothes;
       const remarks = pattern === 'plain' ? chance.remark(item, now) : [lines[pattern]];

@@ -10,7 +10,7 @@ import { createWondering, replyTo, type Wonder, WONDERS } from './remarks';
 const LULL_MS = 8000;
 const INVITATION_MS = 4200;
 
-export type Invitation = 'wand' | 'mirror';
+type Invitation = 'wand' | 'mirror';
 
 export type Prompts = {
   readonly wonder: Wonder | undefined;
@@ -19,11 +19,14 @@ export type Prompts = {
   readonly onTried: (thing: Invitation) => void;
   /** Ends Bobi's wondering, and gives his reply to this answer. */
   readonly onChoice: (item: Item) => Line | undefined;
+  readonly endWonder: () => void;
 };
 
-/** What the guides bring up by themselves. `met` holds what the child has tried, or been invited to, on this visit. */
-export function usePrompts(clothes: Item<'clothes'>, met: Set<Invitation>): Prompts {
+/** What the guides bring up by themselves. */
+export function usePrompts(clothes: Item<'clothes'>): Prompts {
   const director = useDirector();
+  // What the child has tried, or been invited to, on this visit.
+  const [met] = useState(() => new Set<Invitation>());
   const [wondering] = useState(() => createWondering(Math.random));
   const [wonder, setWonder, readWonder] = useLiveState<Wonder | undefined>(() => undefined);
   const [invitation, invite] = usePose<Invitation | undefined>();
@@ -56,5 +59,5 @@ export function usePrompts(clothes: Item<'clothes'>, met: Set<Invitation>): Prom
     invite(undefined, 0);
   }
 
-  return { wonder, invitation, onTried, onChoice };
+  return { wonder, invitation, onTried, onChoice, endWonder: () => setWonder(undefined) };
 }

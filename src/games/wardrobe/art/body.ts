@@ -1,6 +1,6 @@
 import { type Box, group, oval, type Point, shape, slab, stroke } from '@/kit/pure';
 
-import { at, CREAM, stitches } from './sewing';
+import { at, CREAM, stitches } from './shapes';
 
 /** The doll's own space: it stands on x = 0, with room for a hat above and wheels below. */
 export const DOLL_BOUNDS: Box = { x: -95, y: 8, width: 190, height: 396 };

@@ -2,7 +2,7 @@ import { type Art, art, dot, group, repeat, shape, stroke } from '@/kit/pure';
 
 import type { Wonder } from '../remarks';
 import { balloon, bright, cloud, dropPath, MOON, sun } from './scenery';
-import { BLUE, scatter } from './sewing';
+import { BLUE, scatter } from './shapes';
 
 const PICTURES: Readonly<Record<Wonder, () => string>> = {
   raincoat: () =>

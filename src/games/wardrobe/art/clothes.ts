@@ -15,7 +15,7 @@ import {
   stitches,
   WHITE,
   YELLOW,
-} from './sewing';
+} from './shapes';
 import {
   cuff,
   curve,
@@ -26,7 +26,7 @@ import {
   stripes,
   top,
   trouserLeg,
-} from './tailoring';
+} from './garmentParts';
 
 export function raincoat(cloth: Cloth): Garment {
   const { base, deep, light } = cloth;

@@ -2,8 +2,8 @@ import { dot, dots, group, mirrored, oval, repeat, shape, slab, softShape, strok
 
 import { DYES } from './dyes';
 import { type Cloth, cut, printDown, trimOf } from './prints';
-import { BLUE, bow, CREAM, heart, ORANGE, patterned, RED, scatter, SOOT, WHITE, YELLOW } from './sewing';
-import { cuff, curve, type Garment, sleeve, top, trouserLeg } from './tailoring';
+import { BLUE, bow, CREAM, heart, ORANGE, patterned, RED, scatter, SOOT, WHITE, YELLOW } from './shapes';
+import { cuff, curve, type Garment, sleeve, top, trouserLeg } from './garmentParts';
 
 function skirt(hem: number, flare: number): string {
   return `M-32 222H32Q${flare - 12} ${hem - 44} ${flare} ${hem - 14}Q0 ${hem + 16} ${-flare} ${hem - 14}Q${12 - flare} ${hem - 44}-32 222Z`;

@@ -10,7 +10,7 @@ import { GLASSES } from './glasses';
 import { eyes, head, SKINS } from './heads';
 import type { Cloth } from './prints';
 import { SHOES } from './shoes';
-import type { Garment } from './tailoring';
+import type { Garment } from './garmentParts';
 
 const CLOTHES: Readonly<Record<Item<'clothes'>, (cloth: Cloth) => Garment>> = {
   raincoat,

@@ -3,7 +3,7 @@ import { dots, mirrored, shape, stroke } from '@/kit/pure';
 import type { Item } from '../items';
 import { EYE_LEVEL } from './body';
 import type { Dye } from './dyes';
-import { at, ring, SOOT, WHITE } from './sewing';
+import { at, ring, SOOT, WHITE } from './shapes';
 
 /** A lens is drawn around 0, 0, where the eye is. Its darker rim keeps it clear on any skin. */
 function lens(outline: string, dye: Dye, width: number, glass: string = WHITE, tint: number = 0.1): string {

@@ -3,7 +3,7 @@ import { type Art, art, dot, dots, mirrored, shape, softShape, stroke } from '@/
 import type { Colour } from '../colours';
 import { DYES } from './dyes';
 import { trimOf } from './prints';
-import { bow, WHITE } from './sewing';
+import { bow, WHITE } from './shapes';
 
 /** Bobi's party hat. */
 export function hatArt(colour: Colour): Art {

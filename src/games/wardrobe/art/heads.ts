@@ -2,7 +2,7 @@ import { COLORS, dot, dots, mirrored, oval, repeat, ringAround, shape, stroke } 
 
 import type { DollId } from '../outfit';
 import { EYE_LEVEL, type Skin } from './body';
-import { bow, CREAM, GREEN, scatter, WHITE } from './sewing';
+import { bow, CREAM, GREEN, scatter, WHITE } from './shapes';
 
 type Wool = { readonly base: string; readonly deep: string; readonly light: string };
 

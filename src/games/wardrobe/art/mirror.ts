@@ -3,7 +3,7 @@ import { type Art, art, bobiArt, type Box, dot, group, inset, shape, type Size, 
 import { type OutingId, outingOf } from '../outings';
 import { stepOf } from '../outings/outing';
 import { weatherOver } from './scenery';
-import { at, heart, PINK, WHITE, YELLOW } from './sewing';
+import { at, heart, PINK, WHITE, YELLOW } from './shapes';
 
 /** The mirror always shows at least this much of a scene, in the scene's own units. */
 const SEEN: Size = { width: 330, height: 330 };

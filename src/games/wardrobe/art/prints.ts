@@ -2,7 +2,7 @@ import { blossoms, type Box, dots, places, type Point, repeat, shape, softShape 
 
 import type { Pattern } from '../colours';
 import { type Dye, DYES } from './dyes';
-import { patterned } from './sewing';
+import { patterned } from './shapes';
 
 /** What a garment is cut from. */
 export type Cloth = Dye & { readonly pattern: Pattern };

@@ -20,7 +20,7 @@ import {
 
 import type { Layout } from '../layout';
 import { bright } from './scenery';
-import { at, CREAM, WHITE, YELLOW } from './sewing';
+import { at, CREAM, WHITE, YELLOW } from './shapes';
 
 const WOOD = { base: '#C8935F', deep: '#A9744A', inside: '#FDECCE', shaded: '#E5C391' } as const;
 

@@ -13,7 +13,7 @@ import {
   stroke,
 } from '@/kit/pure';
 
-import { at, BLUE, BROWN, GREEN, ORANGE, PINK, SOOT, WHITE, YELLOW } from './sewing';
+import { at, BLUE, BROWN, GREEN, ORANGE, PINK, SOOT, WHITE, YELLOW } from './shapes';
 
 const BRIGHTS = [PINK.deep, YELLOW.base, BLUE.base, GREEN.base, ORANGE.base];
 
@@ -59,7 +59,7 @@ export function strewn(
 }
 
 export const GROUND: Box = { x: -520, y: 26, width: 1040, height: 600 };
-export const HEAVENS: Box = { x: -520, y: -480, width: 1040, height: 420 };
+export const SKY_AREA: Box = { x: -520, y: -480, width: 1040, height: 420 };
 
 export function tufts(colour: string): string {
   return stroke(
@@ -85,9 +85,9 @@ export function cloud(x: number, y: number, size: number, fill: string): string 
 export function clouds(fill: string): string {
   return (
     cloud(10, -215, 1.1, fill) +
-    cloud(190, -370, 1.3, fill) +
-    cloud(-420, -110, 1, fill) +
-    cloud(440, -120, 0.9, fill)
+    cloud(90, -335, 1.3, fill) +
+    cloud(-350, -140, 1, fill) +
+    cloud(480, -150, 0.9, fill)
   );
 }
 

@@ -5,7 +5,7 @@ import { type DollId, fromShelf, type Piece } from '../outfit';
 import { EYE_LEVEL, onArm, onLeg } from './body';
 import { garmentOf, glassesOf, shoeOf } from './doll';
 import { eyes, head } from './heads';
-import { at, BROWN } from './sewing';
+import { at, BROWN } from './shapes';
 
 type Bounds = Parameters<typeof art>[0];
 

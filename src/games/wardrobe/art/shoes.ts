@@ -3,7 +3,7 @@ import { dot, group, oval, repeat, shape, slab, star, stroke } from '@/kit/pure'
 import type { Item } from '../items';
 import { type Dye, DYES } from './dyes';
 import { trimOf } from './prints';
-import { bow, CREAM, flower, scatter, SOOT, stitches, WHITE } from './sewing';
+import { bow, CREAM, flower, scatter, SOOT, stitches, WHITE } from './shapes';
 
 /** Wider than any trouser leg, so that it covers them. */
 function boot(height: number, fill: string): string {

@@ -1,7 +1,7 @@
 import { art, dots, group, mirrored, shape, softShape, stroke } from '@/kit/pure';
 
 import { eyes, head, SKINS } from './heads';
-import { PURPLE, WHITE } from './sewing';
+import { PURPLE, WHITE } from './shapes';
 import { WAND } from './wand';
 
 const SPOTS = [-18, 14, 44, -44, -16, 16].map((x, index) => ({

@@ -1,6 +1,6 @@
 import { art, dot, group, star, stroke } from '@/kit/pure';
 
-import { BLUE, flower, PINK, PURPLE, twinkle, WHITE, YELLOW } from './sewing';
+import { BLUE, flower, PINK, PURPLE, twinkle, WHITE, YELLOW } from './shapes';
 
 export const WAND = art(
   [-46, -46, 92, 92],

@@ -1,7 +1,18 @@
 import { createElement, type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { atOrigin, type Box, Drawing, group, Moving, placeAt, type Point, type Size } from '@/kit';
+import {
+  atOrigin,
+  type Box,
+  CrossFade,
+  Drawing,
+  group,
+  Moving,
+  placeAt,
+  type Point,
+  type Size,
+  useReduceMotion,
+} from '@/kit';
 
 import { DOLL_BOUNDS, EYE_LEVEL, HIP, NECK, SHOULDER } from '../art/body';
 import { LAYER_BOUNDS, layersOf } from '../art/doll';
@@ -10,6 +21,9 @@ import { onDoll } from '../layout';
 import type { DollId, Outfit } from '../outfit';
 import { BLINK, type DollJoint, type Reaction } from '../reactions';
 
+const CHANGE_MS = 300;
+/** Under reduce motion no flight or sweep leads up to a change, so the fade is longer. */
+const CALM_CHANGE_MS = 700;
 const TURN_MS = 380;
 const REST = {};
 
@@ -28,24 +42,30 @@ type LayerProps = {
   readonly markup: string;
   /** Draws its mirror image, on the left. */
   readonly left?: boolean;
-  /** The first names the drawing, and any others name views that hold only it. */
+  /** The first names the drawing, and any others name views that hold only it. One that is fading away has none. */
   readonly handles?: readonly string[];
 };
 
-/** Changes in place, with no cross-fade: ten more animated views would slow the game's opening. */
-function Layer({ doll, bounds, markup, left, handles = [] }: LayerProps): ReactElement | null {
-  if (!markup) return null;
+function Layer({ doll, bounds, markup, left, handles = [] }: LayerProps): ReactElement {
   const own = left ? { ...bounds, x: -bounds.x - bounds.width } : bounds;
-  const drawn = { box: own, markup: left ? group('scale(-1 1)', markup) : markup };
   const box = onDoll(doll, own);
-  const [name, outer, inner] = handles;
-  if (!outer) return <Drawing art={drawn} box={box} testID={name} />;
-  return (
-    <View testID={outer} style={placeAt(box)}>
-      <View testID={inner} style={StyleSheet.absoluteFill}>
-        <Drawing art={drawn} testID={name} />
+  function draw(shown: string): ReactElement | null {
+    if (!shown) return null;
+    const drawn = { box: own, markup: left ? group('scale(-1 1)', shown) : shown };
+    const [name, outer, inner] = shown === markup ? handles : [];
+    if (handles.length <= 1) return <Drawing art={drawn} box={box} testID={name} />;
+    return (
+      <View testID={outer} style={placeAt(box)}>
+        <View testID={inner} style={StyleSheet.absoluteFill}>
+          <Drawing art={drawn} testID={name} />
+        </View>
       </View>
-    </View>
+    );
+  }
+  return (
+    <CrossFade value={markup} ms={useReduceMotion() ? CALM_CHANGE_MS : CHANGE_MS}>
+      {draw}
+    </CrossFade>
   );
 }
 

@@ -25,7 +25,7 @@ import type { OutingId } from '../outings';
 import { type Act, REACTION_MS, REACTIONS } from '../reactions';
 import { type DollStore, FLIGHT_MS, useDressing } from '../useDressing';
 import type { GuideHats } from '../useGuideHats';
-import { type Invitation, usePrompts } from '../usePrompts';
+import { usePrompts } from '../usePrompts';
 import { Cubby } from './Cubby';
 import { Mirror } from './Mirror';
 import { RoomDoll, STEPPING_IN_MS } from './RoomDoll';
@@ -40,11 +40,18 @@ type DressingRoomProps = {
   readonly dolls: Dolls;
   readonly store: DollStore;
   readonly hats: GuideHats;
-  readonly met: Set<Invitation>;
+  readonly dollIsOut: boolean;
   readonly onGoOut: (outing: OutingId) => void;
 };
 
-export function DressingRoom({ layout, dolls, store, hats, met, onGoOut }: DressingRoomProps): ReactElement {
+export function DressingRoom({
+  layout,
+  dolls,
+  store,
+  hats,
+  dollIsOut,
+  onGoOut,
+}: DressingRoomProps): ReactElement {
   const director = useDirector();
   const chosen = dolls.outfits[dolls.current];
   const [askedFor, setOpen] = useState<Category>('clothes');
@@ -52,7 +59,7 @@ export function DressingRoom({ layout, dolls, store, hats, met, onGoOut }: Dress
   const [dealDollLine] = useState(() => createDeck(DOLL_LINES, Math.random));
   const [act, strike] = usePose<Act>();
   const react = (next: Act): void => strike(next, REACTION_MS);
-  const { wonder, invitation, onTried, onChoice } = usePrompts(chosen.clothes.item, met);
+  const { wonder, invitation, onTried, onChoice, endWonder } = usePrompts(chosen.clothes.item);
   const { shown, flying, sweeping, ...dressing } = useDressing(store, { react, onChoice });
   const [leaving, setLeaving] = useState(false);
   const departure = useLater();
@@ -77,7 +84,11 @@ export function DressingRoom({ layout, dolls, store, hats, met, onGoOut }: Dress
     onTried('mirror');
     setLeaving(true);
     director.effect('twinkle');
-    departure.after(STEPPING_IN_MS, () => onGoOut(inMirror));
+    departure.after(STEPPING_IN_MS, () => {
+      setLeaving(false);
+      endWonder();
+      onGoOut(inMirror);
+    });
   }
 
   const guides = pairBoxes(layout.guides);
@@ -158,7 +169,7 @@ export function DressingRoom({ layout, dolls, store, hats, met, onGoOut }: Dress
         box={layout.doll}
         {...shown}
         reaction={leaving ? REACTIONS.cheer : act && REACTIONS[act]}
-        steppingInto={leaving ? layout.mirror : undefined}
+        steppingInto={leaving || dollIsOut ? layout.mirror : undefined}
         onTap={tapDoll}
       />
       {inFlight && (

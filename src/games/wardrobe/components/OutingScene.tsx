@@ -19,7 +19,7 @@ import {
 
 import { scarfFor } from '../art/dyes';
 import { WEATHER_REPEAT, weatherOver } from '../art/scenery';
-import { at } from '../art/sewing';
+import { at } from '../art/shapes';
 import type { DollId, Outfit } from '../outfit';
 import { type OutingId, outingOf } from '../outings';
 import { guideBoxes, layOutOuting, type OutingLayout, TOY_BOUNDS, toyCanvas } from '../outings/layout';
@@ -29,7 +29,7 @@ import type { GuideHats } from '../useGuideHats';
 import { OutingDoll } from './OutingDoll';
 import { OutingToy } from './OutingToy';
 
-const OPENING_MS = 480;
+export const OPENING_MS = 480;
 const BECKONING_MS = 3300;
 const CHANGE_MS = 420;
 const FALL_MS = { rain: 1900, snow: 6000 } as const;
@@ -87,10 +87,11 @@ export function OutingScene({ id, doll, outfit, hats, from }: OutingSceneProps):
   }, [director, outing]);
 
   const [beckoning, beckon] = usePose<true>();
-  const reminded = useRef(false);
+  // The welcome may no longer be true once a toy has changed the scene, as when the rain has stopped.
+  const needsReminder = useRef(true);
   useIdle(TIMING.idleReminder, () => {
-    if (reminded.current || asleep) return;
-    reminded.current = true;
+    if (!needsReminder.current) return;
+    needsReminder.current = false;
     beckon(true, BECKONING_MS);
     director.speak(outing.welcome);
   });
@@ -145,7 +146,10 @@ export function OutingScene({ id, doll, outfit, hats, from }: OutingSceneProps):
             foot={layout.toys[index]}
             look={steps[index].look}
             beckoning={beckoning === true}
-            onTouch={() => play.tapToy(index)}
+            onTouch={() => {
+              needsReminder.current = false;
+              play.tapToy(index);
+            }}
           />
         ))}
         <OutingDoll layout={layout} doll={doll} outfit={outfit} play={play} />

@@ -30,7 +30,7 @@ type RoomDollProps = {
   readonly doll: DollId;
   readonly outfit: Outfit;
   readonly reaction?: Reaction;
-  /** The mirror, while the doll is stepping into it. */
+  /** The mirror, from when the doll steps into it until it steps back out. */
   readonly steppingInto?: Box;
   /** Given the piece that was tapped, or nothing for the hair or a bare face. */
   readonly onTap: (category?: Category) => void;

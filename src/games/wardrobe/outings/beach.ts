@@ -1,7 +1,7 @@
 import { dot, dots, group, mirrored, oval, repeat, shape, slab, softShape, star, stroke } from '@/kit/pure';
 
 import { below, clouds, GROUND, sky, strewn, sun } from '../art/scenery';
-import { at, BLUE, BROWN, PINK, RED, scatter, SOOT, WHITE, YELLOW } from '../art/sewing';
+import { at, BLUE, BROWN, PINK, RED, scatter, SOOT, WHITE, YELLOW } from '../art/shapes';
 import { outingLines as lines } from '../outingLines';
 import { rising, sparkles, specks } from './flourishes';
 import type { Outing } from './outing';

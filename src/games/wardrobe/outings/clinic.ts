@@ -1,7 +1,7 @@
 import { dot, group, mirrored, oval, repeat, slab, stroke } from '@/kit/pure';
 
 import { below, bright, floor, shadow, sky } from '../art/scenery';
-import { at, BLUE, BROWN, CREAM, GREEN, heart, PINK, RED, SOOT, WHITE } from '../art/sewing';
+import { at, BLUE, BROWN, CREAM, GREEN, heart, PINK, RED, SOOT, WHITE } from '../art/shapes';
 import { outingLines as lines } from '../outingLines';
 import { hearts } from './flourishes';
 import type { Outing } from './outing';

@@ -1,7 +1,7 @@
 import { dots, group, type Move, places, repeat, ringAround, shape, stroke } from '@/kit/pure';
 
 import { dropPath } from '../art/scenery';
-import { at, heart, PINK, RED, scatter, twinkle, WHITE, YELLOW } from '../art/sewing';
+import { at, heart, PINK, RED, scatter, twinkle, WHITE, YELLOW } from '../art/shapes';
 import type { Flourish } from './outing';
 
 export const FLOURISH_MS = 1400;

@@ -2,7 +2,7 @@ import { dot, dots, group, mirrored, oval, repeat, shape, slab, softShape, star,
 
 import { DYES } from '../art/dyes';
 import { printOver } from '../art/prints';
-import { balloon, bright, floor, HEAVENS, MOON, shadow, sky, strewn } from '../art/scenery';
+import { balloon, bright, floor, SKY_AREA, MOON, shadow, sky, strewn } from '../art/scenery';
 import {
   at,
   BLUE,
@@ -17,7 +17,7 @@ import {
   scatter,
   WHITE,
   YELLOW,
-} from '../art/sewing';
+} from '../art/shapes';
 import { outingLines as lines } from '../outingLines';
 import { notes, SMOKE, sparkles } from './flourishes';
 import type { Outing } from './outing';
@@ -108,7 +108,7 @@ export function night(): Outing {
           { look: lamp(false), line: lines.lampOff, effect: 'flip', act: 'offer' },
           {
             look: lamp(true),
-            scenery: strewn(44, HEAVENS, (x, y, index) => star(x, y, 6 + (index % 3) * 3, '#FBE38A')),
+            scenery: strewn(44, SKY_AREA, (x, y, index) => star(x, y, 6 + (index % 3) * 3, '#FBE38A')),
             line: lines.lampOn,
             effect: 'twinkle',
             act: 'offer',
@@ -155,7 +155,7 @@ function bunch(rise: number): string {
   const balloons = scatter([-52, -150, 54, -156, -24, -196, 30, -204, 2, -140], (x, y, index) =>
     balloon(x, y - rise, bright(index), [0, -76]),
   );
-  return balloons + BOX + group('translate(68 -44) rotate(70) scale(.8)', LID);
+  return balloons + BOX + group('translate(60 -46) rotate(78) scale(.8)', LID);
 }
 
 export function party(): Outing {
@@ -168,7 +168,7 @@ export function party(): Outing {
     welcome: lines.party,
     backdrop: [
       sky('#FFEFC9'),
-      strewn(80, HEAVENS, (x, y, index) => dot(x, y, 3.4, bright(index), 0.45)),
+      strewn(80, SKY_AREA, (x, y, index) => dot(x, y, 3.4, bright(index), 0.45)),
       repeat(5, (index) => at((index - 2) * 300, -286, swag)),
       floor('#F1D3A6', '#E5C28E'),
     ].join(''),

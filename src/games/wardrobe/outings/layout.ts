@@ -28,7 +28,7 @@ export type Arrangement = {
 };
 
 const WIDE: Arrangement = {
-  seen: { x: -400, y: -280, width: 800, height: 420 },
+  seen: { x: -424, y: -280, width: 848, height: 420 },
   overhead: { x: -205, y: -200 },
   guides: { x: -278, y: 132 },
   doll: { x: -100, y: 130 },
@@ -40,7 +40,7 @@ const WIDE: Arrangement = {
 };
 
 const UPRIGHT: Arrangement = {
-  seen: { x: -220, y: -240, width: 440, height: 780 },
+  seen: { x: -230, y: -240, width: 460, height: 780 },
   overhead: { x: -115, y: -190 },
   guides: { x: -96, y: 532 },
   doll: { x: -105, y: 230 },

@@ -28,7 +28,7 @@ import {
   scatter,
   WHITE,
   YELLOW,
-} from '../art/sewing';
+} from '../art/shapes';
 import { outingLines as lines } from '../outingLines';
 import { falling, sparkles, specks } from './flourishes';
 import type { Outing } from './outing';

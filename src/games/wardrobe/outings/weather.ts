@@ -2,7 +2,7 @@ import { dot, dots, group, mirrored, oval, repeat, shape, slab, softShape, strok
 
 import { DYES } from '../art/dyes';
 import { cloud, clouds, dropPath, fir, GROUND, hills, sky, smile, strewn, sun, tufts } from '../art/scenery';
-import { at, BLUE, BROWN, GREEN, PINK, RED, scatter, SOOT, WHITE, YELLOW } from '../art/sewing';
+import { at, BLUE, BROWN, GREEN, PINK, RED, scatter, SOOT, WHITE, YELLOW } from '../art/shapes';
 import { outingLines as lines } from '../outingLines';
 import { sparkles, specks, splash } from './flourishes';
 import type { Outing } from './outing';

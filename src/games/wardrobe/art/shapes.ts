@@ -1,13 +1,14 @@
 import { blossoms, dot, FAMILIES, group, type Point, repeat, ringAround, shape, stroke } from '@/kit/pure';
 
+import { DYES } from './dyes';
+
 export const { green: GREEN, orange: ORANGE, purple: PURPLE, blue: BLUE, pink: PINK } = FAMILIES;
-// Truer than the app's coral and gold, because these colours are named aloud.
-export const RED = { base: '#E8544B', deep: '#C93F3A', tint: '#FCE5E1' } as const;
-export const YELLOW = { base: '#FAD03F', deep: '#E9B226', tint: '#FFF3C4' } as const;
-export const BROWN = { base: '#8F5B38', deep: '#6E4227', tint: '#C9996B' } as const;
-export const WHITE = '#FFFFFF';
+export const RED = { ...DYES.red, tint: FAMILIES.coral.tint };
+export const YELLOW = { ...DYES.yellow, tint: '#FFF3C4' };
+export const BROWN = { ...DYES.brown, tint: DYES.brown.light };
+export const WHITE = DYES.white.base;
 export const CREAM = '#FFF8EA';
-export const SOOT = '#3A3238';
+export const SOOT = DYES.black.base;
 
 export function at(x: number, y: number, ...shapes: string[]): string {
   return group(`translate(${x} ${y})`, ...shapes);
