@@ -21,7 +21,7 @@ import { HoldRing } from './HoldRing';
 
 const NOTE_MS = { hold: 3000, oneFinger: 4000, limit: 7000 } as const;
 /** As a share of the corner's touch area, which is wider than the icon. */
-const ICON_ENDS_AT = 0.7;
+const ICON_ENDS_AT = 0.76;
 
 /** An object, so that the same note shown again starts its time again. */
 type Note = { readonly about: keyof typeof NOTE_MS };
