@@ -61,7 +61,7 @@ test('the shelves take no touches beneath an outing, and are as they were left o
   await stepIn(parent, 'dungarees');
   await expect(app.see(/^(wand|mirror|item-.*|tab-.*|dolly-.*)$/)).toHaveCount(0);
   for (const spot of spots) await fingers.tap(spot);
-  await parent.wait(20_000);
+  await parent.wait(21_000);
   expect((await app.heard()).join()).not.toContain('inviteWand');
   await parent.go('back', 'item-skates');
   expect(await worn(app)).toEqual(before);
@@ -77,7 +77,7 @@ test('nobody asks to play in the rain once the rain has stopped', async ({ app, 
   await parent.wait(PLAYED_MS);
   await expect(app.see('weather-rain')).toHaveCount(0);
   await app.forgetHeard();
-  await parent.wait(20_000);
+  await parent.wait(21_000);
   expect(await app.heard()).not.toContain('voice/en/wardrobe-outing-rain');
 });
 
