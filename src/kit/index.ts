@@ -1,5 +1,6 @@
 // All that a game or a book may import.
 export { Drawing } from '@/components/Drawing';
+export { LineArt } from '@/components/LineArt';
 export { Picture, type PictureSource } from '@/components/Picture';
 export { Tile } from '@/components/Tile';
 export { Writing } from '@/components/Writing';

@@ -6,6 +6,7 @@ import {
   COLORS,
   Drawing,
   type Finger,
+  LineArt,
   type Move,
   Moving,
   placeAt,
@@ -96,7 +97,7 @@ export function ChartBoard({ chart, area, handle, onTap }: ChartBoardProps): Rea
           const box = onScreen(mark, chart, area);
           return (
             <Moving key={side} box={box} move={move}>
-              <Drawing art={ringIn(box, 3.5 * unit)} />
+              <LineArt art={ringIn(box, 3.5 * unit)} />
             </Moving>
           );
         })}

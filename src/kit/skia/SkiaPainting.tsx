@@ -2,7 +2,7 @@ import type * as Library from '@shopify/react-native-skia';
 import { type ReactElement, useMemo } from 'react';
 import { type TurboModule, TurboModuleRegistry } from 'react-native';
 
-import { Drawing } from '@/components/Drawing';
+import { LineArt } from '@/components/LineArt';
 import { placeOrFill } from '@/components/placeOrFill';
 
 import { drawPainting } from './drawPainting';
@@ -47,6 +47,6 @@ export function SkiaPainting({ painting, box }: PaintingProps): ReactElement {
   return hasSkia() ? (
     <SkiaCanvas painting={painting} box={box} />
   ) : (
-    <Drawing art={paintingArt(painting)} box={box} />
+    <LineArt art={paintingArt(painting)} box={box} />
   );
 }

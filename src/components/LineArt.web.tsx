@@ -1,0 +1,2 @@
+// A browser shows any drawing in the same frame.
+export { Drawing as LineArt } from './Drawing';
