@@ -5,6 +5,7 @@ import {
   type Box,
   COLORS,
   Drawing,
+  FAMILIES,
   type Finger,
   LineArt,
   type Move,
@@ -109,7 +110,7 @@ const styles = StyleSheet.create({
   card: {
     overflow: 'hidden',
     borderRadius: RADIUS.panel,
-    backgroundColor: COLORS.card,
+    backgroundColor: FAMILIES.purple.tint,
     boxShadow: `0 5px 0 ${COLORS.lip}`,
   },
 });

@@ -32,12 +32,12 @@ export function drawCar({ paint, cabin, windows }: Car): Art {
   return { box: CAR_BOX, markup: shapes.join('') };
 }
 
-/** A smear flung back by the wind, with the drops that flew on from it. */
-function smear(x: number, y: number, size: number): string {
+/** A splash that has landed, with the drops that flew on from it. */
+function splash(x: number, y: number, size: number): string {
   const outline =
-    'M24 6q2-11-10-12q-8 0-14-6q-9-7-13-3q-2 3 4 8q-12-5-19-3q-5 4 4 8q9 3 8 5q-12 0-11 5q2 4 15 4q8 0 14 3q20 5 22-9z';
-  const drops = circlePath(-35, -9, 3) + circlePath(-21, -20, 2.4) + circlePath(-33, 10, 2);
-  return group(`translate(${x} ${y}) rotate(14) scale(${size})`, shape(outline + drops, MUD, 0.9));
+    'M-24 3q-6-8 3-9q8 0 7-7q1-9 9-3q6 5 11-1q8-6 9 3q0 5 8 5q10 3 2 9q-6 3-2 9q2 9-7 4q-6-3-10 3q-6 7-9-1q-2-5-10-2q-11 2-7-5q0-3-4-5z';
+  const drops = circlePath(-32, -10, 3) + circlePath(31, -14, 2.4) + circlePath(-27, 18, 2);
+  return group(`translate(${x} ${y}) rotate(${x}) scale(${size})`, shape(outline + drops, MUD, 0.92));
 }
 
 /** Mud thrown up from the wheels and splashed above them. It is clipped to the body, and leaves the face clean. */
@@ -59,8 +59,8 @@ export function drawMud({ cabin, patches }: Car): Art {
   const onBody = [
     shape(thrownUp, MUD, 0.94),
     shape(caked, WET_MUD),
-    smear(first.x + 14, first.y + 14, 0.95),
-    smear(210, 72, 0.7),
+    splash(first.x + 14, first.y + 14, 0.95),
+    splash(210, 72, 0.7),
     shape(specks.map(([x, y], index) => circlePath(x, y, 2 + (index % 3))).join(''), MUD),
   ];
   const muddyWheel = (x: number): string =>
