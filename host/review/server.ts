@@ -1,16 +1,12 @@
-import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { createServer } from 'node:http';
 
-import { getRequestListener } from '@hono/node-server';
 import { serveStatic } from '@hono/node-server/serve-static';
-import { Hono } from 'hono';
-import { csrf } from 'hono/csrf';
+import type { Hono } from 'hono';
 import { HTTPException } from 'hono/http-exception';
-import { secureHeaders } from 'hono/secure-headers';
 import * as v from 'valibot';
 
-import { type FolderServer, listen } from '../../scripts/lib/serveFolder';
+import type { FolderServer } from '../../scripts/lib/serveFolder';
+import { servePrivately } from '../../scripts/lib/servePrivately';
 import { LANGUAGES } from '../../src/constants/languages';
 import { itemsFolder, needsReview, readEntry, readLibrary, type Review } from '../library';
 import { Refusal } from '../refusal';
@@ -32,22 +28,7 @@ const FormSchema = v.object({
   checked: v.array(v.picklist(LANGUAGES)),
 });
 
-const SELF = ["'self'"];
-
-const HEADERS = secureHeaders({
-  referrerPolicy: 'same-origin',
-  strictTransportSecurity: false,
-  contentSecurityPolicy: {
-    defaultSrc: SELF,
-    imgSrc: [...SELF, 'data:'],
-    scriptSrc: ["'none'"],
-    formAction: SELF,
-    frameAncestors: ["'none'"],
-  },
-});
-
-function reviewApp(library: string, root: string, reviewer: string): Hono {
-  const app = new Hono().basePath(root);
+function addRoutes(app: Hono, root: string, library: string, reviewer: string): void {
   let lastName = reviewer;
   /** By id, the review that an item had when it was last shown, which is what Undo puts back. */
   const shownWith = new Map<string, Review | null>();
@@ -58,12 +39,6 @@ function reviewApp(library: string, root: string, reviewer: string): Hono {
     return itemPage(root, entry, await reportOn(entry), draft);
   }
 
-  app.use(HEADERS, csrf(), async (c, next) => {
-    // Another name for this address is a site that has pointed its own name here.
-    if (!['127.0.0.1', 'localhost'].includes(new URL(c.req.url).hostname)) throw new HTTPException(403);
-    c.header('Cache-Control', 'no-store');
-    await next();
-  });
   app.get('/next', async (c) => {
     const next = (await readLibrary(library)).entries.find(needsReview);
     return c.redirect(next ? `${root}/items/${next.id}` : `${root}/all`);
@@ -112,21 +87,17 @@ function reviewApp(library: string, root: string, reviewer: string): Hono {
   app.onError((error, c) =>
     error instanceof HTTPException ? error.getResponse() : c.html(problemPage(root, error.message), 500),
   );
-  return app;
 }
 
 export type ReviewOptions = { readonly id?: string; readonly reviewer?: string; readonly port?: number };
 
-/** Listens on loopback only, under an address that no other site or user of this computer can guess. */
 export async function serveReview(
   library: string,
   { id, reviewer = '', port }: ReviewOptions = {},
 ): Promise<FolderServer> {
   await (id ? readEntry(library, id) : readLibrary(library));
-  const root = `/${randomUUID()}`;
-  const answer = getRequestListener(reviewApp(library, root, reviewer).fetch, {
-    overrideGlobalObjects: false,
+  const { url, close } = await servePrivately((app, root) => addRoutes(app, root, library, reviewer), {
+    port,
   });
-  const { url, close } = await listen(createServer(answer), port);
-  return { url: `${url}${root}/${id ? `items/${id}` : 'next'}`, close };
+  return { url: `${url}/${id ? `items/${id}` : 'next'}`, close };
 }
