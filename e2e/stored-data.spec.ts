@@ -1,5 +1,5 @@
 import { restore } from './stored/restore';
-import { DAMAGE, SAMPLE, SAMPLE_TIME } from './stored/sample';
+import { DAMAGE, SAMPLE, SAMPLE_0_2, SAMPLE_TIME } from './stored/sample';
 import { expectColour, openHouse, RED, WHITE } from './support/colouring';
 import { test } from './support/content';
 import { Parent } from './support/parent';
@@ -43,6 +43,52 @@ test('what release 0.1.0 stored opens whole: the outfit, the board and the colou
   await openHouse(app);
   await expectColour(app, 'roof', RED);
   await expectColour(app, 'wall', WHITE);
+});
+
+test('what release 0.2.0 stored opens whole: the typed question, the grant and the download', async ({
+  app,
+  family,
+  page,
+}) => {
+  const parent = new Parent(app);
+  await restore(app, SAMPLE_0_2, '0.2.0');
+  await parent.launch({}, SAMPLE_TIME);
+  await parent.passGate('screen-settings');
+  await expect(app.see('always-type')).toBeChecked();
+  await expect(app.see('used-today')).toHaveText('0 / 60 dakika');
+  await expect(app.see('undo-grant')).toHaveCount(1);
+  await parent.press('back');
+  await page.clock.resume();
+  await family.open('window');
+  const picture = app.see('picture-yağmur').locator('img').first();
+  await expect
+    .poll(() => picture.evaluate((image: HTMLImageElement) => image.naturalWidth))
+    .toBeGreaterThan(0);
+  expect(family.host.requests).toEqual([]);
+});
+
+test('what release 0.2.0 stored opens whole: the bed, the dolls and the colouring', async ({
+  app,
+  fingers,
+}) => {
+  await restore(app, SAMPLE_0_2, '0.2.0');
+  await app.launch();
+  await expect(app.see('garden-drawing')).toBeVisible();
+  await fingers.drag('carry-can', 'prop-flower');
+  await app.wait(9000);
+  expect(await app.saved('garden')).toEqual({ crop: 'flower', waterings: 2, introduced: true });
+  await app.openGame('wardrobe');
+  for (const handle of [
+    'worn-clothes-bee-costume',
+    'colour-clothes-pink',
+    'pattern-dots',
+    'worn-shoes-skates',
+  ])
+    await expect(app.see(handle)).toBeVisible();
+  await app.go('dolly-duru', 'worn-clothes-party-dress');
+  await app.restart();
+  await openHouse(app);
+  await expectColour(app, 'roof', RED);
 });
 
 // src/app/__tests__/storedData.test.ts tries every record with every kind of damage.

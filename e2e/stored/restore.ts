@@ -4,27 +4,41 @@ import { join } from 'node:path';
 import type { App } from '../support/app';
 import type { Records } from './sample';
 
-const DOWNLOAD = 'apple.v1';
-const DOWNLOAD_FOLDER = join(__dirname, '0.1.0/files/content', DOWNLOAD);
+type Download = { folder: string; files: { name: string; bytes: number[] }[] };
 
-/** Puts these records and the sample's download on the device, from a page that does not start the app. */
-export async function restore({ page, url }: App, records: Records) {
-  const files = readdirSync(DOWNLOAD_FOLDER).map((name) => ({
+async function intoFileSystem({ folder, files }: Download) {
+  let directory = await navigator.storage.getDirectory();
+  for (const name of ['content', folder])
+    directory = await directory.getDirectoryHandle(name, { create: true });
+  for (const { name, bytes } of files) {
+    const file = await (await directory.getFileHandle(name, { create: true })).createWritable();
+    await file.write(Uint8Array.from(bytes));
+    await file.close();
+  }
+}
+
+async function intoDatabase({ folder, files }: Download) {
+  const opening = indexedDB.open('garden.content', 1);
+  opening.onupgradeneeded = () => {
+    const pieces = opening.result.createObjectStore('pieces');
+    for (const { name, bytes } of files) pieces.put(new Blob([Uint8Array.from(bytes)]), [folder, name, 0]);
+  };
+  await new Promise((resolve) => (opening.onsuccess = resolve));
+  opening.result.close();
+}
+
+/** Where each release kept a download in a browser. */
+const STORES = { '0.1.0': intoFileSystem, '0.2.0': intoDatabase };
+
+/** Puts these records and a release's download on the device, from a page that does not start the app. */
+export async function restore({ page, url }: App, records: Records, release: keyof typeof STORES = '0.1.0') {
+  const downloads = join(__dirname, release, 'files/content');
+  const [folder] = readdirSync(downloads);
+  const files = readdirSync(join(downloads, folder)).map((name) => ({
     name,
-    bytes: [...readFileSync(join(DOWNLOAD_FOLDER, name))],
+    bytes: [...readFileSync(join(downloads, folder, name))],
   }));
   await page.goto(`${url}/icon-192.png`);
-  await page.evaluate(
-    async (device) => {
-      Object.assign(localStorage, device.records);
-      let folder = await navigator.storage.getDirectory();
-      for (const name of device.path) folder = await folder.getDirectoryHandle(name, { create: true });
-      for (const { name, bytes } of device.files) {
-        const file = await (await folder.getFileHandle(name, { create: true })).createWritable();
-        await file.write(Uint8Array.from(bytes));
-        await file.close();
-      }
-    },
-    { records, files, path: ['content', DOWNLOAD] },
-  );
+  await page.evaluate((stored) => void Object.assign(localStorage, stored), records);
+  await page.evaluate(STORES[release], { folder, files });
 }
