@@ -1,7 +1,7 @@
 import type { Speaker } from '@/kit/voice/line';
 import { type Box, clamp, distance, inset, overlaps, type Point } from '@/utils/geometry';
 
-import { freeSpotNear, touchBox } from '../standing';
+import { freeSpotNear, isFree, touchBox } from '../standing';
 import {
   carriedBy,
   type GardenState,
@@ -68,7 +68,13 @@ export function setOff(
   // A shuffle of a few points needs no stride.
   const strides = length > 8 && !calm;
   const trip = { from, to, since: now, ms };
-  return withGuide(state, world, who, { trip, gait: strides ? gait : null, pose: null, facing });
+  return withGuide(state, world, who, {
+    trip,
+    gait: strides ? gait : null,
+    pose: null,
+    facing,
+    facingOnArrival: facing,
+  });
 }
 
 /** Moves this guide off a spot that is needed. */
@@ -78,7 +84,8 @@ export function makeWay(state: GardenState, world: World, who: Speaker, needed: 
   if (!overlaps(inset(needed, 12 * layout.unit), touchBox(layout, who, to))) return state;
   const other = otherGuide(who);
   const taken = [needed, touchBox(layout, other, state[other].trip.to)];
-  return setOff(state, world, who, freeSpotNear(layout, who, to, taken), 'walk');
+  const spot = freeSpotNear(layout, who, to, taken);
+  return isFree(layout, who, spot, taken) ? setOff(state, world, who, spot, 'walk') : state;
 }
 
 export function sendPiece(

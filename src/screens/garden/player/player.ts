@@ -139,8 +139,14 @@ export function takeStep(state: GardenState, world: World, step: Step): GardenSt
       return withGuide(state, world, step.who, { pose: step.pose, poseUntil: now + (step.ms ?? Infinity) });
     case 'face': {
       const across = footOf(boxOf(state, world, step.toward)).x - state[step.who].trip.to.x;
-      const turns = across !== 0 && state[step.who].gait === null;
-      return turns ? withGuide(state, world, step.who, { facing: facingOf(across) }) : state;
+      if (across === 0) return state;
+      const facing = facingOf(across);
+      return withGuide(
+        state,
+        world,
+        step.who,
+        state[step.who].gait ? { facingOnArrival: facing } : { facing },
+      );
     }
     case 'wear':
       return withGuide(state, world, step.who, { hat: step.hat });
@@ -189,7 +195,7 @@ function expire(state: GardenState, world: World): GardenState {
     if (state[who].pose && state[who].poseUntil <= now)
       state = { ...state, [who]: { ...state[who], pose: null } };
     if (state[who].gait && arrivalOf(state[who]) <= now)
-      state = { ...state, [who]: { ...state[who], gait: null } };
+      state = { ...state, [who]: { ...state[who], gait: null, facing: state[who].facingOnArrival } };
   }
   if (state.shown.some(({ until }) => until <= now)) {
     state = { ...state, shown: state.shown.filter(({ until }) => until > now) };

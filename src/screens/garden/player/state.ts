@@ -46,6 +46,7 @@ export type GuideState<Pose = ElaPose | BobiPose> = {
   readonly pose: Pose | null;
   readonly poseUntil: number;
   readonly facing: Facing;
+  readonly facingOnArrival: Facing;
   readonly hat: Hat | null;
 };
 
@@ -124,6 +125,7 @@ export function restingGarden(layout: GardenLayout, bed: Bed, before?: GardenSta
     pose: null,
     poseUntil: Infinity,
     facing: 'right',
+    facingOnArrival: 'right',
     hat: before?.[who].hat === 'flower' ? 'flower' : null,
   });
   const pieces = Object.fromEntries(PIECES.map((piece) => [piece, pieceAtHome(layout, piece)]));

@@ -6,6 +6,7 @@ import {
   ela,
   face,
   hold,
+  makeRoom,
   near,
   say,
   type Scene,
@@ -98,7 +99,12 @@ export function givingScene(crop: Crop, to: Subject, dragged: boolean): Scene | 
   if (to === 'bobi') return [...fetch(walk('ela', 'bobi'), face('bobi', 'ela')), ...forBobi(crop)];
   if (to === 'bird')
     return [
-      ...fetch(send('bird', near('ela', 0, 80), { ms: 900 }), wait(900), ela('kneel')),
+      ...fetch(
+        send('bird', near('ela', 0, 80), { ms: 900 }),
+        makeRoom('bobi', 'bird'),
+        wait(900),
+        ela('kneel'),
+      ),
       ...forFriend(to, crop),
     ];
   if (to === 'snail' || to === 'doll' || to === 'visitor')

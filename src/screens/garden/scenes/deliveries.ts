@@ -83,7 +83,12 @@ function thrown(toy: Toy): Delivery {
   };
 }
 
-const BIRD_COMES_DOWN = [face('ela', 'sun'), send('bird', near('ela', 0, 56), { ms: 900 }), wait(900)];
+const BIRD_COMES_DOWN = [
+  face('ela', 'sun'),
+  send('bird', near('ela', 0, 56), { ms: 900 }),
+  makeRoom('bobi', 'bird'),
+  wait(900),
+];
 
 /** Ela takes the toy there and works it with her hands. She cannot reach the birdhouse, so the bird comes to her. */
 function byHand(toy: Toy, to: Receiver, pose: 'pour' | 'blow'): Step[] {
