@@ -6,8 +6,8 @@ export type Talk = readonly { readonly id: string; readonly at: number }[];
 export const NOTHING_SAID: Talk = [];
 
 /** From the start of one line to the start of the next. A line that has been heard of late waits longer. */
-const GAP_MS = { fresh: 3200, heard: 10_000 };
-const MOST_IN_A_MINUTE = 9;
+const GAP_MS = { fresh: 2600, heard: 10_000 };
+const MOST_IN_A_MINUTE = 12;
 /** Far more than ten minutes can hold. */
 const REMEMBERED = 600;
 /** However a child plays, no line comes more often than this. */

@@ -22,15 +22,14 @@ const ON_THE_SEASON = {
   winter: [lines.winterSnow, lines.winterPaws],
 };
 
+export function remarksOn({ season, visitor }: Today): Line[] {
+  return [...ON_THE_SEASON[season], visitorLines[`${visitor}Name`], visitorLines[`${visitor}Fact`]];
+}
+
 /** The guides say who they are once. After that they greet a friend, and remark on the season or the visitor. */
-export function greeting(
-  { season, daylight, visitor }: Today,
-  introduced: boolean,
-  random: Random,
-): [Line, Line] {
-  if (!introduced) return [lines.elaIntroduces, pick(ON_THE_LIGHT[daylight], random)];
-  const remarks = [...ON_THE_SEASON[season], visitorLines[`${visitor}Name`], visitorLines[`${visitor}Name`]];
-  return [pick([...HELLOS, ...ON_THE_LIGHT[daylight]], random), pick(remarks, random)];
+export function greeting(today: Today, introduced: boolean, random: Random): [Line, Line] {
+  if (!introduced) return [lines.elaIntroduces, pick(ON_THE_LIGHT[today.daylight], random)];
+  return [pick([...HELLOS, ...ON_THE_LIGHT[today.daylight]], random), pick(remarksOn(today), random)];
 }
 
 export const WAVING: Scene = [ela('wave'), bobi('wag'), wait(2600)];

@@ -1,3 +1,5 @@
+import type { Today } from '@/kit/calendar/calendar';
+
 import { lines } from '../lines';
 import {
   bobi,
@@ -14,6 +16,7 @@ import {
   waitToBeFound,
   walk,
 } from '../player/steps';
+import { remarksOn } from './greetings';
 
 // The tree stands in front of whoever is a little above its foot.
 const BESIDE_TREE = near('tree', 0.03, 78);
@@ -84,11 +87,12 @@ export const ELA_SCENES: Record<string, Scene> = {
   elaJumps: [ela('jump'), sound('hop'), say(lines.elaJump, lines.elaBoots), wait(2200)],
   fingerRhyme: GAMES.fingerRhyme,
   elaPats: [
+    say(lines.elaPat),
+
     walk('ela', 'bobi'),
     ela('pat'),
     bobi('pant'),
     show('hearts', near('bobi', 1)),
-    say(lines.elaPat),
     wait(2600),
   ],
   elaPoints: [face('ela', 'tree'), ela('point'), sound('leaves'), say(lines.elaTree), wait(2200)],
@@ -114,7 +118,7 @@ export const STROKING: Scene = [
   wait(2800),
 ];
 
-export const STROLL: Scene = [
-  { do: 'stroll' },
-  say(lines.walkComing, lines.walkSteps, lines.walkPaws, lines.walkAlong, lines.walkLove),
-];
+export function stroll(today: Today): Scene {
+  const onWalking = [lines.walkComing, lines.walkSteps, lines.walkPaws, lines.walkAlong, lines.walkLove];
+  return [{ do: 'stroll' }, say(...onWalking, ...remarksOn(today), lines.backAir, lines.backWhere)];
+}

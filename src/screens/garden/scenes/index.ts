@@ -4,7 +4,7 @@ import { near, pickUp, say, type Scene, show, sound, stir, wait } from '../playe
 import { toyLines } from '../toyLines';
 import { givingScene, PICKING } from './cropScenes';
 import { DELIVERIES, type Receiver } from './deliveries';
-import { BOBI_SCENES, ELA_SCENES, GAMES, STROLL } from './guideScenes';
+import { BOBI_SCENES, ELA_SCENES, GAMES, stroll } from './guideScenes';
 import {
   bedScenes,
   BIRD_SCENES,
@@ -72,7 +72,7 @@ export function touchScene(
   const choices: Record<Prop | 'ela' | 'bobi' | 'lawn', Record<string, Scene>> = {
     ela: ELA_SCENES,
     bobi: BOBI_SCENES,
-    lawn: { stroll: STROLL },
+    lawn: { stroll: stroll(world) },
     bed: bedScenes(bed.waterings),
     puddle: PUDDLE_SCENES,
     snail: SNAIL_SCENES,
@@ -108,7 +108,8 @@ export function carryingScene(
   const name = `${namesOf(state, world.season)[piece]}-${to}`;
   if (piece === 'crop') {
     const fetch = dragged ? [] : fetching(piece, state);
-    if (to === 'lawn' && !dragged) return { name: 'stroll', steps: [...fetch, ...STROLL], keepsPiece: true };
+    if (to === 'lawn' && !dragged)
+      return { name: 'stroll', steps: [...fetch, ...stroll(world)], keepsPiece: true };
     const giving = givingScene(state.bed.crop, to, dragged);
     return giving && { name, steps: [...fetch, ...giving] };
   }

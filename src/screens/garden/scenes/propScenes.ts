@@ -48,23 +48,25 @@ export const PUDDLE_SCENES: Record<string, Scene> = {
     wait(1200),
   ],
   elaBlowsLeaf: [
+    say(lines.puddleLeaf, lines.puddleRings),
+
     walk('ela', 'puddle'),
     ela('kneel'),
     sound('puff'),
     show('ripples', WATER),
     stir('puddle', 'bob'),
-    say(lines.puddleLeaf, lines.puddleRings),
     wait(2600),
   ],
 };
 
 export const SNAIL_SCENES: Record<string, Scene> = {
   elaKneelsToSnail: [
+    say(lines.snailHello, lines.snailHouse, lines.snailFeelers),
+
     walk('ela', 'snail'),
     ela('kneel'),
     stir('snail', 'nudge'),
     show('hearts', near('snail', 0.8)),
-    say(lines.snailHello, lines.snailHouse, lines.snailFeelers),
     wait(2800),
   ],
   bobiSniffsSnail: [
@@ -83,12 +85,13 @@ export const SNAIL_SCENES: Record<string, Scene> = {
 
 export const BIRD_SCENES: Record<string, Scene> = {
   birdSings: [
+    say(lines.birdBlue, lines.birdSings),
+
     walk('ela', 'bird'),
     ela('point'),
     sound('bird'),
     stir('bird', 'dance'),
     show('notes', near('bird', 0.6, -26)),
-    say(lines.birdSings, lines.birdBlue),
     wait(2500),
   ],
   birdOnEla: [
@@ -116,15 +119,16 @@ export const BIRD_SCENES: Record<string, Scene> = {
 export function bedScenes(waterings: number): Record<string, Scene> {
   const seen = [lines.bedSeed, lines.bedSprout][waterings] ?? lines.bedBud;
   return {
-    elaLooksAtBed: [walk('ela', 'bed'), ela('kneel'), say(seen), wait(2200), stir('can', 'hop'), wait(600)],
+    elaLooksAtBed: [say(seen), walk('ela', 'bed'), ela('kneel'), wait(2200), stir('can', 'hop'), wait(600)],
     bobiSniffsBed: [
+      say(lines.bedWater),
+
       walk('bobi', 'bed'),
       bobi('sniff'),
       wait(900),
       face('bobi', 'can'),
       bobi('paw'),
       stir('can', 'hop'),
-      say(lines.bedWater),
       wait(2000),
     ],
   };
@@ -132,17 +136,19 @@ export function bedScenes(waterings: number): Record<string, Scene> {
 
 export const DOLL_SCENES: Record<string, Scene> = {
   elaGreetsDoll: [
+    say(lines.dollHello),
+
     walk('ela', 'doll'),
     ela('kneel'),
     stir('doll', 'dance'),
     show('hearts', near('doll', 0.9)),
-    say(lines.dollHello),
     wait(2600),
   ],
   bobiNapsByDoll: [
+    say(lines.dollSits),
+
     walk('bobi', 'doll'),
     bobi('wag'),
-    say(lines.dollSits),
     wait(1600),
     bobi('sleep'),
     wait(2200),
@@ -150,11 +156,12 @@ export const DOLL_SCENES: Record<string, Scene> = {
 };
 
 export const DRAWING_SCENES: Record<string, Scene> = {
-  bobiAdmiresDrawing: [walk('bobi', 'drawing'), bobi('wag'), say(lines.drawingYours), wait(2400)],
+  bobiAdmiresDrawing: [say(lines.drawingYours), walk('bobi', 'drawing'), bobi('wag'), wait(2400)],
   elaAdmiresDrawing: [
+    say(lines.drawingColours, lines.drawingBlank),
+
     walk('ela', 'drawing'),
     ela('clap'),
-    say(lines.drawingColours, lines.drawingBlank),
     wait(2400),
   ],
 };

@@ -21,20 +21,22 @@ export const MANNERS: Record<Visitor, Record<Toy, Motion> & { readonly sound: Ef
 export function visitorScenes(visitor: Visitor): Record<string, Scene> {
   return {
     elaGreetsVisitor: [
+      say(visitorLines[`${visitor}Name`]),
+
       walk('ela', 'visitor'),
       ela('kneel'),
       stir('visitor', MANNERS[visitor].toy),
       show('hearts', near('visitor', 0.9)),
-      say(visitorLines[`${visitor}Name`]),
       wait(2600),
     ],
     bobiGreetsVisitor: [
+      say(visitorLines[`${visitor}Fact`]),
+
       walk('bobi', 'visitor'),
       bobi('sniff'),
       wait(900),
       stir('visitor', 'hop'),
       bobi('paw'),
-      say(visitorLines[`${visitor}Fact`]),
       wait(2200),
     ],
   };
