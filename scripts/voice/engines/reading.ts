@@ -16,8 +16,8 @@ export interface Reading {
 
 /** "Şimdi sayalım:" and "The next one is:". The colon gives a silence to cut in. */
 const LEAD_INS: Record<Language, string> = { tr: 'ʃˈɪmdɪ sɑjɑlˈɯm:', en: 'ðə nˈɛkst wˈʌn ɪz:' };
-/** Kokoro draws out the end of a phrase and the gaps between words, which Turkish does not. */
-const TURKISH_HASTE = { phraseEnd: 1.4, gap: 2, edge: 1.25 };
+/** Kokoro draws out the end of a phrase and the gaps between words, and cuts the pauses short. */
+const TURKISH_HASTE = { phraseEnd: 1.4, gap: 2, pause: 0.6, edge: 1.25 };
 
 /** Kokoro puts stray syllables around a lone word, so it says one as the end of a sentence. */
 export function leadInOf(words: string, language: Language): string | undefined {
@@ -31,6 +31,7 @@ export function readingOf(words: string, language: Language, accent?: Accent): R
   const cut = leadIn?.length ?? 0;
   const haste = [...phonemes].map((phoneme, index) => {
     if (language === 'en' || (leadIn && index >= cut - 1)) return 1;
+    if (/[,.!?] /.test(phonemes.slice(Math.max(0, index - 1), index + 2))) return TURKISH_HASTE.pause;
     if (phoneme === ' ') return TURKISH_HASTE.gap;
     return /^[^,.!?][,.!?]/.test(phonemes.slice(index)) ? TURKISH_HASTE.phraseEnd : 1;
   });
