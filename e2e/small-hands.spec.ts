@@ -230,3 +230,30 @@ test('a menu names each choice, and again when it is chosen', async ({ app }) =>
   await app.go('mode-listen', 'item-cow');
   await app.expectToHear(/animals-menu-listen/);
 });
+
+test('the paw taps a balloon for an idle child, once', async ({ app, page }) => {
+  await enter(app, 'balloons');
+  await page.clock.fastForward(20_000);
+  await expect(app.see('paw-tap')).toHaveCount(1);
+  await app.wait(3000);
+  await expect(app.see('paw-tap')).toHaveCount(0);
+  await page.clock.fastForward(60_000);
+  await expect(app.see('paw-tap')).toHaveCount(0);
+});
+
+test('the paw shows a swipe in the first book, and after that only to an idle child', async ({
+  app,
+  page,
+}) => {
+  await app.launch(MUTED);
+  await app.go('hotspot-tree', 'screen-tree');
+  await app.stopClock();
+  await app.go('book-kite', 'page-1');
+  await app.wait(1300);
+  await expect(app.see('paw-drag')).toBeVisible();
+  await app.go('turn-next', 'page-2');
+  await app.wait(1300);
+  await expect(app.see('paw-drag')).toHaveCount(0);
+  await page.clock.fastForward(19_000);
+  await expect(app.see('paw-drag')).toBeVisible();
+});

@@ -110,7 +110,7 @@ export function bunting(): string {
 
 export function balloon([x, y]: Spot, colour: string): string {
   return (
-    stroke(`M${x} ${y + 40}q-12 50 0 110`, CREAM, 3) +
+    stroke(`M${x} ${y + 40}q-12 50 0 110`, WOOD.shade, 2.5) +
     oval(x, y, 34, 42, colour) +
     oval(x - 12, y - 16, 6, 10, '#FFFFFF', 0.5)
   );

@@ -10,7 +10,7 @@ import pig from '@assets/pictures/pig.webp';
 import rooster from '@assets/pictures/rooster.webp';
 import type { ReactElement } from 'react';
 
-import { FindGame, type Hearable, ListenBoard, ListenOrFind, makeQuestion } from '@/kit';
+import { FindGame, type Hearable, ListenBoard, ListenOrFind, picturesOfThings, makeQuestion } from '@/kit';
 
 import { askLines, inviteLines, tellLines } from './lines';
 import { menuLines } from './menuLines';
@@ -31,7 +31,7 @@ export function Animals(): ReactElement {
     <ListenOrFind
       family="blue"
       names={menuLines}
-      samples={[cow, cat, duck]}
+      pictures={picturesOfThings(cow, cat, duck)}
       listen={<ListenBoard items={ANIMALS} family="green" invitation={inviteLines.touch} />}
       find={
         <FindGame<Hearable> family="green" deal={(last) => makeQuestion(ANIMALS, 4, last, Math.random)} />

@@ -45,8 +45,9 @@ export function Balloons(): ReactElement {
     <>
       <Meadow family="blue" />
       <Companions box={guides} bubbleBox={bubble} ela={pose} bobi={pose && 'wag'} {...prompt.guides} />
-      {lanesOn(stage).map((lane, index) => (
-        <Lane key={index} index={index} lane={lane} onPop={pop} />
+      {/* The last lane is drawn on top, so no balloon hides its paw. */}
+      {lanesOn(stage).map((lane, index, all) => (
+        <Lane key={index} index={index} lane={lane} hints={index === all.length - 1} onPop={pop} />
       ))}
     </>
   );

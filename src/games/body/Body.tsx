@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 
 import {
-  art,
   Companions,
   GestureHint,
-  group,
   layOutGame,
   ListenOrFind,
   makeQuestion,
   MoreArrow,
+  picturesOfScenes,
   type Question,
   REPLIES,
   Round,
@@ -20,9 +19,9 @@ import {
 
 import { CHARTS, onScreen } from './chart';
 import { ChartBoard } from './ChartBoard';
-import { drawHand, drawHead, drawLeg } from './figure';
 import { inviteLines } from './lines';
 import { menuLines } from './menuLines';
+import { ELA_IN_A_CIRCLE, LENS_OVER_HAND } from './menuArt';
 import { type PartItem, PARTS, partsOn } from './parts';
 
 function Listen(): ReactElement {
@@ -62,14 +61,14 @@ function Find(): ReactElement {
   );
 }
 
-const SAMPLES = [
-  art([-98, -176, 196, 196], drawHead()),
-  art([-24, -42, 46, 46], group('rotate(180)', drawHand())),
-  art([-4, 264, 78, 78], drawLeg()),
-] as const;
-
 export function Body(): ReactElement {
   return (
-    <ListenOrFind family="blue" names={menuLines} samples={SAMPLES} listen={<Listen />} find={<Find />} />
+    <ListenOrFind
+      family="blue"
+      names={menuLines}
+      pictures={picturesOfScenes(ELA_IN_A_CIRCLE, LENS_OVER_HAND)}
+      listen={<Listen />}
+      find={<Find />}
+    />
   );
 }

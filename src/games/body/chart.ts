@@ -41,10 +41,10 @@ function both(id: PartId, outline: string): Chart['shapes'] {
 /** Her small features take the touches a fingertip around them. */
 const FACE_SHAPES: Chart['shapes'] = [
   ['hair', HEAD.fringe],
-  ['nose', ovalOutline(0, -43, 17.5)],
-  ['mouth', ovalOutline(0, -8, 27, 18)],
-  ...both('eyes', ovalOutline(34, -57, 18.5)),
-  ...both('cheeks', ovalOutline(47, -21, 20, 19)),
+  ['nose', ovalOutline(0, -44, 19)],
+  ['mouth', ovalOutline(0, -7, 27, 18)],
+  ...both('eyes', ovalOutline(38, -53, 19)),
+  ...both('cheeks', ovalOutline(48, -16, 20, 19.5)),
   ...both('ears', HEAD.ear),
   ['head', HEAD.face],
   ['hair', HEAD.backHair],
@@ -69,6 +69,9 @@ const FIGURE: Chart = {
     ...both('arms', BODY.sleeve),
     ...both('arms', BODY.arm),
     ['tummy', BODY.trunk],
+    // An arm and a foot are thinner than a fingertip, so each takes the space beside it too.
+    ...both('arms', ovalOutline(80, 159, 35.5)),
+    ...both('feet', ovalOutline(46, 333, 35.5)),
     ...both('feet', BODY.foot),
     ['legs', BODY.shorts],
     ...both('legs', BODY.leg),

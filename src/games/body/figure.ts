@@ -53,7 +53,7 @@ export function drawHead(): string {
 }
 
 /** Open and facing us, with the wrist at the origin, the fingers downward and the thumb on the right. */
-export function drawHand(): string {
+function drawHand(): string {
   const lines = [
     ['M0 13v1', 26],
     ['M7 9l13 7', 9],
@@ -71,7 +71,7 @@ function skin(outline: string): string {
   return softShape(outline, SKIN_SHADE, 2.4) + shape(outline, SKIN);
 }
 
-export function drawLeg(): string {
+function drawLeg(): string {
   return [
     skin(BODY.leg),
     skin(BODY.foot),

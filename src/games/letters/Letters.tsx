@@ -8,6 +8,7 @@ import {
   type Language,
   ListenBoard,
   ListenOrFind,
+  picturesOfThings,
   makeQuestion,
   Picture,
   placeAt,
@@ -59,7 +60,7 @@ export function Letters(): ReactElement {
     <ListenOrFind
       family="orange"
       names={menuLines}
-      samples={SAMPLE_LETTERS}
+      pictures={picturesOfThings(...SAMPLE_LETTERS)}
       listen={<ListenBoard key={language} items={letters} family="blue" invitation={inviteLines.touch} />}
       find={
         <FindGame<Hearable>

@@ -66,10 +66,10 @@ export function badgeOn({ x, y, width }: Box): Box {
 /** Rows that keep inside a round plate: how many things are in each. */
 const ROWS = [[1], [2], [1, 2], [2, 2], [2, 3], [3, 3], [2, 3, 2], [3, 2, 3], [3, 3, 3], [3, 4, 3]];
 
-/** Things of one size, whatever their number, so that only how many there are tells two plates apart. */
-export function layOutPlate(plate: Box, amount: number): Box[] {
+/** Things of one size, so that only how many there are tells two plates apart. They are larger while `most` is small. */
+export function layOutPlate(plate: Box, amount: number, most: number): Box[] {
   const rows = ROWS[amount - 1] ?? [];
-  const side = plate.width * 0.215;
+  const side = plate.width * (most <= 4 ? 0.31 : most <= 6 ? 0.255 : 0.215);
   const { x, y } = centreOf(plate);
   return rows.flatMap((count, row) =>
     Array.from({ length: count }, (_, column) =>

@@ -17,7 +17,7 @@ import { useStage } from '../screen/stage';
 import type { Utterance } from '../sound/director';
 import { useDirector } from '../sound/useDirector';
 import type { Line } from '../voice/line';
-import { drawFinding, drawListening, type Samples } from './menuPictures';
+import type { MenuPictures } from './menuPictures';
 import { ItemCard, ReactingTappable } from './ReactingTappable';
 import type { Findable } from './useFindQuestion';
 import { type Prompting, usePrompt } from './usePrompt';
@@ -35,32 +35,20 @@ const LARGEST_CARD = 106;
 type ListenOrFindProps = {
   readonly family: Family;
   readonly names: Readonly<Record<'listen' | 'find', Line>>;
-  readonly samples: Samples;
+  readonly pictures: MenuPictures;
   readonly listen: ReactNode;
   readonly find: ReactNode;
 };
 
 /** The frame of a learning game: a meadow, and a menu of its two ways to play. */
-export function ListenOrFind({ family, names, samples, listen, find }: ListenOrFindProps): ReactElement {
+export function ListenOrFind({ family, names, pictures, listen, find }: ListenOrFindProps): ReactElement {
   return (
     <>
       <Meadow family={family} />
       <Modes
         modes={[
-          {
-            id: 'listen',
-            draw: (box) => drawListening(samples, box),
-            family: 'purple',
-            name: names.listen,
-            view: listen,
-          },
-          {
-            id: 'find',
-            draw: (box) => drawFinding(samples, box),
-            family: 'green',
-            name: names.find,
-            view: find,
-          },
+          { id: 'listen', draw: pictures.listen, family: 'purple', name: names.listen, view: listen },
+          { id: 'find', draw: pictures.find, family: 'green', name: names.find, view: find },
         ]}
       />
     </>

@@ -6,8 +6,7 @@ import { COLORS, FAMILIES } from '@/constants/colors';
 import { art, circlePath, dot, stroke } from '@/utils/art';
 import type { Box } from '@/utils/geometry';
 
-/** Three things from the game. The first is the one that is heard, and the second the one that is found. */
-export type Samples = readonly [PictureSource, PictureSource, PictureSource];
+export type MenuPictures = Readonly<Record<'listen' | 'find', (box: Box) => ReactElement>>;
 
 /** On the left, since that is the way that the animals face. */
 const SOUND_WAVES = art(
@@ -28,7 +27,7 @@ function part(box: Box, x: number, y: number, side: number): Box {
   return { x: box.x + x * unit, y: box.y + y * unit, width: side * unit, height: side * unit };
 }
 
-export function drawListening([heard]: Samples, box: Box): ReactElement {
+function drawListening(heard: PictureSource, box: Box): ReactElement {
   return (
     <>
       <Picture source={heard} box={part(box, 30, 15, 70)} />
@@ -37,13 +36,29 @@ export function drawListening([heard]: Samples, box: Box): ReactElement {
   );
 }
 
-export function drawFinding([left, found, right]: Samples, box: Box): ReactElement {
-  return (
-    <>
-      <Picture source={left} box={part(box, 2, 0, 36)} />
-      <Picture source={right} box={part(box, 62, 2, 36)} />
-      <Drawing art={LENS} box={part(box, 0, 0, 100)} />
-      <Picture source={found} box={part(box, 26, 46, 40)} />
-    </>
-  );
+/** From three things of the game: the first is heard, and the second is found between the other two. */
+export function picturesOfThings(
+  first: PictureSource,
+  found: PictureSource,
+  third: PictureSource,
+): MenuPictures {
+  return {
+    listen: (box) => drawListening(first, box),
+    find: (box) => (
+      <>
+        <Picture source={first} box={part(box, 2, 0, 36)} />
+        <Picture source={third} box={part(box, 62, 2, 36)} />
+        <Drawing art={LENS} box={part(box, 0, 0, 100)} />
+        <Picture source={found} box={part(box, 26, 46, 40)} />
+      </>
+    ),
+  };
+}
+
+/** For a game that draws its own find picture. */
+export function picturesOfScenes(heard: PictureSource, finding: PictureSource): MenuPictures {
+  return {
+    listen: (box) => drawListening(heard, box),
+    find: (box) => <Picture source={finding} box={box} />,
+  };
 }

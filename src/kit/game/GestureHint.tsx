@@ -66,8 +66,8 @@ type GestureHintProps = {
   readonly firstVisit?: string;
 };
 
-/** Bobi's paw shows the gesture once to an idle child, as the guides repeat their words. Any touch sends it away. */
-export function GestureHint({ gesture, firstVisit }: GestureHintProps): ReactElement | null {
+/** The paw as an element, for a game that draws it inside a moving piece. The gesture is then in that piece's points. */
+export function useGestureHint({ gesture, firstVisit }: GestureHintProps): ReactElement | null {
   const [showing, setShowing] = useState(false);
   const [untaught, setUntaught] = useState(false);
   const hide = useLatestCallback(() => setShowing(false));
@@ -83,4 +83,9 @@ export function GestureHint({ gesture, firstVisit }: GestureHintProps): ReactEle
     hints.save(({ shown }) => ({ shown: [...shown, firstVisit] }));
   });
   return showing && gesture ? <Paw gesture={gesture} onDone={hide} /> : null;
+}
+
+/** Bobi's paw shows the gesture once to an idle child, as the guides repeat their words. Any touch sends it away. */
+export function GestureHint(props: GestureHintProps): ReactElement | null {
+  return useGestureHint(props);
 }

@@ -38,13 +38,13 @@ type MoreArrowProps = {
 export function MoreArrow({ onTap, box }: MoreArrowProps): ReactElement {
   const stage = useStage();
   const t = useStrings();
-  const paced = useThrottle();
+  const throttle = useThrottle();
   return (
     <Tappable
       box={box ?? moreArrowBox(stage)}
       label={t('more')}
       testID="more"
-      onTap={() => paced(onTap)}
+      onTap={() => throttle(onTap)}
       onTop
     >
       {(pressed) => <Drawing art={pressed ? SUNK : RAISED} />}

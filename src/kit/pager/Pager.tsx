@@ -44,7 +44,7 @@ function SizedPager<Page>(props: PagerProps<Page>): ReactElement {
   const offset = useSharedValue(-index * width);
   const pull = useRef<{ id: number; travel: number } | null>(null);
   const pulled = useSharedValue(false);
-  const paced = useThrottle();
+  const throttle = useThrottle();
   const withNeighbours = useDeferredValue(true, false);
 
   function rest(): void {
@@ -112,8 +112,8 @@ function SizedPager<Page>(props: PagerProps<Page>): ReactElement {
         style={{ width, height }}
         renderItem={({ item, index: place }) => <View style={styles.page}>{renderPage(item, place)}</View>}
       />
-      {index > 0 && <PageCorner step={-1} onTap={() => paced(() => turnByTap(-1))} />}
-      <PageCorner step={1} onTap={() => paced(() => turnByTap(1))} />
+      {index > 0 && <PageCorner step={-1} onTap={() => throttle(() => turnByTap(-1))} />}
+      <PageCorner step={1} onTap={() => throttle(() => turnByTap(1))} />
     </View>
   );
 }

@@ -20,7 +20,7 @@ export type DragOffset = {
   /** At once, as for each move of a finger. */
   readonly moveTo: (offset: Point) => void;
   /** Eases there, or under reduce motion goes at once. */
-  readonly glideTo: (offset: Point, ms?: number) => void;
+  readonly glideTo: (offset: Point) => void;
 };
 
 function createDragOffset(): DragOffset {
@@ -32,9 +32,9 @@ function createDragOffset(): DragOffset {
       return shared();
     },
     moveTo: ({ x, y }) => shared().set({ x, y }),
-    glideTo({ x, y }, ms = TIMING.ease) {
+    glideTo({ x, y }) {
       const reduceMotion = useReduceMotion.getState() ? ReduceMotion.Always : ReduceMotion.Never;
-      shared().set(withTiming({ x, y }, { duration: ms, reduceMotion }));
+      shared().set(withTiming({ x, y }, { duration: TIMING.ease, reduceMotion }));
     },
   };
 }

@@ -4,6 +4,7 @@ import useLatestCallback from 'use-latest-callback';
 
 import type { Page } from '@/books/book';
 import { PAGE_FRAME } from '@/books/compose';
+import { GestureHint } from '@/kit/game/GestureHint';
 import { Pager } from '@/kit/pager/Pager';
 import { IconControl } from '@/kit/screen/IconControl';
 import { useShowing } from '@/kit/screen/showing';
@@ -14,6 +15,7 @@ import { useAudible } from '@/kit/sound/sound';
 import { useDirector } from '@/kit/sound/useDirector';
 import { useForeground } from '@/kit/stores/foreground';
 import { useCurrentLanguage, useSoundOn } from '@/kit/stores/settings';
+import { type Box, boxAround } from '@/utils/geometry';
 
 import { Illustrated } from './Illustrated';
 import { PageText } from './PageText';
@@ -62,6 +64,8 @@ export function Reader({ pages, onFinish }: ReaderProps): ReactElement {
     setPutDown(false);
   }
 
+  const across = (share: number): Box => boxAround({ x: width * share, y: height * 0.45 }, 0);
+
   return (
     <>
       <Pager
@@ -85,6 +89,8 @@ export function Reader({ pages, onFinish }: ReaderProps): ReactElement {
       ) : text ? (
         <PageText text={text} />
       ) : null}
+      {/* The wait for the paw begins once the page has been read. */}
+      {!talking && <GestureHint gesture={{ drag: across(0.7), to: across(0.3) }} firstVisit="book" />}
       {inView && (talking || !putDown) && <StayAwake />}
     </>
   );

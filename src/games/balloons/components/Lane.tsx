@@ -12,6 +12,7 @@ import {
   MovingOnDemand,
   placeAt,
   Tappable,
+  useGestureHint,
   useLiveState,
   useReduceMotion,
   useShowing,
@@ -35,11 +36,13 @@ const nextColour = createDeck(Object.keys(RUBBER) as BalloonColour[], Math.rando
 type LaneProps = {
   readonly index: number;
   readonly lane: Box;
+  /** The paw taps this lane's balloon for an idle child. */
+  readonly hints: boolean;
   readonly onPop: (colour: BalloonColour) => void;
 };
 
 /** One balloon after another. A missed one simply fades, and the next comes just the same. */
-export function Lane({ index, lane, onPop }: LaneProps): ReactElement {
+export function Lane({ index, lane, hints, onPop }: LaneProps): ReactElement {
   const t = useStrings();
   const calm = useReduceMotion();
   const showing = useShowing();
@@ -65,6 +68,7 @@ export function Lane({ index, lane, onPop }: LaneProps): ReactElement {
   };
   const gone = calm ? FADE : POP;
   const skin = { ...atOrigin(box), height: box.width * 1.15 };
+  const paw = useGestureHint({ gesture: hints && !popped && { tap: skin } });
   return (
     <Moving key={number} box={box} move={move}>
       <Tappable
@@ -88,6 +92,7 @@ export function Lane({ index, lane, onPop }: LaneProps): ReactElement {
           <Drawing art={drawPetals(colour)} />
         </Moving>
       )}
+      {paw}
     </Moving>
   );
 }

@@ -1,7 +1,18 @@
 import fc from 'fast-check';
 import sharp from 'sharp';
 
-import { centreOf, layOutGame, ringAround, svgDocument, TOUCH } from '@/kit/pure';
+import {
+  boxAround,
+  boxHolding,
+  centreOf,
+  distanceToBox,
+  layOutGame,
+  polygonOf,
+  ringAround,
+  svgDocument,
+  TOUCH,
+} from '@/kit/pure';
+import { REACH } from '@/kit/touch/target';
 
 import { anyStage } from '../../../../jest/stages';
 import { CHARTS, frameOf, partFinder } from '../chart';
@@ -50,15 +61,28 @@ test('wherever the face is painted brown, a touch is on her hair', async () => {
   expect(new Set(found)).toEqual(new Set(['hair']));
 });
 
-test('every part takes a circle nine tenths as wide as a control, on the smallest screen', () => {
+test('every part, on both sides, takes a circle as wide as a control, on any screen', () => {
   for (const chart of CHARTS) {
-    const scales = fc.sample(anyStage, 100).map((stage) => frameOf(chart, layOutGame(stage).area).scale);
-    const radius = (TOUCH.control * 0.45) / Math.min(...scales);
+    const stages = fc.sample(anyStage, { numRuns: 200, seed: 1 });
+    const scale = Math.min(...stages.map((stage) => frameOf(chart, layOutGame(stage).area).scale));
     const partAt = partFinder(chart);
+    const shapeMiddles = chart.shapes.map(([, outline]) =>
+      centreOf(
+        polygonOf(outline)
+          .map((point) => boxAround(point, 0))
+          .reduce(boxHolding),
+      ),
+    );
     for (const { id, marks } of chart.parts) {
-      const middles = [0, 3, 8, 14, 20].flatMap((gap) => ringAround(centreOf(marks[0]), 12, gap));
-      const holds = (middle) => ringAround(middle, 8, radius).every((at) => partAt(at) === id);
-      expect([id, middles.some(holds)]).toEqual([id, true]);
+      const reaches = (at) => distanceToBox(at, chart.art.box) <= REACH / scale && partAt(at) === id;
+      const holds = (middle) => ringAround(middle, 16, TOUCH.control / 2 / scale).every(reaches);
+      for (const mark of marks) {
+        const middles = [
+          ...shapeMiddles.filter((middle) => distanceToBox(middle, mark) === 0),
+          ...[0, 4, 7, 10, 14, 22].flatMap((gap) => ringAround(centreOf(mark), 24, gap)),
+        ];
+        expect([id, middles.some(holds)]).toEqual([id, true]);
+      }
     }
   }
 });

@@ -58,7 +58,7 @@ export function Tool({ wash, work, layout: { car, tool } }: ToolProps): ReactEle
   const putBack = (): void => {
     holder.current = undefined;
     setAtWork(false);
-    offset.glideTo(fromHome(home));
+    offset.glideTo({ x: 0, y: 0 });
   };
   const dabNear = (at: Point): void => {
     if (isStepDone(wash)) return;

@@ -55,10 +55,12 @@ test('the numeral and its three plates are full-sized pieces', () => {
 
 test.each(NUMBERS)('a plate of %i holds just that many, apart and within its rim', (amount) => {
   const plate = { x: 10, y: 20, width: 100, height: 100 };
-  const things = layOutPlate(plate, amount);
-  expect(things).toHaveLength(amount);
-  for (const thing of things) {
-    expect(distance(centreOf(thing), centreOf(plate)) + thing.width / 2).toBeLessThan(45);
-    expect(things.filter((other) => overlaps(thing, other))).toEqual([thing]);
+  for (const most of NUMBERS.slice(amount - 1)) {
+    const things = layOutPlate(plate, amount, most);
+    expect(things).toHaveLength(amount);
+    for (const thing of things) {
+      expect(distance(centreOf(thing), centreOf(plate)) + thing.width / 2).toBeLessThan(45);
+      expect(things.filter((other) => overlaps(thing, other))).toEqual([thing]);
+    }
   }
 });

@@ -25,7 +25,7 @@ import { nextThing, THINGS } from '../things';
 
 type Plateful = Findable & { readonly amount: Amount; readonly draw: (box: Box) => ReactNode };
 
-function platefuls(): Plateful[] {
+function platefuls(reach: number): Plateful[] {
   const picture = THINGS[nextThing()];
   return NUMBERS.map((amount) => ({
     id: String(amount),
@@ -36,7 +36,7 @@ function platefuls(): Plateful[] {
     draw: (box) => (
       <>
         <Drawing art={PLATE} box={box} />
-        {layOutPlate(box, amount).map((place, index) => (
+        {layOutPlate(box, amount, reach).map((place, index) => (
           <Picture key={index} source={picture} box={place} />
         ))}
       </>
@@ -48,7 +48,7 @@ function platefuls(): Plateful[] {
 export function Match(props: ModeProps): ReactElement {
   const { card, plates } = layOutMatch(useStage());
   const { speak } = useDirector();
-  const round = useQuestions(props, platefuls);
+  const round = useQuestions(props, () => platefuls(props.reach));
   const { answer, choices } = round.question;
   const rightPlate = plates[choices.indexOf(answer)];
 
