@@ -8,6 +8,8 @@ export type TentLayout = { readonly tiles: readonly Box[]; readonly ela: Box; re
 
 const LARGEST_TILE = 200;
 const COLUMNS = { sideways: 5, upright: 3 };
+/** Bobi's ears and tail swing past his box, so he takes no more than this share of his side. */
+const BOBI_SHARE = 0.84;
 
 /** Where a cutout leaves too little between the corner buttons: the top row is one tile shorter. */
 function tilesUnderCorners({ safe, board }: Stage, count: number): Box[] {
@@ -42,13 +44,14 @@ export function layOutTent(stage: Stage, tileCount: number): TentLayout {
     return { wing, scale: Math.min(wing / ELA_SHAPE.width, (floor - y - height) / ELA_SHAPE.height) };
   });
   const { wing, scale } = rooms.reduce((best, room) => (room.scale > best.scale ? room : best));
-  const stand = (centre: number, shape: Size): Box => {
-    const [width, height] = [shape.width * scale, shape.height * scale];
+  const stand = (centre: number, shape: Size, size: number): Box => {
+    const [width, height] = [shape.width * size, shape.height * size];
     return { x: centre - width / 2, y: floor - height, width, height };
   };
+  const bobiWidth = Math.max(wing * BOBI_SHARE, TOUCH.adult);
   return {
     tiles,
-    ela: stand(safe.x + wing / 2, ELA_SHAPE),
-    bobi: stand(safe.x + safe.width - wing / 2, BOBI_SHAPE),
+    ela: stand(safe.x + wing / 2, ELA_SHAPE, scale),
+    bobi: stand(safe.x + safe.width - wing / 2, BOBI_SHAPE, Math.min(scale, bobiWidth / BOBI_SHAPE.width)),
   };
 }
