@@ -59,50 +59,50 @@ function played({ stage, bed, moves, ...day }: Run) {
   return play.finish();
 }
 
-describe('after any run of touches', () => {
-  it('all comes to rest, with the guides clear of everything and each toy in its place or in her hands', () => {
-    fc.assert(
-      fc.property(anyGarden, (run) => {
-        const { state, world } = played(run);
-        const { layout } = world;
-        expect(nextChangeAt(state)).toBe(Infinity);
-        for (const who of GUIDES) {
-          expect(state[who]).toMatchObject({ gait: null, pose: null });
-          expect(isFree(layout, who, state[who].trip.to)).toBe(true);
-        }
-        expect(
-          overlaps(touchBox(layout, 'ela', state.ela.trip.to), touchBox(layout, 'bobi', state.bobi.trip.to)),
-        ).toBe(false);
-        for (const piece of PIECES) {
-          const resting =
-            piece === state.chosen
-              ? { place: 'ela' }
-              : { place: 'home', tilt: 0, trip: { to: homeOf(layout, piece) } };
-          expect(state.pieces[piece]).toMatchObject(resting);
-        }
-        expect(state.picked !== null).toBe(state.chosen === 'crop');
-      }),
-    );
-  });
+/** The guides are clear of everything, and each toy is in its place or in Ela's hands. */
+function expectRest({ state, world }: Play) {
+  const { layout } = world;
+  expect(nextChangeAt(state)).toBe(Infinity);
+  for (const who of GUIDES) {
+    expect(state[who]).toMatchObject({ gait: null, pose: null });
+    expect(isFree(layout, who, state[who].trip.to)).toBe(true);
+  }
+  expect(
+    overlaps(touchBox(layout, 'ela', state.ela.trip.to), touchBox(layout, 'bobi', state.bobi.trip.to)),
+  ).toBe(false);
+  for (const piece of PIECES) {
+    const resting =
+      piece === state.chosen
+        ? { place: 'ela' }
+        : { place: 'home', tilt: 0, trip: { to: homeOf(layout, piece) } };
+    expect(state.pieces[piece]).toMatchObject(resting);
+  }
+  expect(state.picked !== null).toBe(state.chosen === 'crop');
+}
 
-  it('no one has left the screen or held two things, and the bed has only grown or been resown when ripe', () => {
-    fc.assert(
-      fc.property(anyGarden, (run) => {
-        const { seen, world } = played(run);
-        const screen = { x: 0, y: 0, ...world.layout.screen };
-        const faults = seen.filter((state, index) => {
-          const before = seen[index - 1]?.bed ?? run.bed;
-          const allowed = [before, watered(before), isRipe(before) && resown(before)];
-          return (
-            !allowed.some((bed) => JSON.stringify(bed) === JSON.stringify(state.bed)) ||
-            GUIDES.some((who) => distanceToBox(state[who].trip.to, screen) > 0) ||
-            GUIDES.some((who) => PIECES.filter((piece) => state.pieces[piece].place === who).length > 1)
-          );
-        });
-        expect(faults.slice(0, 1)).toEqual([]);
-      }),
+/** No one left the screen or held two things, and the bed only grew, or was resown when ripe. */
+function expectSoundThroughout({ seen, world }: Play, run: Run) {
+  const screen = { x: 0, y: 0, ...world.layout.screen };
+  const faults = seen.filter((state, index) => {
+    const before = seen[index - 1]?.bed ?? run.bed;
+    const allowed = [before, watered(before), isRipe(before) && resown(before)];
+    return (
+      !allowed.some((bed) => JSON.stringify(bed) === JSON.stringify(state.bed)) ||
+      GUIDES.some((who) => distanceToBox(state[who].trip.to, screen) > 0) ||
+      GUIDES.some((who) => PIECES.filter((piece) => state.pieces[piece].place === who).length > 1)
     );
   });
+  expect(faults.slice(0, 1)).toEqual([]);
+}
+
+it('stays sound through any run of touches, and then comes to rest', () => {
+  fc.assert(
+    fc.property(anyGarden, (run) => {
+      const play = played(run);
+      expectSoundThroughout(play, run);
+      expectRest(play);
+    }),
+  );
 });
 
 it('answers a touch on anything at once, whatever is playing', () => {

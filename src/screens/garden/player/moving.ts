@@ -83,7 +83,8 @@ export function makeWay(state: GardenState, world: World, who: Speaker, needed: 
   const { to } = state[who].trip;
   if (!overlaps(inset(needed, 12 * layout.unit), touchBox(layout, who, to))) return state;
   const other = otherGuide(who);
-  const taken = [needed, touchBox(layout, other, state[other].trip.to)];
+  // Just behind the other, they would seem to stand on their head.
+  const taken = [needed, inset(touchBox(layout, other, state[other].trip.to), 0, -20 * layout.unit)];
   const spot = freeSpotNear(layout, who, to, taken);
   return isFree(layout, who, spot, taken) ? setOff(state, world, who, spot, 'walk') : state;
 }
