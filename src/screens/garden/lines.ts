@@ -51,7 +51,6 @@ export const lines = declareLines('garden', {
   elaTickle: ela('Oh, that tickles!', 'Ay, çok gıdıklandım!'),
   elaYawn: ela('That was a great big yawn.', 'Bak, kocaman esnedim.'),
   elaTree: ela('Look how tall our tree is!', 'Bak, ağacımız ne kadar büyük!'),
-  giggle: ela('Hee hee hee!', 'Hi hi hi!'),
 
   peekHide: ela("I'll hide behind the tree!", 'Ağacın arkasına saklanıyorum!'),
   peekWhere: bobi('Where has Ela gone?', 'Ela nereye gitti?'),

@@ -81,7 +81,7 @@ export const GAMES = {
 /** A touch on a guide plays the next of their scenes, in this order. */
 export const ELA_SCENES: Record<string, Scene> = {
   elaWaves: [ela('wave'), say(lines.elaHello), wait(2200)],
-  elaGiggles: [ela('giggle'), callOut(lines.giggle, lines.elaTickle), wait(2200)],
+  elaGiggles: [ela('giggle'), sound('twinkle'), say(lines.elaTickle), wait(2200)],
   peekaboo: GAMES.peekaboo,
   elaClaps: [ela('clap'), bobi('wag'), say(lines.elaClap), wait(2400)],
   elaJumps: [ela('jump'), sound('hop'), say(lines.elaJump, lines.elaBoots), wait(2200)],
