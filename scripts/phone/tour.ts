@@ -62,7 +62,8 @@ export async function visitEveryScreen(phone: Phone): Promise<Step[]> {
   const steps: Step[] = [];
   async function visit(handle: string, inside?: () => Promise<void>): Promise<void> {
     const kind = handle.startsWith('tile-') ? 'game' : 'screen';
-    steps.push(await measure(phone, kind, () => phone.tap(handle)));
+    const spot = phone.locate(handle);
+    steps.push(await measure(phone, kind, () => phone.tap(spot)));
     await inside?.();
     steps.push(await measure(phone, 'back', () => phone.tap('back')));
   }
