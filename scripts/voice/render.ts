@@ -7,6 +7,8 @@ import { badnessOf, type Hearing } from './recognition';
 
 /** Whisper decodes several clips at once for little more than the cost of one. */
 const BATCH_SIZE = 8;
+/** A take that is wrong beyond this is no more urgent: the recogniser has lost its way. */
+const WORST = 0.35;
 
 export interface Studio {
   /** Renders a finished clip and gives its path. */
@@ -27,7 +29,7 @@ function nextBatch(cues: readonly Cue[], library: Library, takes: number): Job[]
       const best = renderingOf(cue, library);
       return take === undefined || take >= takes
         ? []
-        : [{ cue, take, urgency: best ? badnessOf(cue, best) / take : 0 }];
+        : [{ cue, take, urgency: best ? Math.min(badnessOf(cue, best), WORST) / take : 0 }];
     })
     // Whisper pads a batch to its longest clip, so first takes go by length.
     .sort(
