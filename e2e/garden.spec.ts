@@ -60,12 +60,12 @@ test('each place opens with a guide naming it, beside a resting thumb, and has a
   await app.expectToHear(/garden-sleep/);
 });
 
-test('a tap that slides and lingers still opens a place', async ({ app, page, fingers }) => {
+test('a tap that slides and lingers still opens a place', async ({ app, fingers }) => {
   await app.launch();
   const { x, y } = await fingers.locate('hotspot-tree');
   await fingers.down({ x, y });
   await fingers.move({ x: x + 40, y });
-  await page.waitForTimeout(2000);
+  await app.wait(2000);
   await fingers.up();
   await expect(app.see('screen-tree')).toBeVisible();
 });
@@ -82,7 +82,7 @@ test('two doors at once open one, and a double tap on back goes back once', asyn
   await fingers.up(0);
   await fingers.up(1);
   await expect(app.see(/^screen-/)).toHaveAttribute('data-testid', 'screen-picture-house');
-  await page.waitForTimeout(500);
+  await app.wait(500);
   await app.go('open-cinema', 'screen-cinema');
   const back = await fingers.locate('back');
   // On a stopped clock the two taps stay a double tap, however busy the machine is.
@@ -91,7 +91,7 @@ test('two doors at once open one, and a double tap on back goes back once', asyn
   await expect(app.see('screen-picture-house')).toBeVisible();
   await fingers.tap(back);
   await page.clock.resume();
-  await page.waitForTimeout(500);
+  await app.wait(500);
   await expect(app.see(/^screen-/)).toHaveAttribute('data-testid', 'screen-picture-house');
 });
 
