@@ -30,7 +30,6 @@ export function expoGlobal(device: DeviceState, languageTag: string, others: Rec
     ExpoImage: { Image: unusedClass() },
     ExpoLocalization: {
       getLocales: () => [{ languageTag }],
-      getCalendars: () => [{ timeZone: 'Europe/Istanbul' }],
     },
     ExpoSplashScreen: { hide: () => (device.splashShowing = false) },
     ExpoKeepAwake: {

@@ -2,15 +2,16 @@ import { useEffect, useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
 import { useShowing } from '../screen/showing';
-import { deviceTimeZone } from '../stores/deviceTimeZone';
 import { useForeground } from '../stores/foreground';
 import { type Today, todayAt } from './calendar';
 import { isSouthern } from './hemisphere';
 
+const SOUTHERN = isSouthern(Intl.DateTimeFormat().resolvedOptions().timeZone);
+
 const CHECK_MS = 60_000;
 
 export function todayNow(): Today {
-  return todayAt(new Date(), isSouthern(deviceTimeZone));
+  return todayAt(new Date(), SOUTHERN);
 }
 
 /** Follows the clock while its screen is seen. The value is the same object until something in it changes. */
