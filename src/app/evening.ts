@@ -10,7 +10,7 @@ const EVENING_MS = 120_000;
 /** With less left than this, the goodbye would follow straight on the warning. */
 const TOO_LATE_MS = 20_000;
 /** The warning waits this long at most for a guide to finish speaking. */
-const PATIENCE_MS = 8000;
+const LONGEST_WAIT_MS = 8000;
 
 /** No guide talks over a story or a film. A child who leaves one in time is told then. */
 const NARRATED: readonly (keyof Routes)[] = ['Book', 'Video'];
@@ -31,7 +31,7 @@ export function followEvening(screen: keyof Routes | null, leftMs: number): void
     return;
   }
   waitingSince ??= now;
-  if (useSounding.getState().talking && now - waitingSince < PATIENCE_MS) return;
+  if (useSounding.getState().talking && now - waitingSince < LONGEST_WAIT_MS) return;
   waitingSince = null;
   // Muted, or cut short by a change of screen, it is still to be said.
   director.speakWhole(lines.restSoon, recordWarning);
