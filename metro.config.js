@@ -5,9 +5,9 @@ const config = getDefaultConfig(__dirname);
 // Skia's engine for browsers is served with the app, never from someone else's host.
 config.resolver.assetExts.push('wasm');
 
-// A module runs when it is first used, so a launch pays only for the Garden, and a game for itself.
+// Babel turns imports into requires, so that it can make them lazy.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: false, inlineRequires: false },
 });
 
 // A release build writes EXPO_PUBLIC_CONTENT_URL into one module, and Metro's cache is keyed by the source alone.

@@ -1,5 +1,4 @@
 // What a browser forgives and a phone's native code does not, checked on a rendered tree.
-import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
@@ -11,7 +10,9 @@ const { CSSManager } = jest.requireActual('react-native-reanimated/src/css/nativ
 
 /** Gives the number of drawings. */
 export function expectDrawingsFit(root: ReactTestInstance): number {
-  const drawings = root.findAllByType(Image).flatMap(({ props }) => svgIn(props.source.uri) ?? []);
+  const drawings = root
+    .findAll(({ type }) => String(type) === 'ViewManagerAdapter_ExpoImage')
+    .flatMap(({ props }) => svgIn(props.source[0]?.uri) ?? []);
   expect(drawings.flatMap(drawingFaults)).toEqual([]);
   return drawings.length;
 }

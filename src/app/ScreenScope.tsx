@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useDeferredValue, useLayoutEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect, useState } from 'react';
 
 import { IsShowingNow, Showing } from '@/kit/screen/showing';
 import { director } from '@/kit/sound/sound';
@@ -25,11 +25,9 @@ export function ScreenScope({ children }: { readonly children: ReactNode }): Rea
   // Once the day's play is fading, a screen takes no touches and starts no sounds.
   const [isShowingNow] = useState(() => () => navigation.isFocused() && !isDuskFalling());
   const focused = useIsFocused();
-  // A covered screen winds down only after the new one has been painted.
-  const showing = useDeferredValue(focused) || focused;
   return (
     <IsShowingNow value={isShowingNow}>
-      <Showing value={showing}>
+      <Showing value={focused}>
         <FreshStart focused={focused} />
         <CrashGuard>{children}</CrashGuard>
       </Showing>

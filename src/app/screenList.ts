@@ -18,7 +18,7 @@ import { TimesUpScreen } from '@/screens/times-up/TimesUpScreen';
 import { VideoScreen } from '@/screens/video/VideoScreen';
 import { WindowScreen } from '@/screens/window/WindowScreen';
 
-/** Functions, so that a screen's code runs when it is first opened: Metro inlines each import where it is used. */
+/** Functions, so that a screen's code runs when it is first opened: every import is lazy. */
 export const SCREENS: { readonly [Name in keyof Routes]: () => ComponentType<RouteProps<Name>> } = {
   Garden: () => GardenScreen,
   PlayTent: () => PlayTentScreen,

@@ -1,9 +1,11 @@
-import { Image } from 'expo-image';
+import { requireNativeView } from 'expo';
+import type { ImageProps, ImageSource } from 'expo-image';
 import isEqual from 'fast-deep-equal';
 import { btoa } from 'js-base64';
-import { memo, type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { type Art, type Fit, svgDocument } from '@/utils/art';
+import { cached } from '@/utils/cached';
 import type { Box } from '@/utils/geometry';
 
 import { placeOrFill } from './placeOrFill';
@@ -16,13 +18,20 @@ export type DrawingProps = {
   readonly testID?: string;
 };
 
+// expo-image's native view. Its `Image` adds two components to each drawing, for features that none uses.
+const NativeImage = requireNativeView<ImageProps & { source: ImageSource[] }>('ExpoImage');
+
+const sources = new WeakMap<Art, ImageSource[]>();
+
+function sourceOf(art: Art): ImageSource[] {
+  return cached(sources, art, () => [{ uri: `data:image/svg+xml;base64,${btoa(svgDocument(art))}` }]);
+}
+
 function SvgImage({ art, box, fit = 'contain', testID }: DrawingProps): ReactElement {
-  const svg = svgDocument(art);
-  const source = useMemo(() => ({ uri: `data:image/svg+xml;base64,${btoa(svg)}` }), [svg]);
   return (
-    <Image
+    <NativeImage
       testID={testID}
-      source={source}
+      source={sourceOf(art)}
       contentFit={fit === 'stretch' ? 'fill' : fit}
       cachePolicy="memory"
       // iOS then paints it off the main thread, at the size shown.

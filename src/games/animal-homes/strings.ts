@@ -1,6 +1,6 @@
 import { declareStrings } from '@/kit';
 
-export const useAnimalNames = declareStrings('homes-animals', {
+export const useAnimalNames = declareStrings({
   en: {
     dog: 'Dog',
     cat: 'Cat',
@@ -27,7 +27,7 @@ export const useAnimalNames = declareStrings('homes-animals', {
   },
 });
 
-export const useHomeNames = declareStrings('homes', {
+export const useHomeNames = declareStrings({
   en: {
     dog: 'Kennel',
     cat: 'Basket',

@@ -1,6 +1,6 @@
 import { declareStrings } from '@/kit';
 
-export const useStrings = declareStrings('balloons', {
+export const useStrings = declareStrings({
   en: {
     red: 'Red balloon',
     orange: 'Orange balloon',

@@ -6,7 +6,7 @@ import {
   Draggable,
   Drawing,
   type FindQuestion,
-  MovingOnDemand,
+  Moving,
   Picture,
   placeDroppedOn,
   type Point,
@@ -44,12 +44,11 @@ export function FruitOnPlate({ fruit, box, basket, round, onFound }: FruitOnPlat
       base={() => <Drawing art={PLATE} />}
       onTap={() => choose()}
       onDrop={(at, ending) => ending === 'lift' && placeDroppedOn(at, [box, basket]) === 1 && choose(at)}
-      onDemand
     >
       {!(round.answered && fruit === round.question.answer) && (
-        <MovingOnDemand move={move}>
+        <Moving move={move}>
           <Picture source={fruit.picture} box={seatOnPlate(atOrigin(box))} />
-        </MovingOnDemand>
+        </Moving>
       )}
     </Draggable>
   );

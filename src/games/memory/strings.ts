@@ -1,6 +1,6 @@
 import { declareStrings } from '@/kit';
 
-export const useStrings = declareStrings('memory', {
+export const useStrings = declareStrings({
   en: {
     apple: 'Apple',
     fish: 'Fish',

@@ -1,6 +1,6 @@
 import { declareStrings } from '@/kit';
 
-export const useStrings = declareStrings('numbers', {
+export const useStrings = declareStrings({
   en: {
     apple: 'Apple',
     pear: 'Pear',

@@ -1,6 +1,6 @@
 import { declareStrings } from '@/kit';
 
-export const useStrings = declareStrings('wardrobe', {
+export const useStrings = declareStrings({
   en: {
     doll: 'The doll',
     wand: 'Magic wand',

@@ -7,7 +7,7 @@ import { gridCells } from '@/utils/grid';
 
 import { layOutGame } from '../game/gameLayout';
 import { GestureHint } from '../game/GestureHint';
-import { Round } from '../game/MovingOnDemand';
+import { Round } from '../game/Round';
 import { Companions } from '../guides/Companions';
 import { HOP, WOBBLE } from '../motion/moves';
 import { useStage } from '../screen/stage';

@@ -4,7 +4,7 @@ import { Tile } from '@/components/Tile';
 import type { Family } from '@/constants/colors';
 import { type Box, inset, type Size } from '@/utils/geometry';
 
-import { MovingOnDemand } from '../game/MovingOnDemand';
+import { Moving } from '../motion/Moving';
 import type { Wanted } from '../guides/Bubble';
 import type { Label } from '../i18n/strings';
 import type { Move } from '../motion/moves';
@@ -29,7 +29,7 @@ export function ReactingTappable({ onTap, children, ...target }: ReactingTappabl
   };
   return (
     <Tappable {...target} onTap={tap}>
-      {(pressed) => <MovingOnDemand move={move}>{children(pressed)}</MovingOnDemand>}
+      {(pressed) => <Moving move={move}>{children(pressed)}</Moving>}
     </Tappable>
   );
 }

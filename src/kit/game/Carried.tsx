@@ -9,7 +9,7 @@ import { type Move, WOBBLE } from '../motion/moves';
 import { useMove } from '../motion/useMove';
 import { Draggable } from '../touch/Draggable';
 import { placeDroppedOn } from '../touch/nearest';
-import { MovingOnDemand } from './MovingOnDemand';
+import { Moving } from '../motion/Moving';
 
 type CarriedProps = {
   /** Where it waits. */
@@ -61,10 +61,10 @@ export function Carried(props: CarriedProps): ReactElement {
     return taken;
   };
   return (
-    <Draggable {...target} onTap={tap} onDrop={drop} onDemand>
-      <MovingOnDemand move={move}>
+    <Draggable {...target} onTap={tap} onDrop={drop}>
+      <Moving move={move}>
         <Picture source={picture} box={shown} />
-      </MovingOnDemand>
+      </Moving>
     </Draggable>
   );
 }

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import { useShowing } from '../screen/showing';
+import { useLater } from '../screen/useLater';
 import { useSounding } from '../sound/director';
 import { useAudible } from '../sound/sound';
 import { useDirector } from '../sound/useDirector';
@@ -19,16 +20,22 @@ type Naming = {
 export function useNaming(names: readonly Line[]): Naming {
   const { speak } = useDirector();
   const [said, setSaid] = useState(0);
-  const talking = useSounding((sounding) => sounding.talking);
+  const later = useLater();
   const running = [useShowing(), useAudible(), said <= names.length].every(Boolean);
   const sayNext = useLatestCallback(() => {
     speak(...names.slice(said, said + 1));
     setSaid(said + 1);
   });
   useEffect(() => {
-    if (!running || talking) return;
-    const timer = setTimeout(sayNext, PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [running, talking, said, sayNext]);
+    if (!running) return;
+    const follow = (): void =>
+      useSounding.getState().talking ? later.cancel() : later.after(PAUSE_MS, sayNext);
+    follow();
+    const stop = useSounding.subscribe(follow);
+    return () => {
+      stop();
+      later.cancel();
+    };
+  }, [running, said, sayNext, later]);
   return { named: running ? names[said - 1] : undefined, restart: () => setSaid(0) };
 }

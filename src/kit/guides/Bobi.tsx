@@ -10,10 +10,12 @@ const BOBI = {
   bounds: restingBounds(BOBI_SHAPE),
   pace: 1.17,
   postures: BOBI_POSTURES,
+  resting: BOBI_POSTURES.sit,
+  talking: BOBI_POSTURES.wag,
 } as const;
 
 type BobiProps = GuideProps & Extras & { readonly pose?: BobiPose };
 
-export function Bobi({ pose = 'sit', ...rest }: BobiProps): ReactElement {
-  return <Guide {...rest} character={BOBI} posture={BOBI_POSTURES[pose]} />;
+export function Bobi({ pose, ...rest }: BobiProps): ReactElement {
+  return <Guide {...rest} character={BOBI} posture={pose && BOBI_POSTURES[pose]} />;
 }

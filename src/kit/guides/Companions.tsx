@@ -17,7 +17,6 @@ import type { Extras } from './rig';
 import { Squash } from './Squash';
 import { useGuideStrings } from './strings';
 import { usePose } from './usePose';
-import { useSpeaker } from './useSpeaker';
 
 const ANSWER_MS = 2000;
 
@@ -93,12 +92,11 @@ export type CompanionsProps = {
 export function Companions(props: CompanionsProps): ReactElement {
   const { box, ela, bobi, scarf, elaExtras, bobiExtras, still, wanted, bubbleBox, onTap } = props;
   const t = useGuideStrings();
-  const speaker = useSpeaker();
   const [elaAnswer, answerAsEla] = useAnswers(ELA_ANSWERS);
   const [bobiAnswer, answerAsBobi] = useAnswers(BOBI_ANSWERS);
   const boxes = props.apart ?? pairBoxes(box);
-  const elaPose = ela ?? elaAnswer ?? (speaker === 'ela' ? 'talk' : 'rest');
-  const bobiPose = bobi ?? bobiAnswer ?? (speaker === 'bobi' || elaPose === 'pat' ? 'wag' : 'sit');
+  const elaPose = ela ?? elaAnswer;
+  const bobiPose = bobi ?? bobiAnswer ?? (elaPose === 'pat' ? 'wag' : undefined);
 
   return (
     <>

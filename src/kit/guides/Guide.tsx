@@ -7,12 +7,12 @@ import { atOrigin, type Box, placeAt } from '@/utils/geometry';
 import { CrossFade } from '../motion/CrossFade';
 import { Part, Puppet } from '../motion/puppet';
 import { useReduceMotion } from '../motion/reduceMotion';
-import type { Speaker } from '../voice/line';
+import type { Character } from './character';
 import { Jointed } from './Jointed';
 import type { Facing } from './poses';
 import { type Extras, flatten, type Posture } from './rig';
 import { Watching } from './useGaze';
-import { useSpeaker } from './useSpeaker';
+import { useSpeech } from './useSpeech';
 
 const FADE_MS = 260;
 /** A guide who is moving changes posture almost at a cut, or two heads would show as he runs off. */
@@ -26,22 +26,17 @@ export type GuideProps = {
   readonly still?: boolean;
 };
 
-type Character = {
-  readonly speaker: Speaker;
-  readonly bounds: Box;
-  readonly pace: number;
-  readonly postures: Readonly<Record<string, Posture>>;
-};
-
 type Look = { readonly posture: Posture; readonly facing: Facing; readonly extras: Extras };
 
-type Props = GuideProps & Extras & { readonly character: Character; readonly posture: Posture };
+type Props = GuideProps & Extras & { readonly character: Character; readonly posture?: Posture };
 
 function GuideView(props: Props): ReactElement {
-  const { box, facing = 'right', still = false, character, posture, scarf, outfit, carrying, hat } = props;
+  const { box, facing = 'right', still = false, character, scarf, outfit, carrying, hat } = props;
   const view = useRef<View>(null);
   const flat = useReduceMotion() || still;
-  const speaking = useSpeaker() === character.speaker && !still;
+  const speech = useSpeech(character.speaker);
+  const speaking = speech === 'speaking' && !still;
+  const posture = props.posture ?? (speech === 'quiet' ? character.resting : character.talking);
   const watcher = useMemo(() => ({ view, facing }), [facing]);
   const extras = useMemo(() => ({ scarf, outfit, carrying, hat }), [scarf, outfit, carrying, hat]);
   const look = useMemo(() => ({ posture, facing, extras }), [posture, facing, extras]);
@@ -66,11 +61,10 @@ function GuideView(props: Props): ReactElement {
                 <Part art={flatten(shown.posture, shown.extras, speaking)} />
               ) : (
                 <Jointed
+                  character={character}
                   posture={shown.posture}
                   extras={shown.extras}
                   speaking={speaking}
-                  postures={character.postures}
-                  pace={character.pace}
                 />
               )}
             </Puppet>

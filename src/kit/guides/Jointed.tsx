@@ -1,63 +1,66 @@
 import isEqual from 'fast-deep-equal';
-import { memo, type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, use, useState } from 'react';
 
-import type { Stance } from '../motion/moves';
-import { Joint, Part } from '../motion/puppet';
-import { isJoint, type JointLayer, jointNames, type Layer, layersOf } from './layers';
-import { type Extras, partsOf, type Posture } from './rig';
+import { Drawing } from '@/components/Drawing';
+
+import { Moving, type MovingProps } from '../motion/Moving';
+import { boxInPoints, PuppetSpace, toPoints } from '../motion/puppet';
+import { type Character, layersFor } from './character';
+import { isJoint, type Layer } from './layers';
+import type { Extras, Posture } from './rig';
 import { useGaze } from './useGaze';
 
-const ORIGIN = { x: 0, y: 0 };
 const POSE_MS = 340;
 const GAZE_MS = 180;
 
 /** The eyes follow the finger by themselves, so that no other limb renders for it. */
-function Gazing({ to, children }: { readonly to: Stance; readonly children: ReactNode }): ReactElement {
+function Gazing({ to, pivot, unit, children }: MovingProps): ReactElement {
   const { x, y } = useGaze();
-  const looking = { ...to, x: (to.x ?? 0) + 7 * x, y: (to.y ?? 0) + 4 * y };
+  const looking = { ...to, x: (to?.x ?? 0) + 7 * x, y: (to?.y ?? 0) + 4 * y };
   return (
-    <Joint pivot={ORIGIN} to={looking} ms={GAZE_MS}>
+    <Moving pivot={pivot} unit={unit} to={looking} ms={GAZE_MS} ready>
       {children}
-    </Joint>
-  );
-}
-
-function Limb({ name, to, move, layers }: JointLayer): ReactElement {
-  if (name === 'gaze') return <Gazing to={to}>{draw(layers)}</Gazing>;
-  return (
-    <Joint pivot={ORIGIN} to={to} ms={POSE_MS} move={move}>
-      {draw(layers)}
-    </Joint>
-  );
-}
-
-// A new posture renders only the limbs that it changes.
-const MemoLimb = memo(Limb, isEqual);
-
-function draw(layers: readonly Layer[]): ReactNode {
-  let drawings = 0;
-  return layers.map((layer) =>
-    isJoint(layer) ? <MemoLimb key={layer.name} {...layer} /> : <Part key={drawings++} art={layer} />,
+    </Moving>
   );
 }
 
 type JointedProps = {
+  readonly character: Character;
   readonly posture: Posture;
   readonly extras: Extras;
   readonly speaking: boolean;
-  /** All of this guide's postures. */
-  readonly postures: Readonly<Record<string, Posture>>;
-  readonly pace: number;
 };
 
 /** A guide's limbs. They ease between postures of one frame, and breathe, blink, speak and swing with no render. */
-export function Jointed({ posture, extras, speaking, postures, pace }: JointedProps): ReactNode {
+export function Jointed({ character, posture, extras, speaking }: JointedProps): ReactNode {
+  const { talking, resting } = character;
+  const space = use(PuppetSpace);
   const [firstPosture, setFirstPosture] = useState<Posture | null>(posture);
   if (firstPosture && firstPosture !== posture) setFirstPosture(null);
   const swingDelayMs = firstPosture === posture ? 0 : POSE_MS;
-  const joints = useMemo(() => jointNames(postures, posture.frame), [postures, posture.frame]);
-  return useMemo(
-    () => draw(layersOf(partsOf(posture, extras, speaking), posture, joints, { pace, swingDelayMs })),
-    [posture, extras, speaking, joints, pace, swingDelayMs],
-  );
+
+  function draw(layers: readonly Layer[]): ReactNode {
+    let drawings = 0;
+    return layers.map((layer) => {
+      if (!isJoint(layer))
+        return <Drawing key={drawings++} art={layer} box={boxInPoints(layer.box, space)} />;
+      const { name, to, move } = layer;
+      const Limb = name === 'gaze' ? Gazing : Moving;
+      const ready = !isEqual(talking.stances[name], resting.stances[name]);
+      return (
+        <Limb
+          key={name}
+          pivot={toPoints(layer.pivot, space)}
+          unit={space.unit}
+          to={to}
+          ms={POSE_MS}
+          move={move}
+          ready={ready}
+        >
+          {draw(layer.layers)}
+        </Limb>
+      );
+    });
+  }
+  return draw(layersFor(character, posture, { extras, speaking, swingDelayMs }));
 }

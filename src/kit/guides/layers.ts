@@ -2,16 +2,19 @@ import { type Art, group } from '@/utils/art';
 import { type Box, boxHolding, type Point } from '@/utils/geometry';
 
 import type { Move, Stance } from '../motion/moves';
-import { type Bone, isBone, placed, type Posture, type RigPart } from './rig';
+import { isBone, type Posture, type RigPart } from './rig';
 
-/** A bone as it is shown: a view that eases to its stance, and may loop a move. */
+/** A bone as it is shown: a view that turns about its pivot, eases to a stance, and may loop a move. */
 export type JointLayer = {
   readonly name: string;
-  readonly to: Stance;
+  readonly pivot: Point;
+  /** Left out where no posture moves the bone. */
+  readonly to?: Stance;
   readonly move?: Move;
   readonly layers: readonly Layer[];
 };
 
+/** Pivots and drawings lie where they would if no bone were moved. */
 export type Layer = Art | JointLayer;
 
 export type Timing = {
@@ -46,26 +49,30 @@ function shifted({ box, markup }: Art, { x, y }: Point): Art {
   return { box: moved, markup: group(`translate(${x} ${y})`, markup) };
 }
 
-/** Gives a bone's parts to its parent, where the bone never moves. */
-function withoutFixedBones(parts: readonly RigPart[], joints: ReadonlySet<string>): RigPart[] {
+/** Moves parts from their parent's origin to the guide's. A bone that never moves gives its parts to its parent. */
+function placeParts(parts: readonly RigPart[], origin: Point, joints: ReadonlySet<string>): RigPart[] {
   return parts.flatMap((part) => {
-    if (!isBone(part) || joints.has(part.name)) return [part];
-    return withoutFixedBones(part.parts, joints).map((inner) =>
-      isBone(inner)
-        ? { ...inner, at: { x: inner.at.x + part.at.x, y: inner.at.y + part.at.y } }
-        : shifted(inner, part.at),
-    );
+    if (!isBone(part)) return [shifted(part, origin)];
+    const at = { x: origin.x + part.at.x, y: origin.y + part.at.y };
+    return joints.has(part.name) ? [{ ...part, at }] : placeParts(part.parts, at, joints);
   });
 }
 
-function moveOf(bone: Bone, { stances, swing }: Posture, { pace, swingDelayMs }: Timing): Move | undefined {
-  const swung = swing?.stances[bone.name];
-  if (swing && swung) {
-    const frames = [stances[bone.name], swung, stances[bone.name]].map((frame) => placed(bone, frame));
-    return { frames, ms: 2 * swing.ms, loop: true, delayMs: swingDelayMs, waitsInStance: true };
-  }
-  const own = OWN_MOVES[bone.name];
-  return own && { ...own, ms: own.ms * pace, frames: own.frames.map((frame) => placed(bone, frame)) };
+function motionOf(
+  name: string,
+  { stances, swing }: Posture,
+  timing: Timing,
+): Pick<JointLayer, 'to' | 'move'> {
+  const own = OWN_MOVES[name];
+  if (own) return { move: { ...own, ms: own.ms * timing.pace } };
+  const to = stances[name] ?? {};
+  const swung = swing?.stances[name];
+  if (!swing || !swung) return { to };
+  const delayMs = timing.swingDelayMs;
+  return {
+    to,
+    move: { frames: [to, swung, to], ms: 2 * swing.ms, loop: true, delayMs, waitsInStance: true },
+  };
 }
 
 /** The fewest views that can show a posture: a joint for each bone that moves, and one drawing for each run between. */
@@ -74,16 +81,17 @@ export function layersOf(
   posture: Posture,
   joints: ReadonlySet<string>,
   timing: Timing,
+  origin: Point = { x: 0, y: 0 },
 ): Layer[] {
   const layers: Layer[] = [];
-  for (const part of withoutFixedBones(parts, joints)) {
+  for (const part of placeParts(parts, origin, joints)) {
     const last = layers.at(-1);
     if (isBone(part)) {
       layers.push({
         name: part.name,
-        to: placed(part, posture.stances[part.name]),
-        move: moveOf(part, posture, timing),
-        layers: layersOf(part.parts, posture, joints, timing),
+        pivot: part.at,
+        ...motionOf(part.name, posture, timing),
+        layers: layersOf(part.parts, posture, joints, timing, part.at),
       });
     } else if (last && !isJoint(last)) {
       layers.splice(-1, 1, { box: boxHolding(last.box, part.box), markup: last.markup + part.markup });

@@ -1,6 +1,6 @@
 import { declareStrings } from '../i18n/strings';
 
-export const useGuideStrings = declareStrings('guides', {
+export const useGuideStrings = declareStrings({
   en: { ela: 'Ela', bobi: 'Bobi the dog' },
   tr: { ela: 'Ela', bobi: 'Köpek Bobi' },
 });

@@ -1,9 +1,9 @@
-import { createContext, type RefObject, startTransition, use, useEffect, useState } from 'react';
+import { createContext, type RefObject, use, useEffect, useState } from 'react';
 import type { View } from 'react-native';
 
 import { distance, type Point } from '@/utils/geometry';
 
-import { IsShowingNow } from '../screen/showing';
+import { IsShowingNow, useShowing } from '../screen/showing';
 import { useLater } from '../screen/useLater';
 import { touches } from '../touch/touches';
 import { AHEAD, gazeToward } from './gaze';
@@ -18,8 +18,9 @@ export const Watching = createContext<Watcher | null>(null);
 
 /** Follows the finger that moved last, and comes back to the front a moment after it lifts. */
 export function useGaze(): Point {
-  const watcher = use(Watching);
+  const watcher = useShowing() ? use(Watching) : null;
   const [gaze, setGaze] = useState(AHEAD);
+  if (!watcher && gaze !== AHEAD) setGaze(AHEAD);
   const isShowingNow = use(IsShowingNow);
   const later = useLater();
   useEffect(() => {
@@ -28,8 +29,7 @@ export function useGaze(): Point {
     let last = AHEAD;
     let box: DOMRect | undefined;
     const look = (next: Point): void => {
-      // Whatever was touched answers first.
-      if (distance(last, next) > 0) startTransition(() => setGaze(next));
+      if (distance(last, next) > 0) setGaze(next);
       last = next;
     };
     const stop = touches.watch(({ phase, finger }) => {
@@ -43,7 +43,7 @@ export function useGaze(): Point {
     });
     return () => {
       stop();
-      look(AHEAD);
+      later.cancel();
     };
   }, [watcher, isShowingNow, later]);
   return gaze;

@@ -1,30 +1,20 @@
-import { createInstance } from 'i18next';
-
 import type { Language } from '@/constants/languages';
 
 import { useCurrentLanguage } from '../stores/settings';
 import type { Line } from '../voice/line';
-
-const translator = createInstance();
-// React shows strings as text, so i18next's own escaping would only mangle apostrophes.
-void translator.init({
-  initAsync: false,
-  resources: {},
-  fallbackLng: false,
-  interpolation: { escapeValue: false },
-});
+import { fillIn } from './fillIn';
 
 export type Translate<Key extends string> = (key: Key, values?: Record<string, string | number>) => string;
 
 /** Gives a hook for written strings. Turkish is typed from English, so a missing key fails the type check. */
-export function declareStrings<Key extends string>(
-  group: string,
-  strings: { en: Record<Key, string>; tr: Record<NoInfer<Key>, string> },
-): () => Translate<Key> {
-  const inLanguage = (language: Language): Translate<Key> => {
-    translator.addResourceBundle(language, group, strings[language]);
-    return (key, values) => translator.t(key, { lng: language, ns: group, replace: values });
-  };
+export function declareStrings<Key extends string>(strings: {
+  en: Record<Key, string>;
+  tr: Record<NoInfer<Key>, string>;
+}): () => Translate<Key> {
+  const inLanguage =
+    (language: Language): Translate<Key> =>
+    (key, values) =>
+      values ? fillIn(strings[language][key], values) : strings[language][key];
   const translations = { en: inLanguage('en'), tr: inLanguage('tr') };
   return function useStrings() {
     return translations[useCurrentLanguage()];

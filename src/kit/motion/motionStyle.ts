@@ -1,6 +1,10 @@
 import type { ViewStyle } from 'react-native';
 
-import type { Frame, Move, Stance } from './moves';
+import { TIMING } from '@/constants/timing';
+
+import type { Easing, Frame, Move, Stance } from './moves';
+
+export type Transition = { readonly ms?: number; readonly delayMs?: number; readonly easing?: Easing };
 
 function moves({ x, y, rotate, scale, scaleX, scaleY }: Stance): boolean {
   return (x ?? y ?? rotate ?? scale ?? scaleX ?? scaleY) !== undefined;
@@ -41,4 +45,34 @@ export function keyframesOf(move: Move, calm: boolean, unit: number): Record<str
     if (index === 0 && move.take !== undefined) keyframes[`${((move.take % 90) + 1) / 1000}%`] = style;
   });
   return keyframes;
+}
+
+export function stanceStyle(stance: Stance, unit: number): ViewStyle {
+  return { transform: transformOf(stance, unit), opacity: stance.opacity ?? 1 };
+}
+
+export function transitionStyle(
+  { ms = TIMING.ease, delayMs = 0, easing }: Transition,
+  calm: boolean,
+): object {
+  return {
+    transitionProperty: calm ? ['opacity'] : ['transform', 'opacity'],
+    transitionDuration: ms,
+    transitionDelay: delayMs,
+    transitionTimingFunction: easing ?? 'ease-in-out',
+  };
+}
+
+export function animationStyle(move: Move, calm: boolean, unit: number): object | null {
+  const animationName = keyframesOf(move, calm, unit);
+  return (
+    animationName && {
+      animationName,
+      animationDuration: move.ms,
+      animationDelay: move.delayMs ?? 0,
+      animationTimingFunction: move.easing ?? 'ease-in-out',
+      animationIterationCount: move.loop ? 'infinite' : 1,
+      animationFillMode: move.waitsInStance ? 'forwards' : 'both',
+    }
+  );
 }

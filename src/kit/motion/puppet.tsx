@@ -7,12 +7,17 @@ import { type Box, fitInside, placeAt, type Point } from '@/utils/geometry';
 
 import { Moving, type MovingProps } from './Moving';
 
-type Space = { readonly bounds: Box; readonly unit: number };
+export type Space = { readonly bounds: Box; readonly unit: number };
 
-const PuppetSpace = createContext<Space>({ bounds: { x: 0, y: 0, width: 1, height: 1 }, unit: 1 });
+export const PuppetSpace = createContext<Space>({ bounds: { x: 0, y: 0, width: 1, height: 1 }, unit: 1 });
 
-function toPoints({ x, y }: Point, { bounds, unit }: Space): Point {
+export function toPoints({ x, y }: Point, { bounds, unit }: Space): Point {
   return { x: (x - bounds.x) * unit, y: (y - bounds.y) * unit };
+}
+
+export function boxInPoints(box: Box, space: Space): Box {
+  const { x, y } = toPoints(box, space);
+  return { x, y, width: box.width * space.unit, height: box.height * space.unit };
 }
 
 type PuppetProps = {
@@ -38,15 +43,7 @@ export function Puppet({ box, bounds, mirrored, children }: PuppetProps): ReactE
 
 /** Draws the art where its own bounds put it. */
 export function Part({ art, testID }: { readonly art: Art; readonly testID?: string }): ReactElement {
-  const space = use(PuppetSpace);
-  const { width, height } = art.box;
-  return (
-    <Drawing
-      art={art}
-      testID={testID}
-      box={{ ...toPoints(art.box, space), width: width * space.unit, height: height * space.unit }}
-    />
-  );
+  return <Drawing art={art} testID={testID} box={boxInPoints(art.box, use(PuppetSpace))} />;
 }
 
 export function Joint({ pivot, ...motion }: Omit<MovingProps, 'box' | 'unit'>): ReactElement {

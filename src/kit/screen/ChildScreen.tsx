@@ -1,11 +1,11 @@
-import { type ReactElement, type ReactNode, useLayoutEffect, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS } from '@/constants/colors';
 
-import { useDirector } from '../sound/useDirector';
 import type { Line } from '../voice/line';
 import { BackCorner, SoundCorner } from './corners';
+import { SpeakerNow, useAnnouncement } from './useAnnouncement';
 import { useSystemBack } from './useSystemBack';
 
 type ChildScreenProps = {
@@ -20,21 +20,23 @@ type ChildScreenProps = {
   readonly children: ReactNode;
 };
 
+/** Apart from the frame, which then does not render as it is covered. */
+function SystemBack({ onBack }: { readonly onBack: () => void }): null {
+  useSystemBack(onBack);
+  return null;
+}
+
 /** The frame of every screen that a child sees: play runs edge to edge under the floating corner buttons. */
 export function ChildScreen(props: ChildScreenProps): ReactElement {
   const { name, onBack, soundSwitch = true, ground = COLORS.ground, children } = props;
-  const [announce] = useState(props.announce);
-  const { speak } = useDirector();
-  useSystemBack(onBack);
-  // A layout effect, so that the name comes before anything that the children say as they mount.
-  useLayoutEffect(() => {
-    if (announce) speak(announce);
-  }, [announce, speak]);
-
+  const speakerNow = useAnnouncement(props.announce);
   return (
     <View testID={`screen-${name}`} style={[styles.screen, { backgroundColor: ground }]}>
-      <View style={styles.screen}>{children}</View>
+      <View style={styles.screen}>
+        <SpeakerNow value={speakerNow}>{children}</SpeakerNow>
+      </View>
       {onBack && <BackCorner onBack={onBack} />}
+      {onBack && <SystemBack onBack={onBack} />}
       {soundSwitch && <SoundCorner />}
     </View>
   );

@@ -3,8 +3,12 @@ import { languageOf, settings, useSoundOn } from '../stores/settings';
 import { createDirector } from './director';
 import { useSoundAllowed } from './soundAllowed';
 
+export function isAudible(): boolean {
+  return settings.use.getState().soundOn && useForeground.getState() && useSoundAllowed.getState();
+}
+
 export const director = createDirector({
-  audible: () => settings.use.getState().soundOn && useForeground.getState() && useSoundAllowed.getState(),
+  audible: isAudible,
   language: () => languageOf(settings.use.getState()),
 });
 

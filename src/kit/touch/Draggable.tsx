@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { type Box, distance, placeAt, type Point } from '@/utils/geometry';
 
 import type { Label } from '../i18n/strings';
-import { Following, useDragOffset } from './Following';
+import { useDragOffset } from './dragOffset';
+import { Following } from './Following';
 import type { Ending } from './target';
 import { useButtonRole } from './useButtonRole';
 import { usePressed } from './usePressed';
@@ -34,8 +35,6 @@ type DraggableProps = {
   readonly onDrop: (at: Point, ending: Ending) => boolean;
   /** Stays behind while the piece is carried, such as the tile it sat on. */
   readonly base?: (held: boolean) => ReactNode;
-  /** Mounts the animated view at the first touch, which keeps a game quick to open. That remounts the children, once. */
-  readonly onDemand?: boolean;
   readonly children: ReactNode;
 };
 
@@ -53,12 +52,9 @@ export function Draggable(props: DraggableProps): ReactElement {
     onCarry,
     onDrop,
     base,
-    onDemand,
     children,
   } = props;
   const { pressed: held, land, lift } = usePressed();
-  const [follows, setFollows] = useState(!onDemand);
-  if (held && !follows) setFollows(true);
   const carrier = useRef<number | null>(null);
   const offset = useDragOffset();
   // A kept piece goes home only once its owner has drawn the drop, or it would be seen to jump back first.
@@ -106,13 +102,9 @@ export function Draggable(props: DraggableProps): ReactElement {
       {...button}
     >
       {base?.(held)}
-      {follows ? (
-        <Following offset={offset} scale={held ? HELD_SCALE : 1}>
-          {children}
-        </Following>
-      ) : (
-        children
-      )}
+      <Following offset={offset} scale={held ? HELD_SCALE : 1}>
+        {children}
+      </Following>
     </View>
   );
 }

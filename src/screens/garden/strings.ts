@@ -1,6 +1,6 @@
 import { declareStrings } from '@/kit/i18n/strings';
 
-export const useGardenStrings = declareStrings('garden', {
+export const useGardenStrings = declareStrings({
   en: {
     tent: 'Play Tent',
     tree: 'Story Tree',

@@ -14,6 +14,7 @@ import { atRest } from './player/moving';
 import { advance, nextChangeAt } from './player/player';
 import { type Input, respond } from './player/respond';
 import { type GardenState, restingGarden, type World } from './player/state';
+import { wavingHello } from './scenes/greetings';
 
 export type GardenPlay = {
   readonly store: StoreApi<GardenState>;
@@ -39,7 +40,7 @@ export function useGardenState<Part>(select: (state: GardenState) => Part): Part
 export function useGardenPlay(layout: GardenLayout, today: Today): GardenPlay {
   const [store] = useState(() => {
     const { crop, waterings } = gardenStore.use.getState();
-    return createStore(() => restingGarden(layout, { crop, waterings }));
+    return createStore(() => wavingHello(restingGarden(layout, { crop, waterings }), performance.now()));
   });
   useEffect(
     () => gardenStore.watchOtherTabs(({ crop, waterings }) => store.setState({ bed: { crop, waterings } })),
@@ -74,7 +75,7 @@ export function useGardenPlay(layout: GardenLayout, today: Today): GardenPlay {
   }, [layout, update]);
   const showing = useShowing();
   useEffect(() => {
-    if (!showing) update(atRest);
+    update(showing ? advance : atRest);
   }, [showing, update]);
   return play;
 }

@@ -47,12 +47,11 @@ export function useGreetings({ act, store }: GardenPlay, today: Today): void {
   });
 
   useOnShow(() => {
-    const back = greetedThisLaunch && shownBefore.current;
+    const scene = greetedThisLaunch
+      ? { name: 'welcomeBack', steps: WELCOME_BACK }
+      : { name: 'hello', steps: WAVING };
+    if (shownBefore.current) act({ kind: 'scene', scene });
     shownBefore.current = true;
-    act({
-      kind: 'scene',
-      scene: back ? { name: 'welcomeBack', steps: WELCOME_BACK } : { name: 'hello', steps: WAVING },
-    });
     later.after(GREETING_WAIT_MS, greet);
   });
   useEffect(() => {

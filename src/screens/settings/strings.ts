@@ -1,6 +1,6 @@
 import { declareStrings } from '@/kit/i18n/strings';
 
-export const useSettingsStrings = declareStrings('settings', {
+export const useSettingsStrings = declareStrings({
   en: {
     title: 'Settings',
     language: 'Language',

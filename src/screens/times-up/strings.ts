@@ -1,6 +1,6 @@
 import { declareStrings } from '@/kit/i18n/strings';
 
-export const useTimesUpStrings = declareStrings('times-up', {
+export const useTimesUpStrings = declareStrings({
   en: { wake: 'Open the garden' },
   tr: { wake: 'Bahçeyi aç' },
 });

@@ -1,6 +1,6 @@
 import { declareStrings } from '@/kit/i18n/strings';
 
-export const useVideoStrings = declareStrings('video', {
+export const useVideoStrings = declareStrings({
   en: { play: 'Play', pause: 'Pause' },
   tr: { play: 'Oynat', pause: 'Duraklat' },
 });

@@ -9,7 +9,6 @@ import {
   Drawing,
   type Move,
   Moving,
-  MovingOnDemand,
   placeAt,
   Tappable,
   useGestureHint,
@@ -81,9 +80,9 @@ export function Lane({ index, lane, hints, onPop }: LaneProps): ReactElement {
       >
         {() => (
           <View style={placeAt(atOrigin(box))}>
-            <MovingOnDemand move={popped ? gone : undefined}>
+            <Moving move={popped ? gone : undefined}>
               <Drawing art={drawBalloon(colour)} />
-            </MovingOnDemand>
+            </Moving>
           </View>
         )}
       </Tappable>

@@ -10,7 +10,7 @@ import {
   type Finger,
   Following,
   inset,
-  MovingOnDemand,
+  Moving,
   placeAt,
   type Point,
   Tile,
@@ -119,9 +119,9 @@ export function Tool({ wash, work, layout: { car, tool } }: ToolProps): ReactEle
         scale={atWork ? HELD_SCALE : 1}
         testID="held-tool"
       >
-        <MovingOnDemand key={wash.step} move={wash.step === 'soap' ? undefined : APPEAR}>
+        <Moving key={wash.step} move={wash.step === 'soap' ? undefined : APPEAR}>
           <Drawing art={TOOLS[wash.step]} />
-        </MovingOnDemand>
+        </Moving>
       </Following>
     </>
   );

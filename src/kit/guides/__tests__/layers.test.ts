@@ -24,8 +24,9 @@ function markupOf(layer) {
     const { x, y, width, height } = layer.box;
     return `<svg x="${x}" y="${y}" width="${width}" height="${height}" viewBox="${viewBoxOf(layer)}">${layer.markup}</svg>`;
   }
-  const { x, y, rotate = 0, scale = 1, scaleX = 1, scaleY = 1 } = layer.to;
-  const transform = `translate(${x} ${y}) rotate(${rotate}) scale(${scale * scaleX} ${scale * scaleY})`;
+  const { x = 0, y = 0, rotate = 0, scale = 1, scaleX = 1, scaleY = 1 } = layer.to ?? {};
+  const { pivot } = layer;
+  const transform = `translate(${pivot.x + x} ${pivot.y + y}) rotate(${rotate}) scale(${scale * scaleX} ${scale * scaleY}) translate(${-pivot.x} ${-pivot.y})`;
   return `<g transform="${transform}">${layer.layers.map(markupOf).join('')}</g>`;
 }
 

@@ -5,7 +5,6 @@ import { Bobi } from '@/kit/guides/Bobi';
 import { Ela } from '@/kit/guides/Ela';
 import { Squash } from '@/kit/guides/Squash';
 import { useGuideStrings } from '@/kit/guides/strings';
-import { useSpeaker } from '@/kit/guides/useSpeaker';
 import type { Finger } from '@/kit/touch/router';
 import { Tappable } from '@/kit/touch/Tappable';
 import type { Speaker } from '@/kit/voice/line';
@@ -42,8 +41,7 @@ function ElaFigure(props: FigureProps): ReactElement {
   const { season } = useGarden();
   const { gait, pose, facing, hat } = useGardenState((state) => state.ela);
   const carrying = useCarrying('ela');
-  const standing = useSpeaker() === 'ela' ? 'talk' : 'rest';
-  const shown = gait ? (carrying ? 'carry' : 'walk') : (pose ?? (carrying ? 'hold' : standing));
+  const shown = gait ? (carrying ? 'carry' : 'walk') : (pose ?? (carrying ? 'hold' : undefined));
   return (
     <Ela
       {...props}
@@ -59,11 +57,10 @@ function ElaFigure(props: FigureProps): ReactElement {
 function BobiFigure(props: FigureProps): ReactElement {
   const { gait, pose, facing, hat } = useGardenState((state) => state.bobi);
   const carrying = useCarrying('bobi');
-  const sitting = useSpeaker() === 'bobi' ? 'wag' : 'sit';
   return (
     <Bobi
       {...props}
-      pose={gait ?? pose ?? sitting}
+      pose={gait ?? pose ?? undefined}
       facing={facing}
       carrying={carrying}
       hat={hat ? HATS[hat] : undefined}

@@ -3,6 +3,7 @@ import type { Line } from '@/kit/voice/line';
 import { pick, type Random } from '@/utils/random';
 
 import { lines } from '../lines';
+import type { GardenState } from '../player/state';
 import { bobi, callOut, ela, face, say, type Scene, stir, wait } from '../player/steps';
 import { visitorLines } from '../visitorLines';
 
@@ -32,7 +33,19 @@ export function greeting(today: Today, introduced: boolean, random: Random): [Li
   return [pick([...HELLOS, ...ON_THE_LIGHT[today.daylight]], random), pick(remarksOn(today), random)];
 }
 
-export const WAVING: Scene = [ela('wave'), bobi('wag'), wait(2600)];
+const WAVE_MS = 2600;
+
+export const WAVING: Scene = [ela('wave'), bobi('wag'), wait(WAVE_MS)];
+
+/** The guides are waving already in the Garden's first picture. */
+export function wavingHello(state: GardenState, now: number): GardenState {
+  const poseUntil = now + WAVE_MS;
+  return {
+    ...state,
+    ela: { ...state.ela, pose: 'wave', poseUntil },
+    bobi: { ...state.bobi, pose: 'wag', poseUntil },
+  };
+}
 
 export const WELCOME_BACK: Scene = [
   callOut(lines.backGarden, lines.backHello, lines.backWhere, lines.backAir),

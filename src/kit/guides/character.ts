@@ -1,0 +1,36 @@
+import isEqual from 'fast-deep-equal';
+
+import { cached } from '@/utils/cached';
+import type { Box } from '@/utils/geometry';
+
+import type { Speaker } from '../voice/line';
+import { jointNames, type Layer, layersOf } from './layers';
+import { type Extras, partsOf, type Posture } from './rig';
+
+export type Character = {
+  readonly speaker: Speaker;
+  readonly bounds: Box;
+  readonly pace: number;
+  readonly postures: Readonly<Record<string, Posture>>;
+  /** With no pose given, the guide rests, and gestures while talking. */
+  readonly resting: Posture;
+  readonly talking: Posture;
+};
+
+type Variant = { readonly extras: Extras; readonly speaking: boolean; readonly swingDelayMs: number };
+
+const VARIANTS_KEPT = 6;
+
+const recent = new Map<Posture, { variant: Variant; layers: Layer[] }[]>();
+
+/** The guides take the same few postures at each line and on each screen, so the latest ones' layers are kept. */
+export function layersFor({ postures, pace }: Character, posture: Posture, variant: Variant): Layer[] {
+  const kept = cached(recent, posture, () => []);
+  const found = kept.find((entry) => isEqual(entry.variant, variant));
+  if (found) return found.layers;
+  const { extras, speaking, swingDelayMs } = variant;
+  const joints = jointNames(postures, posture.frame);
+  const layers = layersOf(partsOf(posture, extras, speaking), posture, joints, { pace, swingDelayMs });
+  if (kept.push({ variant, layers }) > VARIANTS_KEPT) kept.shift();
+  return layers;
+}

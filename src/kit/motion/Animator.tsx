@@ -1,0 +1,35 @@
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactElement, type RefObject, use } from 'react';
+import type { View } from 'react-native';
+import { createCSSAnimatedComponent } from 'react-native-reanimated';
+
+import { Showing } from '../screen/showing';
+import { animationStyle, stanceStyle, type Transition, transitionStyle } from './motionStyle';
+import type { Move, Stance } from './moves';
+import { useReduceMotion } from './reduceMotion';
+import { ViewLink } from './ViewLink';
+
+// Lighter to mount than `createAnimatedComponent`, which also looks for shared values and layout animations.
+const AnimatedLink = createCSSAnimatedComponent(ViewLink);
+
+type AnimatorProps = Transition & {
+  readonly view: RefObject<View | null>;
+  readonly to?: Stance;
+  readonly move?: Move;
+  readonly unit: number;
+};
+
+function CssAnimator(props: AnimatorProps): ReactElement {
+  const { view, to, move, unit } = props;
+  const calm = useReduceMotion();
+  const plays = move && (!move.loop || use(Showing));
+  const style = {
+    ...(to && stanceStyle(to, unit)),
+    ...(to && transitionStyle(props, calm)),
+    ...(plays && animationStyle(move, calm, unit)),
+  };
+  return <AnimatedLink view={view} style={style} />;
+}
+
+/** Hands a view's motion to Reanimated, which works through the whole style at each render, changed or not. */
+export const Animator = memo(CssAnimator, isEqual);
