@@ -28,13 +28,14 @@ function pictureMB({ views }: Phone): number {
 }
 
 export async function measure(phone: Phone, kind: Step['kind'], action: () => unknown): Promise<Step> {
+  const { layoutMs } = phone.views;
   const before = { views: phone.views.created, players: phone.media.playersBuilt, cpu: process.cpuUsage() };
   await action();
   await phone.wait(WATCH_MS);
   const { user, system } = process.cpuUsage(before.cpu);
   return {
     kind,
-    scriptMs: (user + system) / 1000,
+    scriptMs: (user + system) / 1000 - (phone.views.layoutMs - layoutMs),
     screen: phone.handles('screen-')[0]?.replace('screen-', '') ?? '',
     viewsShowing: phone.views.showing().length,
     pictureMB: pictureMB(phone),

@@ -6,6 +6,7 @@ import {
 import type { ComponentType, ReactElement } from 'react';
 
 import { COLORS } from '@/constants/colors';
+import { TIMING } from '@/constants/timing';
 import type { Routes } from '@/screens/routes';
 
 import { navigator, startingScreens } from './navigation';
@@ -20,7 +21,7 @@ const OPTIONS: NativeStackNavigationOptions = {
   headerShown: false,
   gestureEnabled: false,
   animation: 'fade',
-  animationDuration: 180,
+  animationDuration: TIMING.screenFade,
   autoHideHomeIndicator: true,
   // In landscape, Android's Home and Back buttons lie under a child's thumb. A swipe from the edge shows them.
   navigationBarHidden: true,

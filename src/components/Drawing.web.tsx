@@ -1,12 +1,12 @@
-import { type ReactElement, useId, useMemo } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactElement, useId, useMemo } from 'react';
 
 import { FITS, viewBoxOf } from '@/utils/art';
 
 import type { DrawingProps } from './Drawing';
 import { placeOrFill } from './placeOrFill';
 
-/** A browser parses SVG itself, far quicker than React builds it one element at a time. */
-export function Drawing({ art, box, fit = 'contain', testID }: DrawingProps): ReactElement {
+function InlineSvg({ art, box, fit = 'contain', testID }: DrawingProps): ReactElement {
   const id = useId();
   // Gradient and clip ids are shared by the whole page, hidden screens included.
   const markup = useMemo(
@@ -26,3 +26,6 @@ export function Drawing({ art, box, fit = 'contain', testID }: DrawingProps): Re
     />
   );
 }
+
+/** A browser parses SVG itself, far quicker than React builds it one element at a time. */
+export const Drawing = memo(InlineSvg, isEqual);

@@ -1,4 +1,4 @@
-import { type Box, distance, distanceToBox, type Point } from '@/utils/geometry';
+import { type Box, contains, distance, type Point } from '@/utils/geometry';
 
 /** The longest double click that desktop systems allow by default. Phones allow less. */
 export const DOUBLE_TAP_MS = 500;
@@ -20,5 +20,5 @@ export function isSecondTap(last: Press, next: Press, repeatable: boolean): bool
   if (next.control === last.control) return !repeatable;
   if (!last.place || !next.place) return false;
   const { at } = next.place;
-  return distanceToBox(at, last.place.box) === 0 || distance(at, last.place.at) <= STRAY;
+  return contains(last.place.box, at) || distance(at, last.place.at) <= STRAY;
 }

@@ -1,5 +1,6 @@
 /** Durations in milliseconds. */
 export const TIMING = {
+  screenFade: 180,
   ease: 260,
   flight: 380,
   celebration: 2800,

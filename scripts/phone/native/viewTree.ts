@@ -30,6 +30,8 @@ function points(length: Length, whole: number): number | undefined {
 export class ViewTree {
   created = 0;
   commits = 0;
+  /** Time spent placing views, which on a phone is not the script's work. */
+  layoutMs = 0;
   /** The address of every picture that has been shown. */
   readonly pictures = new Set<string>();
   sendEvent: (fiber: unknown, type: string, event: object) => void = () => undefined;
@@ -57,8 +59,10 @@ export class ViewTree {
   boxOf(tag: number): Box {
     const whole = { x: 0, y: 0, ...this.screen };
     if (!this.boxes) {
+      const began = performance.now();
       this.boxes = new Map();
       for (const root of this.roots) this.place(root, whole);
+      this.layoutMs += performance.now() - began;
     }
     return this.boxes.get(tag) ?? whole;
   }

@@ -1,4 +1,4 @@
-import { type Box, createDeck, distanceToBox, pick, type Point, type Random } from '@/kit/pure';
+import { type Box, contains, createDeck, distanceToBox, pick, type Point, type Random } from '@/kit/pure';
 
 import { goTogether, PALETTES, PATTERNS } from './colours';
 import { type Category, type Item, ITEMS } from './items';
@@ -58,7 +58,7 @@ export function createTouchTracker<Thing extends { readonly box: Box }>(
   return (at, now) => {
     const stays = last && distanceToBox(at, last.thing.box) <= LEAVING_MARGIN ? last : undefined;
     if (stays && now - stays.at < RUBBING_MS) return undefined;
-    const thing = things.find(({ box }) => distanceToBox(at, box) === 0);
+    const thing = things.find(({ box }) => contains(box, at));
     last = thing && { thing, at: now };
     return thing;
   };

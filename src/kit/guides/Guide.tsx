@@ -12,11 +12,13 @@ import { Jointed } from './Jointed';
 import type { Facing } from './poses';
 import { type Extras, flatten, type Posture } from './rig';
 import { Watching } from './useGaze';
-import { useSpeech } from './useSpeech';
+import { useSpeaking } from './useSpeaking';
 
 const FADE_MS = 260;
 /** A guide who is moving changes posture almost at a cut, or two heads would show as he runs off. */
 const CUT_MS = 100;
+/** Just over the gap between a menu's names, so that a guide's hand does not drop and rise again for each. */
+const PAUSE_MS = 600;
 
 export type GuideProps = {
   /** The resting box. The guide is made as large as fits, centred. */
@@ -30,13 +32,19 @@ type Look = { readonly posture: Posture; readonly facing: Facing; readonly extra
 
 type Props = GuideProps & Extras & { readonly character: Character; readonly posture?: Posture };
 
+type FlatProps = { readonly character: Character; readonly look: Look; readonly still: boolean };
+
+function Flat({ character, look, still }: FlatProps): ReactElement {
+  const speaking = useSpeaking(character.speaker) && !still;
+  return <Part art={flatten(look.posture, look.extras, speaking)} />;
+}
+
 function GuideView(props: Props): ReactElement {
   const { box, facing = 'right', still = false, character, scarf, outfit, carrying, hat } = props;
   const view = useRef<View>(null);
   const flat = useReduceMotion() || still;
-  const speech = useSpeech(character.speaker);
-  const speaking = speech === 'speaking' && !still;
-  const posture = props.posture ?? (speech === 'quiet' ? character.resting : character.talking);
+  const talking = useSpeaking(character.speaker, PAUSE_MS);
+  const posture = props.posture ?? (talking ? character.talking : character.resting);
   const watcher = useMemo(() => ({ view, facing }), [facing]);
   const extras = useMemo(() => ({ scarf, outfit, carrying, hat }), [scarf, outfit, carrying, hat]);
   const look = useMemo(() => ({ posture, facing, extras }), [posture, facing, extras]);
@@ -58,14 +66,9 @@ function GuideView(props: Props): ReactElement {
           {(shown) => (
             <Puppet box={atOrigin(box)} bounds={character.bounds} mirrored={shown.facing === 'left'}>
               {flat ? (
-                <Part art={flatten(shown.posture, shown.extras, speaking)} />
+                <Flat character={character} look={shown} still={still} />
               ) : (
-                <Jointed
-                  character={character}
-                  posture={shown.posture}
-                  extras={shown.extras}
-                  speaking={speaking}
-                />
+                <Jointed character={character} posture={shown.posture} extras={shown.extras} />
               )}
             </Puppet>
           )}

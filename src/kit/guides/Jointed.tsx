@@ -1,14 +1,16 @@
 import isEqual from 'fast-deep-equal';
-import { type ReactElement, type ReactNode, use, useState } from 'react';
+import { memo, type ReactElement, type ReactNode, use, useState } from 'react';
 
 import { Drawing } from '@/components/Drawing';
 
 import { Moving, type MovingProps } from '../motion/Moving';
 import { boxInPoints, PuppetSpace, toPoints } from '../motion/puppet';
+import type { Speaker } from '../voice/line';
 import { type Character, layersFor } from './character';
-import { isJoint, type Layer } from './layers';
+import { isJoint, type JointLayer, type Layer } from './layers';
 import type { Extras, Posture } from './rig';
 import { useGaze } from './useGaze';
+import { useSpeaking } from './useSpeaking';
 
 const POSE_MS = 340;
 const GAZE_MS = 180;
@@ -24,15 +26,25 @@ function Gazing({ to, pivot, unit, children }: MovingProps): ReactElement {
   );
 }
 
+/** It follows the voice by itself, in one drawing's view: on a phone a new view would be empty for a moment. */
+function Mouth({ who, layer }: { readonly who: Speaker; readonly layer: JointLayer }): ReactElement {
+  const space = use(PuppetSpace);
+  const speaking = useSpeaking(who);
+  const art = speaking ? layer.speaking : layer.layers[0];
+  return (
+    <Moving pivot={toPoints(layer.pivot, space)} move={speaking ? layer.move : undefined}>
+      {art && !isJoint(art) && <Drawing art={art} box={boxInPoints(art.box, space)} />}
+    </Moving>
+  );
+}
+
 type JointedProps = {
   readonly character: Character;
   readonly posture: Posture;
   readonly extras: Extras;
-  readonly speaking: boolean;
 };
 
-/** A guide's limbs. They ease between postures of one frame, and breathe, blink, speak and swing with no render. */
-export function Jointed({ character, posture, extras, speaking }: JointedProps): ReactNode {
+function Limbs({ character, posture, extras }: JointedProps): ReactNode {
   const { talking, resting } = character;
   const space = use(PuppetSpace);
   const [firstPosture, setFirstPosture] = useState<Posture | null>(posture);
@@ -45,6 +57,7 @@ export function Jointed({ character, posture, extras, speaking }: JointedProps):
       if (!isJoint(layer))
         return <Drawing key={drawings++} art={layer} box={boxInPoints(layer.box, space)} />;
       const { name, to, move } = layer;
+      if (layer.speaking) return <Mouth key={name} who={character.speaker} layer={layer} />;
       const Limb = name === 'gaze' ? Gazing : Moving;
       const ready = !isEqual(talking.stances[name], resting.stances[name]);
       return (
@@ -62,5 +75,8 @@ export function Jointed({ character, posture, extras, speaking }: JointedProps):
       );
     });
   }
-  return draw(layersFor(character, posture, { extras, speaking, swingDelayMs }));
+  return draw(layersFor(character, posture, { extras, swingDelayMs }));
 }
+
+/** A guide's limbs. They ease between postures of one frame, and breathe, blink, speak and swing with no render. */
+export const Jointed = memo(Limbs);

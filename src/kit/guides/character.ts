@@ -17,9 +17,9 @@ export type Character = {
   readonly talking: Posture;
 };
 
-type Variant = { readonly extras: Extras; readonly speaking: boolean; readonly swingDelayMs: number };
+type Variant = { readonly extras: Extras; readonly swingDelayMs: number };
 
-const VARIANTS_KEPT = 6;
+const VARIANTS_KEPT = 4;
 
 const recent = new Map<Posture, { variant: Variant; layers: Layer[] }[]>();
 
@@ -28,9 +28,9 @@ export function layersFor({ postures, pace }: Character, posture: Posture, varia
   const kept = cached(recent, posture, () => []);
   const found = kept.find((entry) => isEqual(entry.variant, variant));
   if (found) return found.layers;
-  const { extras, speaking, swingDelayMs } = variant;
+  const { extras, swingDelayMs } = variant;
   const joints = jointNames(postures, posture.frame);
-  const layers = layersOf(partsOf(posture, extras, speaking), posture, joints, { pace, swingDelayMs });
+  const layers = layersOf(partsOf(posture, extras), posture, joints, { pace, swingDelayMs });
   if (kept.push({ variant, layers }) > VARIANTS_KEPT) kept.shift();
   return layers;
 }

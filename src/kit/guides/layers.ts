@@ -12,6 +12,7 @@ export type JointLayer = {
   readonly to?: Stance;
   readonly move?: Move;
   readonly layers: readonly Layer[];
+  readonly speaking?: Art;
 };
 
 /** Pivots and drawings lie where they would if no bone were moved. */
@@ -24,11 +25,11 @@ export type Timing = {
   readonly swingDelayMs: number;
 };
 
-/** Bones of these names move by themselves. */
+/** Bones of these names move by themselves: the mouth only while it speaks. */
 const OWN_MOVES: Readonly<Record<string, Move>> = {
   breath: { frames: [{}, { scaleY: 1.018, scaleX: 1.006 }, {}], ms: 3600, loop: true },
   blink: { frames: [{}, { at: 0.94 }, { at: 0.965, scaleY: 0.1 }, {}], ms: 4300, loop: true },
-  speech: { frames: [{}, { scaleY: 0.3 }, { scaleY: 0.85 }, { scaleY: 0.4 }, {}], ms: 760, loop: true },
+  mouth: { frames: [{}, { scaleY: 0.3 }, { scaleY: 0.85 }, { scaleY: 0.4 }, {}], ms: 760, loop: true },
 };
 
 export function isJoint(layer: Layer): layer is JointLayer {
@@ -92,6 +93,7 @@ export function layersOf(
         pivot: part.at,
         ...motionOf(part.name, posture, timing),
         layers: layersOf(part.parts, posture, joints, timing, part.at),
+        speaking: part.speaking && shifted(part.speaking, part.at),
       });
     } else if (last && !isJoint(last)) {
       layers.splice(-1, 1, { box: boxHolding(last.box, part.box), markup: last.markup + part.markup });

@@ -1,11 +1,17 @@
 import { art, type Art, group } from '@/utils/art';
 import { type Box, inset, type Point, type Size } from '@/utils/geometry';
 
-import type { Frame, Stance } from '../motion/moves';
+import type { Stance } from '../motion/moves';
 import type { Outfit } from './poses';
 
 /** Its parts are drawn about their own origin, which sits `at` a point of the parent and is what they turn on. */
-export type Bone = { readonly name: string; readonly at: Point; readonly parts: readonly RigPart[] };
+export type Bone = {
+  readonly name: string;
+  readonly at: Point;
+  readonly parts: readonly RigPart[];
+  /** A mouth shows this in place of its parts while the guide speaks. */
+  readonly speaking?: Art;
+};
 
 export type RigPart = Art | Bone;
 
@@ -13,7 +19,7 @@ export type Stances = Readonly<Record<string, Stance>>;
 
 export type Face = {
   readonly eyes: 'open' | 'wide' | 'happy' | 'shut';
-  readonly mouth: 'smile' | 'open' | 'round' | 'yawn' | 'speaking';
+  readonly mouth: 'smile' | 'open' | 'round' | 'yawn';
 };
 
 /** What a screen may add to a guide. */
@@ -56,14 +62,15 @@ export function restingBounds({ width, height }: Size): Box {
 }
 
 /** The stance as the bone's parent sees it. */
-export function placed({ at }: Bone, stance: Frame = {}): Frame {
+function placed({ at }: Bone, stance: Stance = {}): Stance {
   return { ...stance, x: at.x + (stance.x ?? 0), y: at.y + (stance.y ?? 0) };
 }
 
-function markupOf(part: RigPart, stances: Stances): string {
+function markupOf(part: RigPart, stances: Stances, speaking: boolean): string {
   if (!isBone(part)) return part.markup;
   const { x, y, rotate = 0, scale = 1, scaleX = 1, scaleY = 1 } = placed(part, stances[part.name]);
-  const inside = part.parts.map((inner) => markupOf(inner, stances)).join('');
+  const parts = speaking && part.speaking ? [part.speaking] : part.parts;
+  const inside = parts.map((inner) => markupOf(inner, stances, speaking)).join('');
   const steps = [
     x || y ? `translate(${x} ${y})` : '',
     rotate ? `rotate(${rotate})` : '',
@@ -72,8 +79,8 @@ function markupOf(part: RigPart, stances: Stances): string {
   return steps.length > 0 ? group(steps.join(' '), inside) : inside;
 }
 
-export function partsOf(posture: Posture, extras: Extras, speaking: boolean): readonly RigPart[] {
-  return posture.rig(speaking ? { ...posture.face, mouth: 'speaking' } : posture.face, extras);
+export function partsOf(posture: Posture, extras: Extras): readonly RigPart[] {
+  return posture.rig(posture.face, extras);
 }
 
 /** How far a hat or a carried thing may reach outside a posture's bounds. */
@@ -81,7 +88,10 @@ const EXTRAS_REACH = 90;
 
 /** The posture as one still drawing. */
 export function flatten(posture: Posture, extras: Extras = {}, speaking: boolean = false): Art {
-  const parts = partsOf(posture, extras, speaking);
-  const { box, markup } = art(posture.bounds, ...parts.map((part) => markupOf(part, posture.stances)));
+  const parts = partsOf(posture, extras);
+  const { box, markup } = art(
+    posture.bounds,
+    ...parts.map((part) => markupOf(part, posture.stances, speaking)),
+  );
   return { box: extras.hat || extras.carrying ? inset(box, -EXTRAS_REACH) : box, markup };
 }

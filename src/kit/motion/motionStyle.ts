@@ -63,8 +63,7 @@ export function transitionStyle(
   };
 }
 
-export function animationStyle(move: Move, calm: boolean, unit: number): object | null {
-  const animationName = keyframesOf(move, calm, unit);
+export function animationStyle(move: Move, animationName: object | null): object | null {
   return (
     animationName && {
       animationName,

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { type Box, placeAt } from '@/utils/geometry';
 
@@ -12,6 +12,8 @@ import { useTouchTarget } from './useTouchTarget';
 export type TappableProps = TargetRules & {
   /** The touch area, in its parent's points. */
   readonly box: Box;
+  /** For stacking it among its siblings. */
+  readonly style?: Pick<ViewStyle, 'zIndex'>;
   readonly label: Label;
   readonly testID?: string;
   readonly selected?: boolean;
@@ -32,6 +34,7 @@ export type TappableProps = TargetRules & {
 export function Tappable(props: TappableProps): ReactElement {
   const {
     box,
+    style,
     label,
     testID,
     selected,
@@ -71,7 +74,7 @@ export function Tappable(props: TappableProps): ReactElement {
   const button = useButtonRole(label, press, selected);
 
   return (
-    <View ref={view} testID={testID} collapsable={false} style={placeAt(box)} {...button}>
+    <View ref={view} testID={testID} collapsable={false} style={[placeAt(box), style]} {...button}>
       {typeof children === 'function' ? (
         children(pressed)
       ) : (

@@ -1,4 +1,4 @@
-import { type Box, distance, distanceToBox, type Point } from '@/utils/geometry';
+import { type Box, contains, distance, type Point } from '@/utils/geometry';
 
 /** A touch this soon after the last one, and this near it, belongs to the same burst of taps. */
 export const ECHO_GAP_MS = 400;
@@ -38,7 +38,7 @@ export function createEchoGuard(now: () => number): EchoGuard {
   }
 
   function continuesBurst(change: Change, at: Point): boolean {
-    const onLastAnswer = change === 'round' && lastBox !== null && distanceToBox(at, lastBox) === 0;
+    const onLastAnswer = change === 'round' && lastBox !== null && contains(lastBox, at);
     return now() - last.time < BURSTS[change].gapMs && (onLastAnswer || distance(last.at, at) <= ECHO_RADIUS);
   }
 

@@ -1,5 +1,5 @@
 import { SIDE_EDGE } from '@/constants/sizes';
-import { distance, distanceToBox, type Point, pointsAlong } from '@/utils/geometry';
+import { contains, distance, type Point, pointsAlong } from '@/utils/geometry';
 
 import { createEchoGuard } from './echoGuard';
 import {
@@ -66,7 +66,7 @@ type Contact = {
 
 function isWithinTap({ start, at }: Finger, { target, box }: MeasuredTarget): boolean {
   if (target.ignoresSwipes) return distance(start, at) <= SLIDE_BEFORE_SWIPE;
-  return distance(start, at) <= TAP_SLIDE || distanceToBox(at, box) === 0;
+  return distance(start, at) <= TAP_SLIDE || contains(box, at);
 }
 
 /** Gives each finger to the nearest target, on its own, so that a resting palm never blocks a tap. */
@@ -95,7 +95,7 @@ export function createTouchRouter(
 
   function isHolding({ finger: { start, downAt }, grip, stroking }: Contact): boolean {
     if (stroking || now() - downAt <= HOLDING_AFTER_MS) return false;
-    return isAtEdge(start) || !grip || distanceToBox(start, grip.box) > 0;
+    return isAtEdge(start) || !grip || !contains(grip.box, start);
   }
 
   function endingOf({ finger, grip, holding, resting }: Contact): Ending {

@@ -24,9 +24,10 @@ export function declareLines<Key extends string>(
   group: string,
   drafts: Record<Key, Draft>,
 ): Record<Key, Line> {
-  const lines = Object.entries<Draft>(drafts).map(([key, draft]) => [
-    key,
-    { ...draft, id: `${group}-${key}` },
-  ]);
-  return Object.fromEntries(lines) as Record<Key, Line>;
+  const lines = {} as Record<Key, Line>;
+  for (const key in drafts) {
+    const { speaker, words } = drafts[key];
+    lines[key] = { speaker, words, id: `${group}-${key}` };
+  }
+  return lines;
 }

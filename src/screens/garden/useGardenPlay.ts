@@ -2,6 +2,7 @@ import { createContext, use, useEffect, useLayoutEffect, useRef, useState } from
 import useLatestCallback from 'use-latest-callback';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
+import { TIMING } from '@/constants/timing';
 import type { Today } from '@/kit/calendar/calendar';
 import { useReduceMotion } from '@/kit/motion/reduceMotion';
 import { useShowing } from '@/kit/screen/showing';
@@ -75,7 +76,9 @@ export function useGardenPlay(layout: GardenLayout, today: Today): GardenPlay {
   }, [layout, update]);
   const showing = useShowing();
   useEffect(() => {
-    update(showing ? advance : atRest);
-  }, [showing, update]);
+    if (showing) update(advance);
+    // Once it is out of sight, and the next screen has been drawn.
+    else timer.after(TIMING.screenFade, () => update(atRest));
+  }, [showing, timer, update]);
   return play;
 }

@@ -7,8 +7,8 @@ import {
   boxAround,
   clamp,
   COLORS,
+  contains,
   distance,
-  distanceToBox,
   type Finger,
   Following,
   placeAt,
@@ -76,7 +76,7 @@ export function Sheet({ id, page, box, paint, onFill }: SheetProps): ReactElemen
         if (distance(finger.start, finger.at) < SCRIBBLE_AFTER) return;
         fillAt(finger, finger.start);
       }
-      if (distanceToBox(finger.at, box) === 0) fillAt(finger, finger.at);
+      if (contains(box, finger.at)) fillAt(finger, finger.at);
     },
     onEnd(finger, ending) {
       setDabbing((shown) => (shown === finger.id ? undefined : shown));

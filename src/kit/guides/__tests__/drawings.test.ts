@@ -21,13 +21,13 @@ const HAT = art([0, 0, 10, 10], slab(0, 0, 10, 10, 0, '#abcdef'));
 const SEEN_BOBI = BOBI_POSES.filter((pose) => pose !== 'hide');
 
 describe.each(POSTURES)('%s', (_, posture) => {
-  const parts = everyPiece(partsOf(posture, {}, false));
+  const parts = everyPiece(partsOf(posture, {}));
 
   test('is cut off nowhere, whole or in parts', async () => {
     const dressed = [{}, { hat: HAT, carrying: THING }, ...OUTFITS.map((outfit) => ({ outfit }))];
     const drawings = dressed.flatMap((extras) => [
       flatten(posture, extras),
-      ...everyPiece(partsOf(posture, extras, false)).filter((part) => !isBone(part)),
+      ...everyPiece(partsOf(posture, extras)).filter((part) => !isBone(part)),
     ]);
     expect(await cutOff(drawings)).toEqual([]);
   });
@@ -45,11 +45,12 @@ describe.each(POSTURES)('%s', (_, posture) => {
     expect(2 * (posture.swing?.ms ?? Infinity)).toBeGreaterThanOrEqual(1000 / 3);
   });
 
-  test('has a moving mouth only while speaking', () => {
+  test('has one mouth, which is open while speaking', () => {
     if (posture === BOBI_POSTURES.hide) return;
-    const speech = expect.objectContaining({ name: 'speech' });
-    expect(parts).not.toContainEqual(speech);
-    expect(everyPiece(partsOf(posture, {}, true))).toContainEqual(speech);
+    expect(parts.filter(({ speaking }) => speaking).map(({ name }) => name)).toEqual(['mouth']);
+    expect(flatten(posture, {}, true)).toEqual(
+      flatten({ ...posture, face: { ...posture.face, mouth: 'open' } }),
+    );
   });
 });
 
@@ -61,7 +62,7 @@ test('no two poses look the same', () => {
 test("Ela's elbows stay put between poses that ease into one another", () => {
   const elbowsByFrame = new Map();
   for (const posture of Object.values(ELA_POSTURES)) {
-    const elbows = everyPiece(partsOf(posture, {}, false))
+    const elbows = everyPiece(partsOf(posture, {}))
       .filter(({ name }) => name?.endsWith('Forearm'))
       .map(({ at }) => at);
     expect(elbows).toEqual(elbowsByFrame.get(posture.frame) ?? elbows);
@@ -71,7 +72,7 @@ test("Ela's elbows stay put between poses that ease into one another", () => {
 
 test('sleepers do not blink', () => {
   for (const posture of [ELA_POSTURES.sleep, BOBI_POSTURES.sleep])
-    expect(everyPiece(partsOf(posture, {}, false)).map(({ name }) => name)).not.toContain('blink');
+    expect(everyPiece(partsOf(posture, {})).map(({ name }) => name)).not.toContain('blink');
 });
 
 test.each(SEEN_BOBI)('Bobi keeps his scarf, his hat and what he carries in %s', (pose) => {

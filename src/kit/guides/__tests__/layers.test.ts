@@ -13,7 +13,7 @@ const CASES = [ELA_POSTURES, BOBI_POSTURES].flatMap((postures) =>
     return {
       pose,
       posture,
-      layers: layersOf(partsOf(posture, {}, false), posture, joints, { pace: 1, swingDelayMs: 0 }),
+      layers: layersOf(partsOf(posture, {}), posture, joints, { pace: 1, swingDelayMs: 0 }),
     };
   }),
 );

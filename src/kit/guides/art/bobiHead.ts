@@ -27,8 +27,7 @@ const JAW = art(
 /** What shows under his upper lip, which is at this point. */
 function mouth(x: number, y: number, face: Face, { carrying }: Extras): RigPart[] {
   if (carrying) return [fitted(carrying, { x, y: y + 29 }, CARRIED_SIZE)];
-  if (face.mouth === 'smile') return [];
-  return [bone(face.mouth === 'speaking' ? 'speech' : 'mouth', x, y, JAW)];
+  return [{ ...bone('mouth', x, y, ...(face.mouth === 'smile' ? [] : [JAW])), speaking: JAW }];
 }
 
 const EAR = 'M-3-7c-27 0-45 33-45 61c1 26 30 24 35 0c3-18 14-34 18-50q2-11-8-11z';

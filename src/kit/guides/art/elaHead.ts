@@ -50,10 +50,11 @@ const OPEN_MOUTH =
 const MOUTHS: Record<Face['mouth'], string> = {
   smile: stroke('M-12 2q12 13 24 0', MOUTH, 4),
   open: OPEN_MOUTH,
-  speaking: OPEN_MOUTH,
   round: oval(0, 8, 6.5, 8, MOUTH),
   yawn: oval(-2, 8, 12, 14, MOUTH) + oval(-2, 16, 7.5, 5, TONGUE),
 };
+
+const MOUTH_BOUNDS = [-20, -8, 40, 34] as const;
 
 /** For an eye at the origin, on its right. */
 const LASHES: Record<Face['eyes'], string> = {
@@ -95,12 +96,10 @@ export function elaHead(view: View, x: number, y: number, face: Face, { outfit, 
     0,
     art([-60, -44, 136, 28], cheeksAndNose),
     { ...eyes(face.eyes, -48, [-eyeReach, eyeReach], lashes), at: { x: middle, y: -48 } },
-    bone(
-      face.mouth === 'speaking' ? 'speech' : 'mouth',
-      middle,
-      -24,
-      art([-20, -8, 40, 34], MOUTHS[face.mouth]),
-    ),
+    {
+      ...bone('mouth', middle, -24, art(MOUTH_BOUNDS, MOUTHS[face.mouth])),
+      speaking: art(MOUTH_BOUNDS, OPEN_MOUTH),
+    },
   );
   const drawn = art([-98, -170, 196, 180], skull, outfit === 'winter' ? earmuffs : '');
   return bone('head', x, y, drawn, ...worn(hat, -2, -124, BOW_SIZE, -6), features);

@@ -8,6 +8,7 @@ import { Moving } from '../Moving';
 const mockStyles = [];
 jest.mock('react-native-reanimated', () => ({
   createCSSAnimatedComponent: () => (props) => void mockStyles.push(props.style),
+  css: { keyframes: (keyframes) => keyframes },
 }));
 
 const mounted = jest.fn();

@@ -15,7 +15,7 @@ import {
   star,
   stroke,
 } from '@/utils/art';
-import { distanceToBox, inset, type Point } from '@/utils/geometry';
+import { contains, inset, type Point } from '@/utils/geometry';
 
 import { FIXTURES, footOf, type GardenLayout, PLACES, TOYS } from '../layout';
 import { PAINT } from './paints';
@@ -49,7 +49,7 @@ export function drawSky(layout: GardenLayout, daylight: Daylight): Art {
   );
   const bright = (index: number): string => {
     const { x, y } = inSky({ x: (0.07 + index * 0.382) % 1, y: 0.07 + ((index * 0.29) % 0.5) });
-    if (distanceToBox({ x, y }, layout.sun) === 0) return '';
+    if (contains(layout.sun, { x, y })) return '';
     return star(x, y, (2.4 + (index % 3)) * unit, PAINT.moon);
   };
   // Pale and low, so that no child takes them for the cloud that answers.
@@ -142,12 +142,12 @@ function lawn({ layout, season, daylight, land }: Setting): string {
 /** What the season strews on the grass, wherever nothing stands. It is small, so that it is not taken for a toy. */
 function strewn({ layout, season, daylight, land }: Setting): string {
   const { screen, unit, horizon } = layout;
-  const taken = FIXTURES.map((name) => inset(layout[name], 4 * unit));
+  const taken = FIXTURES.map((name) => inset(layout[name], -2 * unit));
   const top = horizon + 14 * unit;
   const depth = screen.height - top - 6 * unit;
   const spots = places(Math.round((screen.width * depth) / (1500 * unit * unit)), scattered)
     .map(({ x, y }) => ({ x: screen.width * x, y: top + depth * y }))
-    .filter((spot) => taken.every((box) => distanceToBox(spot, box) > 6 * unit))
+    .filter((spot) => !taken.some((box) => contains(box, spot)))
     .map(({ x, y }) => ({ x: Math.round(x / unit), y: Math.round(y / unit) }));
   const share = (part: number): Point[] => spots.filter((_, index) => index % 4 === part);
   const lit = (colour: string): string => inLight(colour, season, daylight);

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Effect } from '@/kit/sound/library';
 import { useDirector } from '@/kit/sound/useDirector';
 import { Tappable } from '@/kit/touch/Tappable';
-import { atOrigin, placeAt } from '@/utils/geometry';
+import { atOrigin } from '@/utils/geometry';
 
 import { useGo } from '../../routes';
 import { footOf, type Place } from '../layout';
@@ -29,21 +29,20 @@ export function Hotspot({ place }: { readonly place: Place }): ReactElement {
   const box = useGarden().layout[place];
   const { Look, sound, opens } = KINDS[place];
   return (
-    <View style={[placeAt(box), standingAt(footOf(box).y)]}>
-      <Tappable
-        box={atOrigin(box)}
-        label={t(place)}
-        testID={`hotspot-${place}`}
-        onDown={() => effect(sound)}
-        onTap={() => go.open(opens)}
-      >
-        {(pressed) => (
-          <View style={[StyleSheet.absoluteFill, pressed && styles.swollen]}>
-            <Look box={atOrigin(box)} touched={pressed} />
-          </View>
-        )}
-      </Tappable>
-    </View>
+    <Tappable
+      box={box}
+      style={standingAt(footOf(box).y)}
+      label={t(place)}
+      testID={`hotspot-${place}`}
+      onDown={() => effect(sound)}
+      onTap={() => go.open(opens)}
+    >
+      {(pressed) => (
+        <View style={[StyleSheet.absoluteFill, pressed && styles.swollen]}>
+          <Look box={atOrigin(box)} touched={pressed} />
+        </View>
+      )}
+    </Tappable>
   );
 }
 

@@ -32,6 +32,7 @@ type PropProps = {
   readonly label: Label;
   readonly testID: string;
   readonly mirrored?: boolean;
+  readonly layer?: ViewStyle;
 };
 
 /** The picture and its touch area. Its motions are mirrored with it, so that a nudge goes the way it faces. */
@@ -41,13 +42,14 @@ function Touchable({
   label,
   testID,
   mirrored,
+  layer,
   box,
 }: PropProps & { readonly box: Box }): ReactElement {
   const { layout, act } = useGarden();
   const move = useStirring(name);
   const touch = (): void => act({ kind: 'touch', on: name });
   return (
-    <Tappable box={box} label={label} testID={testID} onDown={touch} onEnter={touch}>
+    <Tappable box={box} style={layer} label={label} testID={testID} onDown={touch} onEnter={touch}>
       {(pressed) => (
         <View
           style={[
@@ -64,13 +66,9 @@ function Touchable({
   );
 }
 
-function Fixed({ layer, ...prop }: PropProps & { readonly layer?: ViewStyle }): ReactElement {
+function Fixed(prop: PropProps): ReactElement {
   const box = useGarden().layout[prop.name];
-  return (
-    <View style={[placeAt(box), layer ?? standingAt(footOf(box).y)]}>
-      <Touchable {...prop} box={atOrigin(box)} />
-    </View>
-  );
+  return <Touchable layer={standingAt(footOf(box).y)} {...prop} box={box} />;
 }
 
 function useAwake(name: Prop): boolean {
