@@ -3,6 +3,7 @@ import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useState } from 'react';
 
+import { StageProvider } from '@/kit/screen/stage';
 import { createAudioOutput } from '@/kit/sound/audioOutput';
 import { director } from '@/kit/sound/sound';
 import { TouchSurface } from '@/kit/touch/TouchSurface';
@@ -30,7 +31,9 @@ function Screens(): ReactElement {
   return (
     <TouchSurface>
       <StatusBar hidden />
-      <Navigator onReady={onFirstScreen} />
+      <StageProvider>
+        <Navigator onReady={onFirstScreen} />
+      </StageProvider>
       <DuskFade />
     </TouchSurface>
   );

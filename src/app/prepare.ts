@@ -1,3 +1,4 @@
+import { Glyph } from '@/components/Glyph';
 import { followReduceMotion } from '@/kit/motion/reduceMotion';
 import { progress } from '@/kit/stores/progress';
 import { settings } from '@/kit/stores/settings';
@@ -7,6 +8,8 @@ import { loadUsage } from '@/services/screen-time/screenTime';
 
 /** Reads everything that the first screen depends on. Never rejects. */
 export async function prepare(): Promise<void> {
+  // Begun now and never waited for, so that the buttons seldom show without their icons.
+  Glyph.loadFont().catch(() => undefined);
   await Promise.all([
     settings.load(),
     progress.load(),

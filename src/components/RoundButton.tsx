@@ -5,6 +5,7 @@ import { COLORS } from '@/constants/colors';
 import { atOrigin, boxAround, centreOf, placeAt, type Size } from '@/utils/geometry';
 
 import { Glyph, type IconName } from './Glyph';
+import { lipShadow } from './lipShadow';
 
 type RoundButtonProps = {
   /** The touch area, in whose middle the button is drawn. */
@@ -25,7 +26,7 @@ export function RoundButton({ size, icon, pressed = false, quiet = false }: Roun
       style={[
         placeAt(boxAround({ x: centre.x, y: centre.y + (pressed ? lip / 2 : -lip / 2) }, diameter)),
         styles.face,
-        { borderRadius: diameter / 2, boxShadow: `0 ${pressed ? 0 : lip}px 0 rgba(74, 52, 28, 0.16)` },
+        { borderRadius: diameter / 2, boxShadow: lipShadow(pressed ? 0 : lip, 'rgba(74, 52, 28, 0.16)') },
         quiet && !pressed && styles.pale,
       ]}
     >

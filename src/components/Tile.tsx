@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { COLORS, FAMILIES, type Family } from '@/constants/colors';
 import { atOrigin, type Box, inset, placeAt, type Size } from '@/utils/geometry';
 
+import { lipShadow } from './lipShadow';
 import { Picture, type PictureSource } from './Picture';
 
 type TileProps = {
@@ -31,7 +32,7 @@ export function Tile({ size, family, picture, pressed, outlined, children }: Til
         borderWidth: side * 0.055,
         borderColor: outlined ? deep : COLORS.card,
         backgroundColor: tint,
-        boxShadow: `0 ${pressed ? 0 : lip}px 0 ${COLORS.lip}`,
+        boxShadow: lipShadow(pressed ? 0 : lip, COLORS.lip),
       }}
     >
       {picture !== undefined && <Picture source={picture} box={inset(well, side * 0.07)} />}

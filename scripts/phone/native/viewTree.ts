@@ -18,8 +18,13 @@ export type NativeView = {
   readonly fiber: unknown;
 };
 
-function withDescendants(views: readonly NativeView[]): NativeView[] {
-  return views.flatMap((view) => [view, ...withDescendants(view.children)]);
+/** Into one list, since the app would be timed while this code's garbage is collected. */
+function withDescendants(views: readonly NativeView[], found: NativeView[] = []): NativeView[] {
+  for (const view of views) {
+    found.push(view);
+    withDescendants(view.children, found);
+  }
+  return found;
 }
 
 function points(length: Length, whole: number): number | undefined {

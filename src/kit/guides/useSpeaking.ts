@@ -1,31 +1,32 @@
-import { startTransition, use, useEffect, useRef, useState } from 'react';
+import { use, useEffect, useRef, useState } from 'react';
 
 import { SpeakerNow } from '../screen/useAnnouncement';
-import { useLater } from '../screen/useLater';
 import { useSounding } from '../sound/director';
 import type { Speaker } from '../voice/line';
 
-/**
- * Whether this guide is speaking, or was within the last `lingerMs`. It follows a moment late, so that no mouth holds
- * up a touch's answer.
- */
-export function useSpeaking(who: Speaker, lingerMs: number = 0): boolean {
+/** Whether this guide is speaking. It stays so through a silence of up to `pauseMs`. */
+export function useSpeaking(who: Speaker, pauseMs: number = 0): boolean {
   const speakerNow = use(SpeakerNow);
-  const later = useLater();
-  const [shown, setShown] = useState(() => speakerNow() === who);
-  const wasSpeaking = useRef(shown);
+  const [speaking, setSpeaking] = useState(() => speakerNow() === who);
+  const shown = useRef(speaking);
   useEffect(() => {
+    let pause: ReturnType<typeof setTimeout> | undefined;
+    const show = (now: boolean): void => {
+      if (now !== shown.current) setSpeaking(now);
+      shown.current = now;
+    };
     const follow = (): void => {
-      const speaking = speakerNow() === who;
-      if (speaking === wasSpeaking.current) return;
-      wasSpeaking.current = speaking;
-      const show = (): void => startTransition(() => setShown(speaking));
-      later.cancel();
-      if (speaking || lingerMs === 0) show();
-      else later.after(lingerMs, show);
+      const speaker = speakerNow();
+      clearTimeout(pause);
+      if (speaker === null && shown.current && pauseMs > 0) pause = setTimeout(() => show(false), pauseMs);
+      else show(speaker === who);
     };
     follow();
-    return useSounding.subscribe(follow);
-  }, [later, lingerMs, speakerNow, who]);
-  return shown;
+    const stop = useSounding.subscribe(follow);
+    return () => {
+      stop();
+      clearTimeout(pause);
+    };
+  }, [pauseMs, speakerNow, who]);
+  return speaking;
 }

@@ -53,8 +53,9 @@ export function createSavedStore<State extends object>(options: SavedStoreOption
   const watchers = new Set<Listener<State>>();
 
   function decode(text: string | null): State {
+    if (text === null) return defaults;
     try {
-      const { version, state } = v.parse(Envelope, JSON.parse(text ?? 'null'));
+      const { version, state } = v.parse(Envelope, JSON.parse(text));
       const current = migrations.slice(version - 1).reduce((older, migrate) => migrate(older), state);
       return v.parse(schema, current);
     } catch {

@@ -95,6 +95,6 @@ function addPlay(days: Days, limit: Limit, wall: number, ms: number): Days {
 export function withPlay(days: Days, limit: Limit, from: Moment, to: Moment): Days {
   const played = Math.round(to.steady) - Math.round(from.steady);
   if (played > LONGEST_TICK_MS) return days;
-  const sinceMidnight = Math.min(played, dayjs(to.wall).diff(dayjs(to.wall).startOf('day')));
+  const sinceMidnight = Math.min(played, to.wall - dayjs(to.wall).startOf('day').valueOf());
   return addPlay(addPlay(days, limit, from.wall, played - sinceMidnight), limit, to.wall, sinceMidnight);
 }
