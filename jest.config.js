@@ -44,7 +44,7 @@ module.exports = {
     {
       displayName: 'host',
       moduleNameMapper,
-      testMatch: ['<rootDir>/host/**/*.host.test.ts'],
+      testMatch: ['<rootDir>/{host,scripts}/**/*.host.test.ts'],
       transform: babelFor('ios'),
     },
     // These run the exported bundles, which `npm run test:phones` makes first.

@@ -30,6 +30,8 @@ export async function master(
   const filters = [
     ...prepare,
     `volume=${WORKING_PEAK_DB - peakDb}dB`,
+    // With no silence before it, ffmpeg 5 trims away the first word itself.
+    ...['adelay=150', 'apad=pad_dur=0.15'],
     ...['areverse', trimStart(0.1), 'afade=d=0.03', 'areverse', trimStart(0.04), 'afade=d=0.01'],
     // Without this, one sharp peak would keep the whole clip under the wanted loudness.
     'alimiter=limit=0.5:level=false',
