@@ -114,7 +114,7 @@ test('muted, the carried wand changes what it touches each time that it comes ba
   expect(await app.see('guide-dog').innerHTML()).not.toContain(PURPLE.toUpperCase());
   await fingers.move({ x: dog.x + dog.width / 2, y: dog.y + dog.height - 4 }, 0, 1);
   await parent.wait(500);
-  expect(await app.see('guide-dog').innerHTML()).toContain(PURPLE.toUpperCase());
+  await expect.poll(() => app.see('guide-dog').innerHTML()).toContain(PURPLE.toUpperCase());
 
   // Put back in its place, it casts no spell.
   await visit('wand');

@@ -5,6 +5,7 @@ import type { AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { CatalogItem } from '../../src/services/content/catalog';
+import { rangeOf } from './rangeOf';
 
 export type Fault =
   | 'error-500'
@@ -76,17 +77,6 @@ function etagOf(file: Buffer): string {
   return tag;
 }
 
-/** Sets the status and headers for the range that was asked for, and gives those bytes. */
-function rangeOf(file: Buffer, range: string | undefined, response: ServerResponse): Buffer {
-  const [, first, last] = /^bytes=(\d+)-(\d*)$/.exec(range ?? '') ?? [];
-  if (first === undefined) return file;
-  const part = file.subarray(Number(first), last ? Number(last) + 1 : undefined);
-  const span = part.length > 0 ? `${first}-${Number(first) + part.length - 1}` : '*';
-  response.statusCode = part.length > 0 ? 206 : 416;
-  response.setHeader('Content-Range', `bytes ${span}/${file.length}`);
-  return part;
-}
-
 /** A content host on a free loopback port, which can be told to go wrong. */
 export async function startFakeHost(): Promise<FakeHost> {
   const files: FakeHost['files'] = new Map();
@@ -116,7 +106,9 @@ export async function startFakeHost(): Promise<FakeHost> {
     response.setHeader('Set-Cookie', 'visitor=1234; Path=/').setHeader('ETag', etagOf(file));
     const planned = faults.get(path);
     const fault = planned && planned.times-- > 0 ? planned.fault : undefined;
-    const body = rangeOf(file, habits.ranges ? headers.range : undefined, response);
+    const { body, ...head } = rangeOf(file, habits.ranges ? headers.range : undefined);
+    response.statusCode = head.status;
+    response.setHeaders(new Headers(head.headers));
     if (fault) void answer(response, body, fault);
     else send(response, body);
   }).listen(0, '127.0.0.1');

@@ -4,7 +4,7 @@ import type { Size } from '../../src/utils/geometry';
 import { Clock } from './native/clock';
 import { type DeviceState, expoGlobal } from './native/expo';
 import { type Disk, fetchModule, fileSystemModule, type Host } from './native/files';
-import { animationModules, skiaModule } from './native/graphics';
+import { animationModules, type SettledView, skiaModule } from './native/graphics';
 import { audioModule, MediaLog, videoModule } from './native/media';
 import { nativeModule } from './native/nativeModule';
 import { communityModules, coreModules, type Platform } from './native/reactNative';
@@ -39,6 +39,7 @@ export class Runtime {
   readonly clock = new Clock((error) => this.report(error));
   readonly media = new MediaLog();
   readonly device: DeviceState = { splashShowing: true, keptAwakeBy: new Set() };
+  readonly settledViews: SettledView[] = [];
   readonly views: ViewTree;
   readonly records: Map<string, string>;
   readonly disk: Disk;
@@ -58,7 +59,7 @@ export class Runtime {
     const modules = Object.entries({
       ...coreModules(platform, screen, (error) => this.report(error)),
       ...communityModules(screen, this.records),
-      ...animationModules(global),
+      ...animationModules(global, this.settledViews),
       NativeDOMCxx: this.views.measuring(),
       RNSkiaModule: skiaModule(global, skiaInstalls),
       RNGestureHandlerModule: {

@@ -1,5 +1,6 @@
 import { drawingFaults, svgIn } from '../../../jest/drawingFaults';
 import { gameIds } from '../../lib/gameIds';
+import { largeFilm, TEST_MEDIA } from '../../lib/testMedia';
 import { PHONE_SCRIPTS, readBundle } from '../bundle';
 import { stockedHost } from '../host';
 import { Phone } from '../Phone';
@@ -110,6 +111,45 @@ describe.each(['android', 'ios'])('the %s release bundle', (platform) => {
     phone.finger('up', 'doll');
     await phone.wait(1500);
     expect(phone.handles('worn-clothes-')).toEqual(['worn-clothes-raincoat']);
+  });
+
+  it('keeps a fruit’s picture as it is picked up, and its place while the finger rests', async () => {
+    const phone = await started({}, 'hotspot-tent', 'tile-fruit');
+    const [fruit] = phone.handles('choice-');
+    const carried = () => phone.view(fruit).children.at(-1);
+    const tagsIn = ({ tag, children }) => [tag, ...children.flatMap(tagsIn)];
+    const tags = tagsIn(carried());
+    const { x, y } = phone.locate(fruit);
+    phone.finger('down', fruit);
+    await phone.slide({ x: x + 60, y }, 6);
+    const transform = [{ translateX: 60 }];
+    phone.settledViews.push({ viewTag: carried().tag, styleProps: { transform } });
+    await phone.wait(1000);
+    expect(carried().props.transform).toEqual(transform);
+    expect(tagsIn(carried())).toEqual(tags);
+  });
+
+  it('downloads a large video in pieces, and goes on from a broken one', async () => {
+    const video = largeFilm(3_000_000);
+    const stocked = stockedHost({ ...TEST_MEDIA, video });
+    let sent = 0;
+    let broken = false;
+    const host = (url, range) => {
+      if (sent > video.length / 4 && url.endsWith('en.mp4') && !broken) {
+        broken = true;
+        throw new Error('The network connection was lost.');
+      }
+      const answer = stocked(url, range);
+      if (url.endsWith('en.mp4')) sent += answer.body.length;
+      return answer;
+    };
+    const phone = await started({ host });
+    await phone.wait(MINUTE);
+    const whole = [...phone.disk]
+      .filter(([uri]) => uri.endsWith('.mp4'))
+      .map(([, file]) => file.equals(video));
+    expect({ broken, whole }).toEqual({ broken: true, whole: [true, true] });
+    expect(sent).toBeLessThan(video.length * 1.1);
   });
 
   it('downloads a video, and plays it to its end after a restart with no host', async () => {

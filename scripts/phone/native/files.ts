@@ -1,10 +1,11 @@
+import type { Answer } from '../../lib/rangeOf';
 import { SharedObject, unusedClass } from './nativeModule';
 
 /** The phone's files, by address. */
 export type Disk = Map<string, Buffer>;
 
-/** What the content host answers for an address, or `undefined` for 404. */
-export type Host = (url: string) => Buffer | undefined;
+/** What the content host answers for an address and a `Range` header, or `undefined` for 404. */
+export type Host = (url: string, range?: string) => Answer | undefined;
 
 /** Makes bytes that the app's own `Uint8Array` recognises. */
 export type ToAppBytes = (bytes: Buffer) => Uint8Array;
@@ -92,8 +93,12 @@ export function fileSystemModule(disk: Disk, host: Host, toAppBytes: ToAppBytes)
   }
 
   class FileSystemDownloadTask extends SharedObject {
-    async start(url: string, { uri }: Located): Promise<string> {
-      const bytes = host(url);
+    async start(
+      url: string,
+      { uri }: Located,
+      { headers }: { headers?: { Range?: string } },
+    ): Promise<string> {
+      const bytes = host(url, headers?.Range)?.body;
       if (!bytes) throw new Error('Unable to download a file: response has status 404');
       disk.set(uri, bytes);
       this.emit('progress', { bytesWritten: bytes.length, totalBytes: bytes.length });
@@ -114,17 +119,18 @@ export function fileSystemModule(disk: Disk, host: Host, toAppBytes: ToAppBytes)
 }
 
 export function fetchModule(host: Host, toAppBytes: ToAppBytes): object {
-  const answers = new WeakMap<object, Buffer | undefined>();
+  const answers = new WeakMap<object, Answer | undefined>();
 
   class NativeResponse extends SharedObject {
     get status(): number {
-      return answers.get(this) ? 200 : 404;
+      return answers.get(this)?.status ?? 404;
     }
     get _rawHeaders(): [string, string][] {
-      return [['content-length', String(answers.get(this)?.length ?? 0)]];
+      const { headers, body } = answers.get(this) ?? {};
+      return Object.entries({ ...headers, 'content-length': String(body?.length ?? 0) });
     }
     async startStreaming(): Promise<Uint8Array> {
-      return toAppBytes(answers.get(this) ?? Buffer.alloc(0));
+      return toAppBytes(answers.get(this)?.body ?? Buffer.alloc(0));
     }
     cancelStreaming(): void {}
   }
@@ -133,8 +139,8 @@ export function fetchModule(host: Host, toAppBytes: ToAppBytes): object {
     constructor(private readonly response: NativeResponse) {
       super();
     }
-    async start(url: string): Promise<void> {
-      answers.set(this.response, host(url));
+    async start(url: string, { headers }: { headers: [string, string][] }): Promise<void> {
+      answers.set(this.response, host(url, headers.find(([name]) => name.toLowerCase() === 'range')?.[1]));
     }
     cancel(): void {}
   }

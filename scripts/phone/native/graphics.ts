@@ -1,9 +1,12 @@
 import { nativeModule } from './nativeModule';
 
+/** Where the UI thread has left a view that has come to rest. */
+export type SettledView = { readonly viewTag: number; readonly styleProps: object };
+
 type Held = { value: unknown };
 
 /** Worklets and Reanimated take their work and run none of it: a phone does that on another thread. */
-export function animationModules(global: object): Record<string, object> {
+export function animationModules(global: object, settled: SettledView[]): Record<string, object> {
   const read = (held: { value: Held }): unknown => held.value.value;
   const worklets = nativeModule(
     {
@@ -18,7 +21,7 @@ export function animationModules(global: object): Record<string, object> {
   const reanimated = nativeModule({
     // The flags that are on in a default build.
     getStaticFeatureFlag: (name: string) => /SYNCHRONIZABLE|SETTLED/.test(name),
-    getSettledUpdates: () => [],
+    getSettledUpdates: () => settled.splice(0),
   });
   const installing = (globals: object): object => ({
     installTurboModule: () => Boolean(Object.assign(global, globals)),

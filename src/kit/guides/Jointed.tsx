@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import { memo, type ReactElement, type ReactNode, use, useState } from 'react';
+import { createContext, memo, type ReactElement, type ReactNode, use, useState } from 'react';
 
 import { Drawing } from '@/components/Drawing';
 
@@ -7,6 +7,7 @@ import { Moving, type MovingProps } from '../motion/Moving';
 import { boxInPoints, PuppetSpace, toPoints } from '../motion/puppet';
 import type { Speaker } from '../voice/line';
 import { type Character, layersFor } from './character';
+import { AHEAD } from './gaze';
 import { isJoint, type JointLayer, type Layer } from './layers';
 import type { Extras, Posture } from './rig';
 import { useGaze } from './useGaze';
@@ -15,16 +16,26 @@ import { useSpeaking } from './useSpeaking';
 const POSE_MS = 340;
 const GAZE_MS = 180;
 
-/** The eyes follow the finger by themselves, so that no other limb renders for it. */
-function Gazing({ to, pivot, unit, children }: MovingProps): ReactElement {
-  const { x, y } = useGaze();
-  const looking = { ...to, x: (to?.x ?? 0) + 7 * x, y: (to?.y ?? 0) + 4 * y };
+const Gaze = createContext(AHEAD);
+
+/** The head follows the finger by itself, so that no other limb renders for it. */
+function Head({ to, children, ...joint }: MovingProps): ReactElement {
+  const gaze = useGaze();
   return (
-    <Moving pivot={pivot} unit={unit} to={looking} ms={GAZE_MS} ready>
-      {children}
+    <Moving {...joint} to={{ ...to, rotate: (to?.rotate ?? 0) + 3 * gaze.x }}>
+      <Gaze value={gaze}>{children}</Gaze>
     </Moving>
   );
 }
+
+function Eyes({ to, ...joint }: MovingProps): ReactElement {
+  const { x, y } = use(Gaze);
+  return (
+    <Moving {...joint} to={{ ...to, x: (to?.x ?? 0) + 7 * x, y: (to?.y ?? 0) + 4 * y }} ms={GAZE_MS} ready />
+  );
+}
+
+const WATCHERS: Readonly<Record<string, typeof Moving>> = { head: Head, gaze: Eyes };
 
 /** It follows the voice by itself, in one drawing's view: on a phone a new view would be empty for a moment. */
 function Mouth({ who, layer }: { readonly who: Speaker; readonly layer: JointLayer }): ReactElement {
@@ -58,7 +69,7 @@ function Limbs({ character, posture, extras }: JointedProps): ReactNode {
         return <Drawing key={drawings++} art={layer} box={boxInPoints(layer.box, space)} />;
       const { name, to, move } = layer;
       if (layer.speaking) return <Mouth key={name} who={character.speaker} layer={layer} />;
-      const Limb = name === 'gaze' ? Gazing : Moving;
+      const Limb = WATCHERS[name] ?? Moving;
       const ready = !isEqual(talking.stances[name], resting.stances[name]);
       return (
         <Limb

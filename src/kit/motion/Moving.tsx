@@ -44,6 +44,8 @@ export function Moving(props: MovingProps): ReactElement {
     ...(box && placeAt(box)),
     ...(pivot && { transformOrigin: [pivot.x, pivot.y, 0] }),
     ...(stance && stanceStyle(stance, unit)),
+    // Changes nothing but makes React commit: until it does, iOS leaves a view where its move was cut short.
+    ...(move && { backfaceVisibility: 'visible' }),
     ...style,
   };
   return (

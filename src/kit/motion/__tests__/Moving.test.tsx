@@ -60,3 +60,10 @@ it('stops a loop while its screen is covered', () => {
     'infinite',
   ]);
 });
+
+it('changes its native view as a move ends, so that a phone puts the view back', () => {
+  render(piece({ move: HOP }));
+  const { style } = screen.getByTestId('piece').props;
+  screen.rerender(piece({}));
+  expect(screen.getByTestId('piece').props.style).not.toEqual(style);
+});
