@@ -76,9 +76,10 @@ export function useGardenPlay(layout: GardenLayout, today: Today): GardenPlay {
   }, [layout, update]);
   const showing = useShowing();
   useEffect(() => {
-    if (showing) update(advance);
+    if (showing) return update(advance);
     // Once it is out of sight, and the next screen has been drawn.
-    else timer.after(TIMING.screenFade, () => update(atRest));
-  }, [showing, timer, update]);
+    const covering = setTimeout(() => update(atRest), TIMING.screenFade);
+    return () => clearTimeout(covering);
+  }, [showing, update]);
   return play;
 }

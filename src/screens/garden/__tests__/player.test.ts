@@ -12,6 +12,7 @@ import type { Input } from '../player/respond';
 import { MOST_REPEATS, REPEAT_WINDOW_MS } from '../player/speech';
 import { CARRIED, GUIDES, homeOf, PIECES, type Subject } from '../player/state';
 import { isFree, touchBox } from '../standing';
+import { wavingHello } from '../scenes/greetings';
 import { Play } from './play';
 
 const SUBJECTS: Subject[] = [...GUIDES, ...PROPS, ...CARRIED, 'lawn'];
@@ -131,4 +132,15 @@ it('says no line more than four times in ten minutes, even to a child who repeat
       .map(({ name }) => name);
     expect(Math.max(...said.map((id) => said.filter((other) => other === id).length))).toBe(MOST_REPEATS);
   }
+});
+
+test('the first wave ends by itself, or at a touch', () => {
+  const waving = () => {
+    const play = new Play();
+    play.state = wavingHello(play.state, 0);
+    return play;
+  };
+  expect(waving().wait(2000).state).toMatchObject({ ela: { pose: 'wave' }, bobi: { pose: 'wag' } });
+  expect(waving().wait(3000).state).toMatchObject({ ela: { pose: null }, bobi: { pose: null } });
+  expect(waving().touch('lawn').wait(300).state.ela.pose).toBeNull();
 });
