@@ -1,6 +1,6 @@
 import { declareStrings } from '@/kit';
 
-export const useAnimalNames = declareStrings({
+export const useAnimalNames = declareStrings('homes-animals', {
   en: {
     dog: 'Dog',
     cat: 'Cat',
@@ -27,7 +27,7 @@ export const useAnimalNames = declareStrings({
   },
 });
 
-export const useHomeNames = declareStrings({
+export const useHomeNames = declareStrings('homes', {
   en: {
     dog: 'Kennel',
     cat: 'Basket',

@@ -1,6 +1,6 @@
 import { declareStrings } from '@/kit';
 
-export const useStrings = declareStrings({
+export const useStrings = declareStrings('balloons', {
   en: {
     red: 'Red balloon',
     orange: 'Orange balloon',

@@ -1,6 +1,6 @@
 import { declareStrings } from '@/kit';
 
-export const useStrings = declareStrings({
+export const useStrings = declareStrings('memory', {
   en: {
     apple: 'Apple',
     fish: 'Fish',

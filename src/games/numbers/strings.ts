@@ -1,6 +1,6 @@
 import { declareStrings } from '@/kit';
 
-export const useStrings = declareStrings({
+export const useStrings = declareStrings('numbers', {
   en: {
     apple: 'Apple',
     pear: 'Pear',

@@ -1,6 +1,6 @@
 import { declareStrings } from '@/kit';
 
-export const useStrings = declareStrings({
+export const useStrings = declareStrings('wardrobe', {
   en: {
     doll: 'The doll',
     wand: 'Magic wand',

@@ -11,7 +11,7 @@ import { useStage } from '../screen/stage';
 import { Tappable } from '../touch/Tappable';
 import { moreArrowBox } from './gameLayout';
 
-const useStrings = declareStrings({ en: { more: 'Next page' }, tr: { more: 'Sonraki sayfa' } });
+const useStrings = declareStrings('pages', { en: { more: 'Next page' }, tr: { more: 'Sonraki sayfa' } });
 
 function drawArrow(sunk: number): Art {
   return art(

@@ -1,6 +1,6 @@
 import { declareStrings } from '@/kit/i18n/strings';
 
-export const useAboutStrings = declareStrings({
+export const useAboutStrings = declareStrings('about', {
   en: {
     title: 'Privacy and about',
     voices: 'The voices',

@@ -1,6 +1,6 @@
 import { declareStrings } from '@/kit/i18n/strings';
 
-export const useDownloadsStrings = declareStrings({
+export const useDownloadsStrings = declareStrings('downloads', {
   en: {
     title: 'Downloads',
     used: '{{size}} used on this device',

@@ -1,6 +1,6 @@
 import { declareStrings } from '@/kit/i18n/strings';
 
-export const useGardenStrings = declareStrings({
+export const useGardenStrings = declareStrings('garden', {
   en: {
     tent: 'Play Tent',
     tree: 'Story Tree',

@@ -1,6 +1,6 @@
 import { declareStrings } from '@/kit/i18n/strings';
 
-export const useGrantStrings = declareStrings({
+export const useGrantStrings = declareStrings('grant', {
   en: { title: 'More time today?', settings: 'Settings' },
   tr: { title: 'Ek süre verilsin mi?', settings: 'Ayarlar' },
 });

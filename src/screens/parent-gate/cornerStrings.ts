@@ -1,6 +1,6 @@
 import { declareStrings } from '@/kit/i18n/strings';
 
-export const useGrownUpStrings = declareStrings({
+export const useGrownUpStrings = declareStrings('grown-up', {
   en: {
     label: 'For grown-ups',
     hold: 'Grown-ups: hold with one finger for 2 seconds',

@@ -1,6 +1,6 @@
 import { declareStrings } from '@/kit/i18n/strings';
 
-export const useGateStrings = declareStrings({
+export const useGateStrings = declareStrings('gate', {
   en: {
     title: 'For grown-ups',
     again: 'Not that one. Here is another.',

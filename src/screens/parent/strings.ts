@@ -1,6 +1,6 @@
 import { declareStrings } from '@/kit/i18n/strings';
 
-export const useParentStrings = declareStrings({
+export const useParentStrings = declareStrings('parent', {
   en: {
     unsaved:
       'Changes cannot be saved on this device. They last until the app closes. Free some storage, then restart the app.',

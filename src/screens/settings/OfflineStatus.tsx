@@ -5,7 +5,7 @@ import { Row } from '@/components/rows';
 import { declareStrings } from '@/kit/i18n/strings';
 import { useOfflineStatus } from '@/services/offline/offlineStatus';
 
-const useStrings = declareStrings({
+const useStrings = declareStrings('offline', {
   en: {
     ready: 'Ready to play offline',
     saving: 'Getting ready to play offline…',

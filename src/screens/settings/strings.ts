@@ -1,6 +1,6 @@
 import { declareStrings } from '@/kit/i18n/strings';
 
-export const useSettingsStrings = declareStrings({
+export const useSettingsStrings = declareStrings('settings', {
   en: {
     title: 'Settings',
     language: 'Language',

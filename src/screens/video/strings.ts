@@ -1,6 +1,6 @@
 import { declareStrings } from '@/kit/i18n/strings';
 
-export const useVideoStrings = declareStrings({
+export const useVideoStrings = declareStrings('video', {
   en: { play: 'Play', pause: 'Pause' },
   tr: { play: 'Oynat', pause: 'Duraklat' },
 });
