@@ -100,6 +100,19 @@ describe.each(['android', 'ios'])('the %s release bundle', (platform) => {
     expect(phone.handles('screen-')).toEqual(['screen-tent']);
   });
 
+  it.each([40, 1200])('has Ela look at a touch of %d ms, and then ahead again', async (heldMs) => {
+    const phone = await started({}, 'hotspot-tent');
+    await phone.wait(3000);
+    const transforms = ({ props, children }) => [props.transform, ...children.flatMap(transforms)];
+    const stance = () => JSON.stringify(transforms(phone.view('guide-girl')));
+    const ahead = stance();
+    await phone.tap('guide-dog', heldMs);
+    await phone.wait(300);
+    expect([phone.handles('screen-'), stance() === ahead]).toEqual([['screen-tent'], false]);
+    await phone.wait(1000);
+    expect(stance()).toBe(ahead);
+  });
+
   it('dresses the doll by a drag, with no render for each move', async () => {
     const phone = await started({}, 'hotspot-tent', 'tile-wardrobe');
     await phone.wait(6000);

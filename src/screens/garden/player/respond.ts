@@ -1,3 +1,4 @@
+import { TIMING } from '@/constants/timing';
 import { placeDroppedOn } from '@/kit/touch/nearest';
 import { distanceToBox, type Point } from '@/utils/geometry';
 
@@ -19,8 +20,6 @@ export type Input =
   | { readonly kind: 'drop'; readonly piece: Carried; readonly at: Point }
   | { readonly kind: 'scene'; readonly scene: NamedScene };
 
-/** What was touched answers by itself first, and the guides a moment later. */
-const REACTION_MS = 110;
 /** A second tap on a guide this soon is part of the first. */
 const GUIDE_REPEAT_MS = 1000;
 
@@ -47,7 +46,7 @@ function begin(
       subject,
       uses,
       holdsUntil: brief ? world.now + GUIDE_REPEAT_MS : Infinity,
-      steps: [wait(REACTION_MS), { do: 'interrupt' }, ...scene.steps, { do: 'settle' }],
+      steps: [wait(TIMING.reaction), { do: 'interrupt' }, ...scene.steps, { do: 'settle' }],
       nextAt: world.now,
       seeking: false,
     },
