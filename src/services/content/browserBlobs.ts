@@ -54,12 +54,20 @@ export async function blobOf(folder: string, name: string): Promise<Blob> {
   return handle?.getFile() ?? new Blob();
 }
 
+/**
+ * Chromium holds a Blob's bytes until its next full collection, and does not count them toward one, so a whole video
+ * would pile up. It does count this spare buffer, which is never written and so takes no real memory.
+ */
+function shortLivedBlob(bytes: Uint8Array<ArrayBuffer>): Blob {
+  return new Blob([bytes, new Uint8Array(4 * bytes.length).subarray(0, 0)]);
+}
+
 /** Makes `bytes` the file's end, from `start`, which is 0 or the file's size. */
 export async function writePiece(key: Key, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
   const [folder, name, start] = key;
   const db = await database();
   // Safari's private windows store no Blob. WebKit hangs on that refusal if the transaction holds anything else.
-  await db.put('pieces', new Blob([bytes]), key).catch(() => db.put('pieces', bytes.slice(), key));
+  await db.put('pieces', shortLivedBlob(bytes), key).catch(() => db.put('pieces', bytes.slice(), key));
   if (start === 0) await db.delete('pieces', IDBKeyRange.bound(key, [folder, name, []], true));
 }
 
