@@ -124,6 +124,18 @@ test('the sound switch and the background silence the Garden at once, and the sw
   expect(await app.heard()).toEqual([]);
 });
 
+test('a guide’s very first walk is a glide, not a jump', async ({ app, page, fingers }) => {
+  await app.launch();
+  await app.see('guide-girl').evaluate((ela) =>
+    addEventListener('transitionrun', ({ target, propertyName }) => {
+      if (propertyName === 'transform' && (target as Node).contains(ela))
+        document.body.dataset.glided = 'yes';
+    }),
+  );
+  await fingers.tap({ x: 620, y: 265 });
+  await expect(page.locator('body')).toHaveAttribute('data-glided', 'yes');
+});
+
 test('reduce motion is followed live: nothing travels', async ({ app, page, fingers }) => {
   const travelling = () =>
     page.evaluate(

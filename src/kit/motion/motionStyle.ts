@@ -11,7 +11,7 @@ function moves({ x, y, rotate, scale, scaleX, scaleY }: Stance): boolean {
 }
 
 /** Always the same steps in the same order, so that any two stances ease into one another. */
-export function transformOf(stance: Stance, unit: number): NonNullable<ViewStyle['transform']> {
+function transformOf(stance: Stance, unit: number): NonNullable<ViewStyle['transform']> {
   const { x = 0, y = 0, rotate = 0, scale = 1, scaleX = 1, scaleY = 1 } = stance;
   return [
     { translateX: x * unit },
