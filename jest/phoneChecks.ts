@@ -25,7 +25,8 @@ export function expectMotionFits(root: ReactTestInstance): number {
     .filter((style) => style?.animationName ?? style?.transitionProperty);
   styles.forEach((style, viewTag) => {
     const manager = new CSSManager({ viewTag, shadowNodeWrapper: {} });
-    manager.update(style);
+    // Under Jest, `css.keyframes` makes a browser's rule, so its frames are taken out again.
+    manager.update({ ...style, animationName: style.animationName?.cssRules ?? style.animationName });
     manager.unmountCleanup();
   });
   return styles.length;

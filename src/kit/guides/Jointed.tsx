@@ -40,10 +40,10 @@ const WATCHERS: Readonly<Record<string, typeof Moving>> = { head: Head, gaze: Ey
 /** It follows the voice by itself, in one drawing's view: on a phone a new view would be empty for a moment. */
 function Mouth({ who, layer }: { readonly who: Speaker; readonly layer: JointLayer }): ReactElement {
   const space = use(PuppetSpace);
-  const speaking = useSpeaking(who);
-  const art = speaking ? layer.speaking : layer.layers[0];
+  const { to, move, layers } = (useSpeaking(who) && layer.speaking) || layer;
+  const [art] = layers;
   return (
-    <Moving pivot={toPoints(layer.pivot, space)} move={speaking ? layer.move : undefined}>
+    <Moving pivot={toPoints(layer.pivot, space)} unit={space.unit} to={to} move={move}>
       {art && !isJoint(art) && <Drawing art={art} box={boxInPoints(art.box, space)} />}
     </Moving>
   );

@@ -8,11 +8,12 @@ import { isBone, type Posture, type RigPart } from './rig';
 export type JointLayer = {
   readonly name: string;
   readonly pivot: Point;
-  /** Left out where no posture moves the bone. */
+  /** Left out where the bone has no stance to ease to. */
   readonly to?: Stance;
   readonly move?: Move;
   readonly layers: readonly Layer[];
-  readonly speaking?: Art;
+  /** What a mouth shows and does, in place of all that, while the guide speaks. */
+  readonly speaking?: Pick<JointLayer, 'to' | 'move' | 'layers'>;
 };
 
 /** Pivots and drawings lie where they would if no bone were moved. */
@@ -25,11 +26,11 @@ export type Timing = {
   readonly swingDelayMs: number;
 };
 
-/** Bones of these names move by themselves: the mouth only while it speaks. */
+/** Bones of these names move by themselves, and a mouth takes `speech` while it speaks. */
 const OWN_MOVES: Readonly<Record<string, Move>> = {
   breath: { frames: [{}, { scaleY: 1.018, scaleX: 1.006 }, {}], ms: 3600, loop: true },
   blink: { frames: [{}, { at: 0.94 }, { at: 0.965, scaleY: 0.1 }, {}], ms: 4300, loop: true },
-  mouth: { frames: [{}, { scaleY: 0.3 }, { scaleY: 0.85 }, { scaleY: 0.4 }, {}], ms: 760, loop: true },
+  speech: { frames: [{}, { scaleY: 0.3 }, { scaleY: 0.85 }, { scaleY: 0.4 }, {}], ms: 760, loop: true },
 };
 
 export function isJoint(layer: Layer): layer is JointLayer {
@@ -66,6 +67,8 @@ function motionOf(
 ): Pick<JointLayer, 'to' | 'move'> {
   const own = OWN_MOVES[name];
   if (own) return { move: { ...own, ms: own.ms * timing.pace } };
+  // Few postures move the mouth, and it need not ease, since its drawing changes with them.
+  if (name === 'mouth' && !stances.mouth) return {};
   const to = stances[name] ?? {};
   const swung = swing?.stances[name];
   if (!swing || !swung) return { to };
@@ -93,7 +96,10 @@ export function layersOf(
         pivot: part.at,
         ...motionOf(part.name, posture, timing),
         layers: layersOf(part.parts, posture, joints, timing, part.at),
-        speaking: part.speaking && shifted(part.speaking, part.at),
+        speaking: part.speaking && {
+          ...motionOf('speech', posture, timing),
+          layers: [shifted(part.speaking, part.at)],
+        },
       });
     } else if (last && !isJoint(last)) {
       layers.splice(-1, 1, { box: boxHolding(last.box, part.box), markup: last.markup + part.markup });
