@@ -42,7 +42,7 @@ export function jointNames(postures: Readonly<Record<string, Posture>>, frame: s
   const moved = Object.values(postures)
     .filter((posture) => posture.frame === frame)
     .flatMap(({ stances, swing }) => Object.keys({ ...stances, ...swing?.stances }));
-  return new Set([...moved, ...Object.keys(OWN_MOVES), 'gaze']);
+  return new Set([...moved, ...Object.keys(OWN_MOVES), 'gaze', 'mouth']);
 }
 
 function shifted({ box, markup }: Art, { x, y }: Point): Art {

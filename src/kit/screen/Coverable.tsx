@@ -3,6 +3,9 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import { IsShowingNow, Showing, useShowing } from './showing';
+import { SpeakerNow } from './useAnnouncement';
+
+const nobody = (): null => null;
 
 type CoverableProps = {
   readonly covered: boolean;
@@ -16,6 +19,7 @@ export function Coverable({ covered, ms, children }: CoverableProps): ReactEleme
   const screenIsShowingNow = use(IsShowingNow);
   const isShowingNow = useLatestCallback(() => !covered && screenIsShowingNow());
   const showing = useShowing() && !covered;
+  const speakerNow = use(SpeakerNow);
   const [hidden, setHidden] = useState(false);
   if (hidden && !covered) setHidden(false);
   useEffect(() => {
@@ -28,7 +32,7 @@ export function Coverable({ covered, ms, children }: CoverableProps): ReactEleme
     <IsShowingNow value={isShowingNow}>
       <Showing value={showing}>
         <View collapsable={false} aria-hidden={covered} style={[styles.filling, hidden && HIDDEN]}>
-          {children}
+          <SpeakerNow value={covered ? nobody : speakerNow}>{children}</SpeakerNow>
         </View>
       </Showing>
     </IsShowingNow>

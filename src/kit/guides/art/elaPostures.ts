@@ -63,7 +63,6 @@ export const ELA_POSTURES: Record<ElaPose, Posture> = {
   }),
   talk: facing({
     near: reach([15, 34], [44, 14], 'spread'),
-    face: TALKING,
     bounds: [-126, -346, 252, 358],
     stances: { head: { rotate: -4 } },
     swing: { ms: 800, stances: { head: { rotate: 6 }, nearForearm: { rotate: -16 } } },
