@@ -205,4 +205,16 @@ describe.each(['android', 'ios'])('the %s release bundle', (platform) => {
     await phone.wait(2000);
     expect(phone.handles('screen-')).toEqual(['screen-tent']);
   });
+
+  it('waves hello when the Garden is first shown after a grant', async () => {
+    const spent = await started();
+    await spent.wait(30 * MINUTE + 5000);
+    const phone = await started({ records: spent.records });
+    expect(phone.handles('screen-')).toEqual(['screen-times-up']);
+    await openGate(phone);
+    await answerGate(phone);
+    await phone.press('grant-15');
+    await phone.wait(1500);
+    expect(phone.handles('scene-')).toEqual(['scene-hello']);
+  });
 });

@@ -3,7 +3,7 @@ import useLatestCallback from 'use-latest-callback';
 
 import { TIMING } from '@/constants/timing';
 import type { Today } from '@/kit/calendar/calendar';
-import { IsShowingNow, useOnShow } from '@/kit/screen/showing';
+import { IsShowingNow, useOnShow, useShowing } from '@/kit/screen/showing';
 import { useIdle } from '@/kit/screen/useIdle';
 import { useLater } from '@/kit/screen/useLater';
 import { useSoundAllowed } from '@/kit/sound/soundAllowed';
@@ -30,7 +30,8 @@ export function useGreetings({ act, store }: GardenPlay, today: Today): void {
   const soundAllowed = useSoundAllowed();
   const audible = useAudible();
   const later = useLater();
-  const shownBefore = useRef(false);
+  // The Garden mounts with the guides waving, but that wave is lost if another screen covers it.
+  const wavingAlready = useRef(useShowing());
   const [nextInvitation] = useState(() => createDeck(Object.entries(INVITATIONS), Math.random));
 
   const greet = useLatestCallback(() => {
@@ -50,8 +51,8 @@ export function useGreetings({ act, store }: GardenPlay, today: Today): void {
     const scene = greetedThisLaunch
       ? { name: 'welcomeBack', steps: WELCOME_BACK }
       : { name: 'hello', steps: WAVING };
-    if (shownBefore.current) act({ kind: 'scene', scene });
-    shownBefore.current = true;
+    if (!wavingAlready.current) act({ kind: 'scene', scene });
+    wavingAlready.current = false;
     later.after(GREETING_WAIT_MS, greet);
   });
   useEffect(() => {
