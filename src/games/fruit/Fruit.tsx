@@ -42,6 +42,7 @@ export function Fruit(): ReactElement {
       <Drawing art={orchard} />
       <Drawing art={CART} box={cart} />
       <Basket box={basket} round={round} from={droppedAt ? boxAround(droppedAt, seat.width) : seat} />
+      <Companions box={guides} bubbleBox={bubble} {...round.guides} />
       <Round turn={round.turn}>
         {choices.map((fruit, place) => (
           <FruitOnPlate
@@ -54,7 +55,6 @@ export function Fruit(): ReactElement {
           />
         ))}
       </Round>
-      <Companions box={guides} bubbleBox={bubble} {...round.guides} />
       <GestureHint gesture={!round.answered && { tap: answerBox }} />
     </>
   );
