@@ -1,5 +1,6 @@
 import type vm from 'node:vm';
 
+import { cpuMs } from './cpuMs';
 import { DENSITY } from './native/reactNative';
 import type { Phone } from './Phone';
 
@@ -28,14 +29,13 @@ function pictureMB({ views }: Phone): number {
 }
 
 export async function measure(phone: Phone, kind: Step['kind'], action: () => unknown): Promise<Step> {
-  const { layoutMs } = phone.views;
-  const before = { views: phone.views.created, players: phone.media.playersBuilt, cpu: process.cpuUsage() };
+  const scriptMs = (): number => cpuMs() - phone.views.layoutMs;
+  const before = { views: phone.views.created, players: phone.media.playersBuilt, ms: scriptMs() };
   await action();
   await phone.wait(WATCH_MS);
-  const { user, system } = process.cpuUsage(before.cpu);
   return {
     kind,
-    scriptMs: (user + system) / 1000 - (phone.views.layoutMs - layoutMs),
+    scriptMs: scriptMs() - before.ms,
     screen: phone.handles('screen-')[0]?.replace('screen-', '') ?? '',
     viewsShowing: phone.views.showing().length,
     pictureMB: pictureMB(phone),

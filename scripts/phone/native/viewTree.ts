@@ -1,4 +1,5 @@
 import type { Box, Size } from '../../../src/utils/geometry';
+import { cpuMs } from '../cpuMs';
 import { nativeModule } from './nativeModule';
 
 type Length = number | string | undefined;
@@ -35,7 +36,7 @@ function points(length: Length, whole: number): number | undefined {
 export class ViewTree {
   created = 0;
   commits = 0;
-  /** Time spent placing views, which on a phone is not the script's work. */
+  /** Processor time spent placing views, which on a phone is not the script's work. */
   layoutMs = 0;
   /** The address of every picture that has been shown. */
   readonly pictures = new Set<string>();
@@ -64,10 +65,10 @@ export class ViewTree {
   boxOf(tag: number): Box {
     const whole = { x: 0, y: 0, ...this.screen };
     if (!this.boxes) {
-      const began = performance.now();
+      const began = cpuMs();
       this.boxes = new Map();
       for (const root of this.roots) this.place(root, whole);
-      this.layoutMs += performance.now() - began;
+      this.layoutMs += cpuMs() - began;
     }
     return this.boxes.get(tag) ?? whole;
   }
