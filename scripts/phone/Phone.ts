@@ -6,7 +6,8 @@ import { Runtime } from './runtime';
 /** A handle, or a place on the screen. */
 type Spot = string | Point;
 
-const TAP_MS = 80;
+/** Long enough for the guides to turn and look, so that a measured tap counts that work. */
+const TAP_MS = 200;
 const LAYOUT_ROUND_MS = 100;
 /** Gesture-handler's numbers for a touch event and for a gesture that has begun. */
 const TOUCH = { down: 1, move: 2, up: 3 } as const;
