@@ -164,8 +164,10 @@ test.describe('a stroke', () => {
   test('carries a fruit in front of the guides', async ({ app, fingers, page }) => {
     await page.emulateMedia({ reducedMotion: 'reduce' });
     await enter(app, 'fruit', MUTED);
-    const [fruit] = await app.namesAfter('choice-');
-    const bubble = await fingers.locate(`wanted-${(await app.namesAfter('wanted-'))[0]}`);
+    const [wanted] = await app.namesAfter('wanted-');
+    // An apple over the bubble's own apple would change no pixel.
+    const fruit = (await app.namesAfter('choice-')).find((name) => name !== wanted);
+    const bubble = await fingers.locate(`wanted-${wanted}`);
     const clip = { x: bubble.x - 12, y: bubble.y - 12, width: 24, height: 24 };
     const picture = () => page.screenshot({ clip, animations: 'disabled' });
     const before = await picture();
