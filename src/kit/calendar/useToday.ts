@@ -6,10 +6,7 @@ import { useForeground } from '../stores/foreground';
 import { type Today, todayAt } from './calendar';
 import { isSouthern } from './hemisphere';
 
-// A first `Intl.DateTimeFormat` loads the locale's data, which holds up a launch.
-const SOUTHERN = isSouthern(
-  globalThis.Temporal?.Now.timeZoneId() ?? Intl.DateTimeFormat().resolvedOptions().timeZone,
-);
+const SOUTHERN = isSouthern(Intl.DateTimeFormat().resolvedOptions().timeZone);
 
 const CHECK_MS = 60_000;
 
