@@ -3,7 +3,7 @@ import { ANSWERS, KEY, KEYPAD } from '@/screens/parent-gate/measures';
 import { type Gate, type GateEvent, NO_MEMORY, openGate, type Spot, stepGate } from '@/services/gate/gate';
 import { HOLD_MS } from '@/services/gate/hold';
 import { DIGITS, type Question } from '@/services/gate/question';
-import { type Box, boxAround, centreOf, distanceToBox, type Point } from '@/utils/geometry';
+import { type Box, boxAround, centreOf, contains, type Point } from '@/utils/geometry';
 import { type Random, shuffled, wholeBetween } from '@/utils/random';
 
 /** The place of the key that a child's nth touch aims at. It wraps round where there are fewer keys. */
@@ -61,7 +61,7 @@ function layOut({ safe }: Stage, { typed, keys }: Question): Layout {
 }
 
 function spotAt(point: Point, { card, keys }: Layout, question: Question): Spot {
-  const covers = (box: Box): boolean => distanceToBox(point, box) === 0;
+  const covers = (box: Box): boolean => contains(box, point);
   return question.keys[keys.findIndex(covers)] ?? (covers(card) ? 'card' : 'outside');
 }
 

@@ -5,6 +5,7 @@ import type { AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { CatalogItem } from '../../src/services/content/catalog';
+import { cached } from '../../src/utils/cached';
 import { rangeOf } from './rangeOf';
 
 export type Fault =
@@ -72,9 +73,7 @@ async function answer(response: ServerResponse, body: Buffer, fault: Fault): Pro
 const tags = new WeakMap<Buffer, string>();
 
 function etagOf(file: Buffer): string {
-  const tag = tags.get(file) ?? `"${createHash('md5').update(file).digest('hex')}"`;
-  tags.set(file, tag);
-  return tag;
+  return cached(tags, file, () => `"${createHash('md5').update(file).digest('hex')}"`);
 }
 
 /** A content host on a free loopback port, which can be told to go wrong. */

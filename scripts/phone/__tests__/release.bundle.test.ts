@@ -27,6 +27,13 @@ describe.each(['android', 'ios'])('the %s release bundle', (platform) => {
     }
   }
 
+  async function grantAtTimesUp(phone) {
+    expect(phone.handles('screen-')).toEqual(['screen-times-up']);
+    await openGate(phone);
+    await answerGate(phone);
+    await phone.press('grant-15');
+  }
+
   afterEach(() => {
     for (const { errors, views } of phones.splice(0)) {
       expect(errors).toEqual([]);
@@ -198,10 +205,7 @@ describe.each(['android', 'ios'])('the %s release bundle', (platform) => {
   it('ends the day at the limit, and resumes on a parent’s grant', async () => {
     const phone = await started({}, 'hotspot-tent');
     await phone.wait(30 * MINUTE + 5000);
-    expect(phone.handles('screen-')).toEqual(['screen-times-up']);
-    await openGate(phone);
-    await answerGate(phone);
-    await phone.press('grant-15');
+    await grantAtTimesUp(phone);
     await phone.wait(2000);
     expect(phone.handles('screen-')).toEqual(['screen-tent']);
   });
@@ -210,10 +214,7 @@ describe.each(['android', 'ios'])('the %s release bundle', (platform) => {
     const spent = await started();
     await spent.wait(30 * MINUTE + 5000);
     const phone = await started({ records: spent.records });
-    expect(phone.handles('screen-')).toEqual(['screen-times-up']);
-    await openGate(phone);
-    await answerGate(phone);
-    await phone.press('grant-15');
+    await grantAtTimesUp(phone);
     await phone.wait(1500);
     expect(phone.handles('scene-')).toEqual(['scene-hello']);
   });

@@ -1,5 +1,7 @@
 import { Asset } from 'expo-asset';
 
+import { cached } from '@/utils/cached';
+
 import type { Output, Playing } from './director';
 import { MUSIC } from './library';
 import { allVariantsOf, type SoundSource, sourceOf, variantOf } from './sources';
@@ -52,8 +54,7 @@ export function createAudioOutput(): Output {
   const playingEffects = new Map<number, Playing>();
 
   function decodeEffect(source: number): Promise<AudioBuffer> {
-    const clip = decodedEffects.get(source) ?? decode(source);
-    decodedEffects.set(source, clip);
+    const clip = cached(decodedEffects, source, () => decode(source));
     // It is asked for again next time, when the connection may be back.
     clip.catch(() => decodedEffects.delete(source));
     return clip;

@@ -11,7 +11,7 @@ import { useCornerStrings } from '@/kit/screen/strings';
 import { useSystemBack } from '@/kit/screen/useSystemBack';
 import { useButtonRole } from '@/kit/touch/useButtonRole';
 import type { Key, Spot } from '@/services/gate/gate';
-import { distanceToBox, placeAt, type Point } from '@/utils/geometry';
+import { contains, placeAt, type Point } from '@/utils/geometry';
 
 import { type RouteProps, useGo } from '../routes';
 import { GateKey } from './GateKey';
@@ -21,7 +21,7 @@ import { TypedDigits } from './TypedDigits';
 import { useGate } from './useGate';
 
 function covers(view: View | null | undefined, point: Point): boolean {
-  return !!view && distanceToBox(point, view.getBoundingClientRect()) === 0;
+  return !!view && contains(view.getBoundingClientRect(), point);
 }
 
 function Locked({ seconds }: { readonly seconds: number }): ReactElement {

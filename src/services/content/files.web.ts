@@ -1,3 +1,5 @@
+import { cached } from '@/utils/cached';
+
 import { blobOf, listFolders, removeBlobs, writePiece } from './browserBlobs';
 import { onDisk } from './failure';
 import type { FileStore, Resumable } from './fileStore';
@@ -94,10 +96,8 @@ export const files: FileStore = {
 
   async uri(folder, name) {
     const blob = new Blob([await blobOf(folder, name)], { type: TYPES[name.slice(-3).toLowerCase()] });
-    const known = uris.get(folder) ?? new Map<string, string>();
-    const uri = known.get(name) ?? URL.createObjectURL(blob);
-    uris.set(folder, known.set(name, uri));
-    return uri;
+    const known = cached(uris, folder, () => new Map<string, string>());
+    return cached(known, name, () => URL.createObjectURL(blob));
   },
 
   folders: listFolders,

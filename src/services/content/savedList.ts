@@ -1,4 +1,5 @@
 import { createSavedStore, useUnsavedStores } from '@/kit/stores/savedStore';
+import { cached } from '@/utils/cached';
 import * as v from 'valibot';
 
 import { type ContentItem, ContentItemSchema, wanted } from './item';
@@ -39,9 +40,7 @@ function textOf(item: ContentItem): string {
 const lengths = new WeakMap<ContentItem, number>();
 
 function lengthOf(item: ContentItem): number {
-  const length = lengths.get(item) ?? JSON.stringify(item).length;
-  lengths.set(item, length);
-  return length;
+  return cached(lengths, item, () => JSON.stringify(item).length);
 }
 
 /** What a parent deleted comes first, since all else is found again from its folder or the catalog. */
