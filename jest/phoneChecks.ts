@@ -1,10 +1,10 @@
 // What a browser forgives and a phone's native code does not, checked on a rendered tree.
-import { StyleSheet } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
 import { drawingFaults, svgIn } from './drawingFaults';
+import { motionStyles } from './fakeCssDriver';
 
-// Under Jest, Reanimated skips the code that prepares styles for a phone. It is run here, up to its calls into C++.
+// Reanimated's code that prepares styles for a phone is run here, up to its calls into C++.
 jest.mock('react-native-reanimated/src/css/native/proxy');
 const { CSSManager } = jest.requireActual('react-native-reanimated/src/css/native');
 
@@ -18,11 +18,8 @@ export function expectDrawingsFit(root: ReactTestInstance): number {
 }
 
 /** Throws where a phone would. Gives the number of moving views. */
-export function expectMotionFits(root: ReactTestInstance): number {
-  const styles = root
-    .findAll(({ props }) => props.style !== undefined && typeof props.style !== 'function')
-    .map(({ props }) => StyleSheet.flatten(props.style))
-    .filter((style) => style?.animationName ?? style?.transitionProperty);
+export function expectMotionFits(): number {
+  const styles = [...motionStyles.values()];
   styles.forEach((style, viewTag) => {
     const manager = new CSSManager({ viewTag, shadowNodeWrapper: {} });
     // Under Jest, `css.keyframes` makes a browser's rule, so its frames are taken out again.

@@ -7,6 +7,7 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-audio', () => jest.requireActual('./fakeAudio'));
+jest.mock('@/kit/motion/cssDriver', () => jest.requireActual('./fakeCssDriver'));
 jest.mock('@/kit/sound/clips', () => ({
   clipOf: (lineId: string, language: string) => `assets/voice/${language}/${lineId}.m4a`,
 }));

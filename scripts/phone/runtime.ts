@@ -2,6 +2,7 @@ import vm from 'node:vm';
 
 import type { Size } from '../../src/utils/geometry';
 import { Clock } from './native/clock';
+import { CssMotion } from './native/cssMotion';
 import { type DeviceState, expoGlobal } from './native/expo';
 import { type Disk, fetchModule, fileSystemModule, type Host } from './native/files';
 import { animationModules, type SettledView, skiaModule } from './native/graphics';
@@ -40,6 +41,7 @@ export class Runtime {
   readonly media = new MediaLog();
   readonly device: DeviceState = { splashShowing: true, keptAwakeBy: new Set() };
   readonly settledViews: SettledView[] = [];
+  readonly motion = new CssMotion();
   readonly views: ViewTree;
   readonly records: Map<string, string>;
   readonly disk: Disk;
@@ -59,7 +61,7 @@ export class Runtime {
     const modules = Object.entries({
       ...coreModules(platform, screen, (error) => this.report(error)),
       ...communityModules(screen, this.records),
-      ...animationModules(global, this.settledViews),
+      ...animationModules(global, this.settledViews, this.motion),
       NativeDOMCxx: this.views.measuring(),
       RNSkiaModule: skiaModule(global, skiaInstalls),
       RNGestureHandlerModule: {

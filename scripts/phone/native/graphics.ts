@@ -1,3 +1,4 @@
+import type { CssMotion } from './cssMotion';
 import { nativeModule } from './nativeModule';
 
 /** Where the UI thread has left a view that has come to rest. */
@@ -6,7 +7,11 @@ export type SettledView = { readonly viewTag: number; readonly styleProps: objec
 type Held = { value: unknown };
 
 /** Worklets and Reanimated take their work and run none of it: a phone does that on another thread. */
-export function animationModules(global: object, settled: SettledView[]): Record<string, object> {
+export function animationModules(
+  global: object,
+  settled: SettledView[],
+  css: CssMotion,
+): Record<string, object> {
   const read = (held: { value: Held }): unknown => held.value.value;
   const worklets = nativeModule(
     {
@@ -21,6 +26,7 @@ export function animationModules(global: object, settled: SettledView[]): Record
   const reanimated = nativeModule({
     // The flags that are on in a default build.
     getStaticFeatureFlag: (name: string) => /SYNCHRONIZABLE|SETTLED/.test(name),
+    ...css.methods(),
     getSettledUpdates: () => settled.splice(0),
   });
   const installing = (globals: object): object => ({

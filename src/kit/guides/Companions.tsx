@@ -10,11 +10,11 @@ import type { Line } from '../voice/line';
 import { Bobi } from './Bobi';
 import { Bubble, type Wanted } from './Bubble';
 import { Ela } from './Ela';
+import type { GuideProps } from './Guide';
 import { lines } from './lines';
 import { bubbleBoxIn, pairBoxes } from './pairLayout';
 import type { BobiPose, ElaPose } from './poses';
 import type { Extras } from './rig';
-import { Squash } from './Squash';
 import { useGuideStrings } from './strings';
 import { usePose } from './usePose';
 
@@ -51,7 +51,7 @@ type GuideButtonProps = {
   readonly label: string;
   readonly testID: string;
   readonly onTap: () => void;
-  readonly children: (box: Box) => ReactNode;
+  readonly children: (figure: GuideProps) => ReactNode;
 };
 
 function GuideButton({ box, children, ...button }: GuideButtonProps): ReactElement {
@@ -64,7 +64,7 @@ function GuideButton({ box, children, ...button }: GuideButtonProps): ReactEleme
   const within = { ...box, x: box.x - area.x, y: box.y - area.y };
   return (
     <Tappable box={area} onDown={() => effect('tap')} {...button}>
-      {(pressed) => <Squash pressed={pressed}>{children(within)}</Squash>}
+      {(pressed) => children({ box: within, pressed })}
     </Tappable>
   );
 }
@@ -101,11 +101,11 @@ export function Companions(props: CompanionsProps): ReactElement {
   return (
     <>
       <GuideButton box={boxes.bobi} label={t('bobi')} testID="guide-dog" onTap={onTap ?? answerAsBobi}>
-        {(within) => <Bobi box={within} pose={bobiPose} scarf={scarf} still={still} {...bobiExtras} />}
+        {(figure) => <Bobi {...figure} pose={bobiPose} scarf={scarf} still={still} {...bobiExtras} />}
       </GuideButton>
       {!props.withoutEla && (
         <GuideButton box={boxes.ela} label={t('ela')} testID="guide-girl" onTap={onTap ?? answerAsEla}>
-          {(within) => <Ela box={within} pose={elaPose} still={still} {...elaExtras} />}
+          {(figure) => <Ela {...figure} pose={elaPose} still={still} {...elaExtras} />}
         </GuideButton>
       )}
       {wanted && <Bubble key={wanted.id} box={bubbleBox ?? bubbleBoxIn(box)} wanted={wanted} />}

@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { memo, type ReactElement, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { atOrigin, type Box, placeAt } from '@/utils/geometry';
+import type { Box } from '@/utils/geometry';
 
 import { CrossFade } from '../motion/CrossFade';
 import { Part, Puppet } from '../motion/puppet';
@@ -11,7 +11,7 @@ import type { Character } from './character';
 import { Jointed } from './Jointed';
 import type { Facing } from './poses';
 import { type Extras, flatten, type Posture } from './rig';
-import { Watching } from './useGaze';
+import { useGaze } from './useGaze';
 import { useSpeaking } from './useSpeaking';
 
 const FADE_MS = 260;
@@ -26,6 +26,8 @@ export type GuideProps = {
   readonly facing?: Facing;
   /** Stops all motion of the guide's own. A change of pose still cross-fades. */
   readonly still?: boolean;
+  /** A guide under a finger ducks a little, with both feet still on the ground. */
+  readonly pressed?: boolean;
 };
 
 type Look = { readonly posture: Posture; readonly facing: Facing; readonly extras: Extras };
@@ -45,7 +47,7 @@ function GuideView(props: Props): ReactElement {
   const flat = useReduceMotion() || still;
   const talking = useSpeaking(character.speaker, PAUSE_MS);
   const posture = props.posture ?? (talking ? character.talking : character.resting);
-  const watcher = useMemo(() => ({ view, facing }), [facing]);
+  const gaze = useGaze(view, !flat && posture.face.eyes === 'open' ? facing : null);
   const extras = useMemo(() => ({ scarf, outfit, carrying, hat }), [scarf, outfit, carrying, hat]);
   const look = useMemo(() => ({ posture, facing, extras }), [posture, facing, extras]);
 
@@ -53,32 +55,34 @@ function GuideView(props: Props): ReactElement {
     from.facing === to.facing &&
     (flat ? from.posture === to.posture : from.posture.frame === to.posture.frame);
 
+  function draw(shown: Look): ReactElement {
+    const figure = flat ? (
+      <Flat character={character} look={shown} still={still} />
+    ) : (
+      <Jointed character={character} posture={shown.posture} extras={shown.extras} gaze={gaze} />
+    );
+    return shown.facing === 'left' ? <View style={styles.mirrored}>{figure}</View> : figure;
+  }
+
   return (
-    <View ref={view} collapsable={false} style={[placeAt(box), styles.untouchable]}>
-      <Watching value={posture.face.eyes === 'open' ? watcher : null}>
-        {/* A new size starts afresh, or the joints would ease to their new places and come apart on the way. */}
-        <CrossFade
-          key={Math.round(box.width + box.height)}
-          value={look}
-          same={canEase}
-          ms={flat ? FADE_MS : CUT_MS}
-        >
-          {(shown) => (
-            <Puppet box={atOrigin(box)} bounds={character.bounds} mirrored={shown.facing === 'left'}>
-              {flat ? (
-                <Flat character={character} look={shown} still={still} />
-              ) : (
-                <Jointed character={character} posture={shown.posture} extras={shown.extras} />
-              )}
-            </Puppet>
-          )}
-        </CrossFade>
-      </Watching>
-    </View>
+    <Puppet ref={view} box={box} bounds={character.bounds} style={props.pressed && styles.ducked}>
+      {/* A new size starts afresh, or the joints would ease to their new places and come apart on the way. */}
+      <CrossFade
+        key={Math.round(box.width + box.height)}
+        value={look}
+        same={canEase}
+        ms={flat ? FADE_MS : CUT_MS}
+      >
+        {draw}
+      </CrossFade>
+    </Puppet>
   );
 }
 
 /** A screen renders on every touch, and its guides need not render with it. */
 export const Guide = memo(GuideView, isEqual);
 
-const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  mirrored: { ...StyleSheet.absoluteFill, transform: [{ scaleX: -1 }] },
+  ducked: { transformOrigin: 'bottom', transform: [{ scaleY: 0.95 }] },
+});

@@ -1,7 +1,5 @@
 import { type Box, clamp, type Point } from '@/utils/geometry';
 
-export const AHEAD: Point = { x: 0, y: 0 };
-
 /** Where a guide in this box looks to see the finger: -1, 0 or 1 each way, so that a drag changes it seldom. */
 export function gazeToward(finger: Point, guide: Box): Point {
   const step = (offset: number): number => clamp(Math.round(offset / guide.width), -1, 1) || 0;

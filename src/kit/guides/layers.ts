@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import { type Art, group } from '@/utils/art';
 import { type Box, boxHolding, type Point } from '@/utils/geometry';
 
@@ -108,4 +110,15 @@ export function layersOf(
     }
   }
   return layers;
+}
+
+/** Gives each layer that equals a known one as that very object, so that a limb which stays as it is does not render. */
+export function reusing(known: readonly Layer[], layers: readonly Layer[]): Layer[] {
+  return layers.map((layer, place) => {
+    const other = known[place];
+    if (!other) return layer;
+    const own =
+      isJoint(layer) && isJoint(other) ? { ...layer, layers: reusing(other.layers, layer.layers) } : layer;
+    return isEqual(own, other) ? other : own;
+  });
 }

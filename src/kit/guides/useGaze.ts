@@ -1,58 +1,40 @@
-import { createContext, type RefObject, use, useEffect, useState } from 'react';
+import { type RefObject, use, useEffect, useState } from 'react';
 import type { View } from 'react-native';
+import { createStore } from 'zustand';
 
-import { TIMING } from '@/constants/timing';
-import { distance, type Point } from '@/utils/geometry';
+import type { Point } from '@/utils/geometry';
 
-import { useShowing } from '../screen/showing';
-import { useLater } from '../screen/useLater';
-import { touches } from '../touch/touches';
-import { AHEAD, gazeToward } from './gaze';
+import type { Nudge } from '../motion/animator';
+import type { Stance } from '../motion/moves';
+import { IsShowingNow } from '../screen/showing';
+import { gazeToward } from './gaze';
 import type { Facing } from './poses';
+import { watchedFinger } from './watchedFinger';
 
-const LINGER_MS = 900;
+/** By the name of the bone that each turns. */
+export type Gaze = Readonly<Record<'head' | 'gaze', Nudge>>;
 
-type Watcher = { readonly view: RefObject<View | null>; readonly facing: Facing };
+const createNudge = (): Nudge => createStore<Stance | null>(() => null);
 
-/** The guide whose eyes these are, or `null` while they are shut. */
-export const Watching = createContext<Watcher | null>(null);
-
-/** Follows the finger that moved last, a moment late, and comes back to the front after it lifts. */
-export function useGaze(): Point {
-  const watcher = useShowing() ? use(Watching) : null;
-  const [gaze, setGaze] = useState(AHEAD);
-  if (!watcher && gaze !== AHEAD) setGaze(AHEAD);
-  const later = useLater();
+/** Turns a guide's head and eyes to the watched finger, with no render. `facing` is `null` while the eyes are shut. */
+export function useGaze(view: RefObject<View | null>, facing: Facing | null): Gaze {
+  const isShowingNow = use(IsShowingNow);
+  const [bones] = useState(() => ({ head: createNudge(), gaze: createNudge() }));
   useEffect(() => {
-    if (!watcher) return;
-    const { view, facing } = watcher;
-    let last = AHEAD;
-    let fingerAt: Point | undefined;
-    let lifted = false;
-    const look = (next: Point): void => {
-      if (distance(last, next) > 0) setGaze(next);
-      last = next;
+    if (!facing) return;
+    const side = facing === 'left' ? -1 : 1;
+    const look = (toward: Point | null): void => {
+      bones.head.setState(toward && { rotate: 3 * side * toward.x }, true);
+      bones.gaze.setState(toward && { x: 7 * side * toward.x, y: 4 * toward.y }, true);
     };
-    const linger = (): void => later.after(LINGER_MS, () => look(AHEAD));
-    const react = (): void => {
-      const box = view.current?.getBoundingClientRect();
-      const { x, y } = fingerAt && box?.width ? gazeToward(fingerAt, box) : AHEAD;
-      fingerAt = undefined;
-      look({ x: facing === 'left' ? -x : x, y });
-      if (lifted) linger();
-    };
-    const stop = touches.watch(({ phase, finger }) => {
-      const reacting = fingerAt !== undefined;
-      lifted = phase === 'up' || phase === 'cancel';
-      if (!lifted) fingerAt = finger.at;
-      if (reacting) return;
-      if (lifted) linger();
-      else later.after(TIMING.reaction, react);
+    const stop = watchedFinger.subscribe((finger) => {
+      const box = finger && isShowingNow() ? view.current?.getBoundingClientRect() : undefined;
+      look(finger && box?.width ? gazeToward(finger, box) : null);
     });
     return () => {
       stop();
-      later.cancel();
+      look(null);
     };
-  }, [watcher, later]);
-  return gaze;
+  }, [bones, facing, isShowingNow, view]);
+  return bones;
 }

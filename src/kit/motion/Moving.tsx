@@ -1,10 +1,11 @@
-import isEqual from 'fast-deep-equal';
-import { type ReactElement, type ReactNode, useLayoutEffect, useRef, useState } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { type ReactElement, type ReactNode, use, useInsertionEffect, useState } from 'react';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { type Box, placeAt, type Point } from '@/utils/geometry';
 
-import { Animator } from './Animator';
+import { Showing } from '../screen/showing';
+import { createAnimator, type Nudge } from './animator';
+import { PlainView } from './cssDriver';
 import { stanceStyle, type Transition } from './motionStyle';
 import type { Move, Stance } from './moves';
 
@@ -19,8 +20,8 @@ export type MovingProps = Transition & {
   readonly pivot?: Point;
   /** Points for each unit of a stance's `x` and `y`. */
   readonly unit?: number;
-  /** For a view whose stance is sure to change: it costs more to mount, and that first change saves a render. */
-  readonly ready?: boolean;
+  /** Added to `to` as it changes, with no render. Give the same one for as long as the view is mounted. */
+  readonly nudge?: Nudge;
   readonly style?: ViewStyle;
   readonly testID?: string;
   readonly children?: ReactNode;
@@ -29,39 +30,29 @@ export type MovingProps = Transition & {
 /** A view that eases to a stance or plays a move. It runs off the JavaScript thread, with no render for each frame. */
 export function Moving(props: MovingProps): ReactElement {
   const { box, to, ms, delayMs, easing, move, pivot, unit = 1, style, testID, children } = props;
-  const view = useRef<View>(null);
-  const [animated, setAnimated] = useState(props.ready || move !== undefined);
-  // Reanimated eases only from a stance that it has seen, so the first one is kept until the animator has mounted.
-  const [firstStance, setFirstStance] = useState(animated ? undefined : to);
-  if (!animated && (move || !isEqual(to, firstStance))) setAnimated(true);
-  useLayoutEffect(() => {
-    // eslint-disable-next-line react-hooks/set-state-in-effect -- the second render must come before the next frame
-    if (animated && firstStance) setFirstStance(undefined);
-  }, [animated, firstStance]);
+  const plays = !move?.loop || use(Showing);
+  const motion = { to, ms, delayMs, easing, unit, move: plays ? move : undefined };
+  const [{ attach, show }] = useState(() => createAnimator(motion, props.nudge));
+  // Before React commits the new stance, or a phone could show it for a frame and only then ease to it.
+  useInsertionEffect(() => show(motion));
 
-  const stance = firstStance ?? to;
   const look: ViewStyle = {
     ...(box && placeAt(box)),
     ...(pivot && { transformOrigin: [pivot.x, pivot.y, 0] }),
-    ...(stance && stanceStyle(stance, unit)),
+    ...(to && stanceStyle(to, unit)),
     // Changes nothing but makes React commit: until it does, iOS leaves a view where its move was cut short.
     ...(move && { backfaceVisibility: 'visible' }),
     ...style,
   };
   return (
-    <>
-      <View
-        ref={view}
-        testID={testID}
-        collapsable={false}
-        style={[box ? styles.placed : styles.filling, look]}
-      >
-        {children}
-      </View>
-      {animated && (
-        <Animator view={view} to={stance} ms={ms} delayMs={delayMs} easing={easing} move={move} unit={unit} />
-      )}
-    </>
+    <PlainView
+      ref={attach}
+      testID={testID}
+      collapsable={false}
+      style={[box ? styles.placed : styles.filling, look]}
+    >
+      {children}
+    </PlainView>
   );
 }
 

@@ -9,6 +9,12 @@ export type Stance = {
   readonly opacity?: number;
 };
 
+/** A move or a turn is added, and a scale replaces. */
+export function movedBy(from: Stance = {}, by: Stance): Stance {
+  const sum = (key: 'x' | 'y' | 'rotate'): number => (from[key] ?? 0) + (by[key] ?? 0);
+  return { ...from, ...by, x: sum('x'), y: sum('y'), rotate: sum('rotate') };
+}
+
 /** A stance on the way through a move. Frames are evenly spaced unless `at`, from 0 to 1, places them. */
 export type Frame = Stance & { readonly at?: number };
 

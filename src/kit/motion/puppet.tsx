@@ -1,5 +1,5 @@
-import { createContext, type ReactElement, type ReactNode, use, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { createContext, type ReactElement, type ReactNode, type Ref, use, useMemo } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Drawing } from '@/components/Drawing';
 import type { Art } from '@/utils/art';
@@ -25,17 +25,18 @@ type PuppetProps = {
   readonly box: Box;
   /** The part of the drawings' own space that `box` shows. Parts may reach outside it. */
   readonly bounds: Box;
-  readonly mirrored?: boolean;
+  readonly ref?: Ref<View>;
+  readonly style?: StyleProp<ViewStyle>;
   readonly children: ReactNode;
 };
 
 /** A jointed drawing: `Part`s and `Joint`s inside it are all measured in the drawings' own units. */
-export function Puppet({ box, bounds, mirrored, children }: PuppetProps): ReactElement {
+export function Puppet({ box, bounds, ref, style, children }: PuppetProps): ReactElement {
   const fitted = fitInside(bounds, box);
   const unit = fitted.width / bounds.width;
   const space = useMemo(() => ({ bounds, unit }), [bounds, unit]);
   return (
-    <View style={[placeAt(fitted), styles.untouchable, mirrored && styles.mirrored]}>
+    <View ref={ref} style={[placeAt(fitted), styles.untouchable, style]}>
       <PuppetSpace value={space}>{children}</PuppetSpace>
     </View>
   );
@@ -51,7 +52,4 @@ export function Joint({ pivot, ...motion }: Omit<MovingProps, 'box' | 'unit'>): 
   return <Moving {...motion} unit={space.unit} pivot={pivot && toPoints(pivot, space)} />;
 }
 
-const styles = StyleSheet.create({
-  untouchable: { pointerEvents: 'none' },
-  mirrored: { transform: [{ scaleX: -1 }] },
-});
+const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });

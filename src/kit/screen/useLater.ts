@@ -6,7 +6,7 @@ export type Later = {
   readonly cancel: () => void;
 };
 
-function createLater(): Later {
+export function createLater(): Later {
   let timer: ReturnType<typeof setTimeout> | undefined;
   return {
     after(ms, action) {

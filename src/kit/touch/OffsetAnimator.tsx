@@ -11,7 +11,7 @@ import {
 import type { Point } from '@/utils/geometry';
 
 import { useReduceMotion } from '../motion/reduceMotion';
-import { ViewLink } from '../motion/ViewLink';
+import { ViewLink } from './ViewLink';
 
 const AnimatedLink = createAnimatedComponent(ViewLink);
 

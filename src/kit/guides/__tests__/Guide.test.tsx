@@ -1,6 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
 
+import { motionStyles } from '../../../../jest/fakeCssDriver';
 import { Coverable } from '../../screen/Coverable';
 import { Showing } from '../../screen/showing';
 import { useSounding } from '../../sound/director';
@@ -18,8 +18,8 @@ afterEach(() => jest.useRealTimers());
 
 const show = (guide) => render(<Showing value>{guide}</Showing>);
 const setSpeaker = (speaker) => act(() => useSounding.setState({ speaker }));
-const moveOf = ({ props }) => StyleSheet.flatten(props.style)?.animationName;
-const moves = () => screen.root.findAll(moveOf).map((view) => JSON.stringify(moveOf(view)));
+const moves = () =>
+  [...motionStyles.values()].flatMap(({ animationName }) => JSON.stringify(animationName) ?? []);
 const drawings = () =>
   screen.root
     .findAll(({ type }) => type === 'ViewManagerAdapter_ExpoImage')

@@ -4,7 +4,7 @@ import { svgDocument, viewBoxOf } from '@/utils/art';
 
 import { BOBI_POSTURES } from '../art/bobiPostures';
 import { ELA_POSTURES } from '../art/elaPostures';
-import { isJoint, jointNames, layersOf } from '../layers';
+import { isJoint, jointNames, layersOf, reusing } from '../layers';
 import { flatten, partsOf } from '../rig';
 
 const CASES = [ELA_POSTURES, BOBI_POSTURES].flatMap((postures) =>
@@ -53,4 +53,19 @@ describe.each(CASES)('$pose', ({ posture, layers }) => {
     const swinging = all.filter(({ name }) => name in (posture.swing?.stances ?? {}));
     expect(swinging.map(({ move }) => move?.loop)).toEqual(swinging.map(() => true));
   });
+});
+
+it('reuses the limbs that a change of posture leaves alone, and changes no picture', () => {
+  const before = CASES.find(({ pose }) => pose === 'rest').layers;
+  const kept = (layers) =>
+    everyLayer(reusing(before, layers)).filter((layer) => everyLayer(before).includes(layer));
+  for (const { layers } of CASES) expect(reusing(before, layers)).toEqual(layers);
+  const talking = CASES.find(({ pose }) => pose === 'talk').layers;
+  expect(kept(talking).flatMap(({ name }) => name ?? [])).toEqual([
+    'gaze',
+    'blink',
+    'mouth',
+    'farArm',
+    'farForearm',
+  ]);
 });

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { distanceToBox, inset, overlaps } from '@/utils/geometry';
 
-import { AHEAD, gazeToward } from '../gaze';
+import { gazeToward } from '../gaze';
 import { bubbleBoxIn, pairBoxes } from '../pairLayout';
 import { BOBI_SHAPE, ELA_SHAPE } from '../poses';
 
@@ -47,7 +47,7 @@ describe('gaze', () => {
   test('goes toward the finger, and ahead for one on the face', () => {
     expect(gazeToward({ x: 20, y: 10 }, guide)).toEqual({ x: -1, y: -1 });
     expect(gazeToward({ x: 800, y: 350 }, guide)).toEqual({ x: 1, y: 1 });
-    expect(gazeToward({ x: 340, y: 150 }, guide)).toEqual(AHEAD);
+    expect(gazeToward({ x: 340, y: 150 }, guide)).toEqual({ x: 0, y: 0 });
   });
 
   test('takes three values in a drag across the whole screen', () => {

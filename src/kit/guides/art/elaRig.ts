@@ -1,6 +1,6 @@
 import { art, type Art, group } from '@/utils/art';
 
-import type { Stance } from '../../motion/moves';
+import { movedBy } from '../../motion/moves';
 import { bone, type Face, type Posture, type Rig, type Stances } from '../rig';
 import { type Arm, armBone } from './elaArm';
 import { clothesFor, inShade } from './elaClothes';
@@ -27,7 +27,7 @@ export type ElaPlan = {
   readonly prop?: Art;
 
   readonly stances?: Stances;
-  /** How far the bones go from their stances: a move or a turn is added, and a scale replaces. */
+  /** How far the bones go from their stances, by `movedBy`. */
   readonly swing?: Posture['swing'];
 };
 
@@ -65,13 +65,10 @@ function rigOf(plan: ElaPlan): Rig {
   };
 }
 
-function moved(from: Stance = {}, by: Stance): Stance {
-  const sum = (key: 'x' | 'y' | 'rotate'): number => (from[key] ?? 0) + (by[key] ?? 0);
-  return { ...from, ...by, x: sum('x'), y: sum('y'), rotate: sum('rotate') };
-}
-
 function shifted(stances: Stances, by: Stances = {}): Stances {
-  return Object.fromEntries(Object.entries(by).map(([name, stance]) => [name, moved(stances[name], stance)]));
+  return Object.fromEntries(
+    Object.entries(by).map(([name, stance]) => [name, movedBy(stances[name], stance)]),
+  );
 }
 
 export function elaPosture(plan: ElaPlan): Posture {

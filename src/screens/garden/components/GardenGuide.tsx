@@ -3,7 +3,7 @@ import { type ReactElement, useRef } from 'react';
 import { TOUCH } from '@/constants/sizes';
 import { Bobi } from '@/kit/guides/Bobi';
 import { Ela } from '@/kit/guides/Ela';
-import { Squash } from '@/kit/guides/Squash';
+import type { GuideProps } from '@/kit/guides/Guide';
 import { useGuideStrings } from '@/kit/guides/strings';
 import type { Finger } from '@/kit/touch/router';
 import { Tappable } from '@/kit/touch/Tappable';
@@ -27,8 +27,6 @@ const STROKE_LENGTH = 60;
 const FORWARD = { ela: 17, bobi: 16 };
 const HANDLES = { ela: 'guide-girl', bobi: 'guide-dog' };
 
-type FigureProps = { readonly box: Box; readonly still?: boolean };
-
 function useCarrying(who: Speaker): Art | undefined {
   const { season } = useGarden();
   return useGardenState((state) => {
@@ -37,7 +35,7 @@ function useCarrying(who: Speaker): Art | undefined {
   });
 }
 
-function ElaFigure(props: FigureProps): ReactElement {
+function ElaFigure(props: GuideProps): ReactElement {
   const { season } = useGarden();
   const { gait, pose, facing, hat } = useGardenState((state) => state.ela);
   const carrying = useCarrying('ela');
@@ -54,7 +52,7 @@ function ElaFigure(props: FigureProps): ReactElement {
   );
 }
 
-function BobiFigure(props: FigureProps): ReactElement {
+function BobiFigure(props: GuideProps): ReactElement {
   const { gait, pose, facing, hat } = useGardenState((state) => state.bobi);
   const carrying = useCarrying('bobi');
   return (
@@ -119,11 +117,7 @@ export function GardenGuide({ who }: { readonly who: Speaker }): ReactElement {
         onEnter={touch}
         onMove={who === 'bobi' ? strokeOn : undefined}
       >
-        {(pressed) => (
-          <Squash pressed={pressed}>
-            <Figure box={footedIn(area, size)} />
-          </Squash>
-        )}
+        {(pressed) => <Figure box={footedIn(area, size)} pressed={pressed} />}
       </Tappable>
     </Traveller>
   );

@@ -7,7 +7,7 @@ type ViewLinkProps = {
   readonly ref?: Ref<View | null>;
   readonly style?: StyleProp<ViewStyle>;
   /** Hears the style that Reanimated would have rendered the view with. */
-  readonly onStyle?: (style: StyleProp<ViewStyle>) => void;
+  readonly onStyle: (style: StyleProp<ViewStyle>) => void;
 };
 
 /**
@@ -16,6 +16,6 @@ type ViewLinkProps = {
  */
 export function ViewLink({ view, ref, style, onStyle }: ViewLinkProps): null {
   useImperativeHandle<View | null, View | null>(ref, () => view.current, [view]);
-  useLayoutEffect(() => onStyle?.(style), [onStyle, style]);
+  useLayoutEffect(() => onStyle(style), [onStyle, style]);
   return null;
 }
