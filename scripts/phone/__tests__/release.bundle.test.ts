@@ -153,6 +153,20 @@ describe.each(['android', 'ios'])('the %s release bundle', (platform) => {
     }
   });
 
+  // A phone draws a new picture a moment late, so guides that were made again would blink.
+  it.each(['numbers', 'attention', 'letters', 'body', 'animals'])(
+    'keeps Bobi’s views between the menu and each mode of %s',
+    async (game) => {
+      const phone = await started({}, 'hotspot-tent', `tile-${game}`);
+      const tags = tagsIn(phone.view('guide-dog'));
+      expect(phone.handles('mode-').length).toBeGreaterThan(1);
+      for (const handle of phone.handles('mode-').flatMap((mode) => [mode, 'back'])) {
+        await tapAll(phone, handle);
+        expect(tagsIn(phone.view('guide-dog'))).toEqual(expect.arrayContaining(tags));
+      }
+    },
+  );
+
   it('dresses the doll by a drag, with no render for each move', async () => {
     const phone = await started({}, 'hotspot-tent', 'tile-wardrobe');
     await phone.wait(6000);

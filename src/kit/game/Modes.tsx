@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { TIMING } from '@/constants/timing';
 
-import { Companions } from '../guides/Companions';
+import { Companions, SharedCompanions } from '../guides/Companions';
 import { useStage } from '../screen/stage';
 import { useIdle } from '../screen/useIdle';
 import { useDirector } from '../sound/useDirector';
@@ -55,5 +55,9 @@ export function Modes({ modes, question }: ModesProps): ReactElement {
     setChosen(id);
   };
   useInnerBack(mode ? () => show() : null);
-  return mode ? <>{mode.view}</> : <Menu modes={modes} question={question} onChoose={show} />;
+  return (
+    <SharedCompanions box={layOutGame(useStage()).guides}>
+      {mode ? mode.view : <Menu modes={modes} question={question} onChoose={show} />}
+    </SharedCompanions>
+  );
 }

@@ -1,87 +1,44 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import isEqual from 'fast-deep-equal';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useCallback,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 
-import { TOUCH } from '@/constants/sizes';
-import { type Box, boxAround, centreOf } from '@/utils/geometry';
-import { createDeck } from '@/utils/random';
+import type { Box } from '@/utils/geometry';
 
-import { useDirector } from '../sound/useDirector';
-import { Tappable } from '../touch/Tappable';
-import type { Line } from '../voice/line';
-import { Bobi } from './Bobi';
 import { Bubble, type Wanted } from './Bubble';
-import { Ela } from './Ela';
-import type { GuideProps } from './Guide';
-import { lines } from './lines';
-import { bubbleBoxIn, pairBoxes } from './pairLayout';
-import type { BobiPose, ElaPose } from './poses';
-import type { Extras } from './rig';
-import { useGuideStrings } from './strings';
-import { usePose } from './usePose';
+import { Pair, type PairLook } from './Pair';
+import { bubbleBoxIn } from './pairLayout';
 
-const ANSWER_MS = 2000;
+type Direction = { readonly look: PairLook; readonly onTap?: () => void };
 
-type Answer<Pose> = { readonly pose: Pose; readonly line: Line };
+const DirectSharedPair = createContext<((direction: Direction) => void) | null>(null);
 
-const ELA_ANSWERS: readonly Answer<ElaPose>[] = [
-  { pose: 'wave', line: lines.elaHere },
-  { pose: 'clap', line: lines.elaTogether },
-  { pose: 'pat', line: lines.elaFriend },
-];
+type SharedCompanionsProps = { readonly box: Box; readonly children: ReactNode };
 
-const BOBI_ANSWERS: readonly Answer<BobiPose>[] = [
-  { pose: 'wag', line: lines.bobiHappy },
-  { pose: 'tilt', line: lines.bobiListens },
-  { pose: 'roll', line: lines.bobiTickles },
-];
-
-function useAnswers<Pose>(answers: readonly Answer<Pose>[]): readonly [Pose | undefined, () => void] {
-  const director = useDirector();
-  const [pose, strike] = usePose<Pose>();
-  const [deal] = useState(() => createDeck(answers, Math.random));
-  const answer = (): void => {
-    const next = deal();
-    strike(next.pose, ANSWER_MS);
-    director.speak(next.line);
-  };
-  return [pose, answer];
-}
-
-type GuideButtonProps = {
-  readonly box: Box;
-  readonly label: string;
-  readonly testID: string;
-  readonly onTap: () => void;
-  readonly children: (figure: GuideProps) => ReactNode;
-};
-
-function GuideButton({ box, children, ...button }: GuideButtonProps): ReactElement {
-  const { effect } = useDirector();
-  const area = boxAround(
-    centreOf(box),
-    Math.max(box.width, TOUCH.control),
-    Math.max(box.height, TOUCH.control),
-  );
-  const within = { ...box, x: box.x - area.x, y: box.y - area.y };
+/** One pair, beneath its children, for each `Companions` among them in turn. On a phone a new pair would blink. */
+export function SharedCompanions({ box, children }: SharedCompanionsProps): ReactElement {
+  const [look, setLook] = useState<PairLook>({ box });
+  const latest = useRef<Direction>({ look });
+  const direct = useCallback((direction: Direction) => {
+    if (!isEqual(direction.look, latest.current.look)) setLook(direction.look);
+    latest.current = direction;
+  }, []);
   return (
-    <Tappable box={area} onDown={() => effect('tap')} {...button}>
-      {(pressed) => children({ box: within, pressed })}
-    </Tappable>
+    <>
+      <Pair {...look} onTap={(answer) => (latest.current.onTap ?? answer)()} />
+      <DirectSharedPair value={direct}>{children}</DirectSharedPair>
+    </>
   );
 }
 
-export type CompanionsProps = {
-  /** The pair stands on its bottom edge. */
-  readonly box: Box;
-  /** A place for each, where they do not stand together. */
-  readonly apart?: { readonly ela: Box; readonly bobi: Box };
-  /** For a screen on which Ela is pictured already. */
-  readonly withoutEla?: boolean;
-  readonly ela?: ElaPose;
-  readonly bobi?: BobiPose;
-  readonly scarf?: string;
-  readonly elaExtras?: Extras;
-  readonly bobiExtras?: Extras;
-  readonly still?: boolean;
+export type CompanionsProps = PairLook & {
   /** Shown in a speech bubble: above the pair inside `box`, or in `bubbleBox`. */
   readonly wanted?: Wanted | null;
   readonly bubbleBox?: Box;
@@ -89,26 +46,13 @@ export type CompanionsProps = {
   readonly onTap?: () => void;
 };
 
-export function Companions(props: CompanionsProps): ReactElement {
-  const { box, ela, bobi, scarf, elaExtras, bobiExtras, still, wanted, bubbleBox, onTap } = props;
-  const t = useGuideStrings();
-  const [elaAnswer, answerAsEla] = useAnswers(ELA_ANSWERS);
-  const [bobiAnswer, answerAsBobi] = useAnswers(BOBI_ANSWERS);
-  const boxes = props.apart ?? pairBoxes(box);
-  const elaPose = ela ?? elaAnswer;
-  const bobiPose = bobi ?? bobiAnswer ?? (elaPose === 'pat' ? 'wag' : undefined);
-
+export function Companions({ wanted, bubbleBox, onTap, ...look }: CompanionsProps): ReactElement {
+  const direct = use(DirectSharedPair);
+  useLayoutEffect(() => direct?.({ look, onTap }));
   return (
     <>
-      <GuideButton box={boxes.bobi} label={t('bobi')} testID="guide-dog" onTap={onTap ?? answerAsBobi}>
-        {(figure) => <Bobi {...figure} pose={bobiPose} scarf={scarf} still={still} {...bobiExtras} />}
-      </GuideButton>
-      {!props.withoutEla && (
-        <GuideButton box={boxes.ela} label={t('ela')} testID="guide-girl" onTap={onTap ?? answerAsEla}>
-          {(figure) => <Ela {...figure} pose={elaPose} still={still} {...elaExtras} />}
-        </GuideButton>
-      )}
-      {wanted && <Bubble key={wanted.id} box={bubbleBox ?? bubbleBoxIn(box)} wanted={wanted} />}
+      {!direct && <Pair {...look} onTap={(answer) => (onTap ?? answer)()} />}
+      {wanted && <Bubble key={wanted.id} box={bubbleBox ?? bubbleBoxIn(look.box)} wanted={wanted} />}
     </>
   );
 }
