@@ -1,5 +1,3 @@
-export { View as PlainView } from 'react-native';
-
 /** The style that each moving view last gave to Reanimated. */
 export const motionStyles = new Map();
 

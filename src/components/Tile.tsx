@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { COLORS, FAMILIES, type Family } from '@/constants/colors';
 import { atOrigin, type Box, inset, placeAt, type Size } from '@/utils/geometry';
 
 import { lipShadow } from './lipShadow';
 import { Picture, type PictureSource } from './Picture';
+import { PlainView } from './PlainView';
 
 type TileProps = {
   readonly size: Size;
@@ -25,7 +25,7 @@ export function Tile({ size, family, picture, pressed, outlined, children }: Til
   const well = atOrigin(inset(card, side * 0.055));
   const { deep, tint } = FAMILIES[family];
   return (
-    <View
+    <PlainView
       style={{
         ...placeAt({ ...card, y: card.y + (pressed ? lip : 0) }),
         borderRadius: side * 0.23,
@@ -37,6 +37,6 @@ export function Tile({ size, family, picture, pressed, outlined, children }: Til
     >
       {picture !== undefined && <Picture source={picture} box={inset(well, side * 0.07)} />}
       {children?.(well)}
-    </View>
+    </PlainView>
   );
 }

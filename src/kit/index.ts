@@ -1,6 +1,7 @@
 // All that a game or a book may import.
 export { Drawing } from '@/components/Drawing';
 export { LineArt } from '@/components/LineArt';
+export { lipShadow } from '@/components/lipShadow';
 export { Picture, type PictureSource } from '@/components/Picture';
 export { Tile } from '@/components/Tile';
 export { Writing } from '@/components/Writing';

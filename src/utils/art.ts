@@ -79,16 +79,21 @@ function short(measure: number): number {
   return Math.round(measure * 100) / 100;
 }
 
-/** A circle as path data, so that many can be one shape. */
-export function circlePath(x: number, y: number, radius: number): string {
+/** Circles of one size as path data, so that many can be one shape. */
+function circlesPath(centres: readonly Point[], radius: number): string {
   const r = short(radius);
   const half = `a${r} ${r} 0 1 0`;
-  return `M${short(x - r)} ${short(y)}${half} ${2 * r} 0${half} ${-2 * r} 0z`;
+  const circle = `${half} ${2 * r} 0${half} ${-2 * r} 0z`;
+  return centres.map(({ x, y }) => `M${short(x - r)} ${short(y)}${circle}`).join('');
+}
+
+export function circlePath(x: number, y: number, radius: number): string {
+  return circlesPath([{ x, y }], radius);
 }
 
 /** One shape for all the dots, which is quicker to read and to paint. */
 export function dots(centres: readonly Point[], radius: number, fill: string): string {
-  return shape(centres.map(({ x, y }) => circlePath(x, y, radius)).join(''), fill);
+  return shape(circlesPath(centres, radius), fill);
 }
 
 export function places(count: number, placeOf: (index: number) => Point): Point[] {

@@ -8,6 +8,7 @@ import {
   FAMILIES,
   type Finger,
   LineArt,
+  lipShadow,
   type Move,
   Moving,
   placeAt,
@@ -111,6 +112,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: RADIUS.panel,
     backgroundColor: FAMILIES.purple.tint,
-    boxShadow: `0 5px 0 ${COLORS.lip}`,
+    boxShadow: lipShadow(5, COLORS.lip),
   },
 });

@@ -7,7 +7,7 @@ import { Moving } from '../motion/Moving';
 import { boxInPoints, PuppetSpace, type Space, toPoints } from '../motion/puppet';
 import type { Speaker } from '../voice/line';
 import { type Character, layersFor } from './character';
-import { isJoint, type JointLayer, type Layer, reusing } from './layers';
+import { isJoint, type JointLayer, type Layer } from './layers';
 import type { Extras, Posture } from './rig';
 import type { Gaze } from './useGaze';
 import { useSpeaking } from './useSpeaking';
@@ -27,10 +27,9 @@ function Mouth({ who, layer }: { readonly who: Speaker; readonly layer: JointLay
   );
 }
 
-/** Draws each posture in turn. A limb that is as it was keeps its element, and so does not render. */
+/** A limb that two postures share keeps its element, and so does not render as they change. */
 function createDrawer(speaker: Speaker, space: Space, gaze: Gaze): (layers: Layer[]) => ReactNode {
   const elements = new WeakMap<Layer, ReactElement>();
-  let last: Layer[] = [];
 
   function drawJoint(layer: JointLayer): ReactElement {
     const { name, pivot, to, move } = layer;
@@ -61,7 +60,7 @@ function createDrawer(speaker: Speaker, space: Space, gaze: Gaze): (layers: Laye
     );
   }
 
-  return (layers) => draw((last = reusing(last, layers)));
+  return draw;
 }
 
 type JointedProps = {
@@ -76,7 +75,7 @@ function Limbs({ character, posture, extras, gaze }: JointedProps): ReactNode {
   const draw = useMemo(() => createDrawer(character.speaker, space, gaze), [character, space, gaze]);
   const [firstPosture, setFirstPosture] = useState<Posture | null>(posture);
   if (firstPosture && firstPosture !== posture) setFirstPosture(null);
-  const swingDelayMs = firstPosture === posture ? 0 : POSE_MS;
+  const swingDelayMs = firstPosture === posture || !posture.swing ? 0 : POSE_MS;
   return draw(layersFor(character, posture, { extras, swingDelayMs }));
 }
 

@@ -4,7 +4,7 @@ import { cached } from '@/utils/cached';
 import type { Box } from '@/utils/geometry';
 
 import type { Speaker } from '../voice/line';
-import { jointNames, type Layer, layersOf } from './layers';
+import { jointNames, type Layer, layersOf, reusing } from './layers';
 import { type Extras, partsOf, type Posture } from './rig';
 
 export type Character = {
@@ -24,13 +24,16 @@ const VARIANTS_KEPT = 4;
 const recent = new Map<Posture, { variant: Variant; layers: Layer[] }[]>();
 
 /** The guides take the same few postures at each line and on each screen, so the latest ones' layers are kept. */
-export function layersFor({ postures, pace }: Character, posture: Posture, variant: Variant): Layer[] {
+export function layersFor(character: Character, posture: Posture, variant: Variant): Layer[] {
+  const { postures, pace, resting, talking } = character;
   const kept = cached(recent, posture, () => []);
   const found = kept.find((entry) => isEqual(entry.variant, variant));
   if (found) return found.layers;
   const { extras, swingDelayMs } = variant;
   const joints = jointNames(postures, posture.frame);
-  const layers = layersOf(partsOf(posture, extras), posture, joints, { pace, swingDelayMs });
+  const made = layersOf(partsOf(posture, extras), posture, joints, { pace, swingDelayMs });
+  const layers =
+    posture === talking ? reusing(layersFor(character, resting, { extras, swingDelayMs: 0 }), made) : made;
   if (kept.push({ variant, layers }) > VARIANTS_KEPT) kept.shift();
   return layers;
 }

@@ -1,11 +1,11 @@
 import { type ReactElement, type ReactNode, use, useInsertionEffect, useState } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 
+import { PlainView } from '@/components/PlainView';
 import { type Box, placeAt, type Point } from '@/utils/geometry';
 
 import { Showing } from '../screen/showing';
 import { createAnimator, type Nudge } from './animator';
-import { PlainView } from './cssDriver';
 import { stanceStyle, type Transition } from './motionStyle';
 import type { Move, Stance } from './moves';
 

@@ -5,9 +5,6 @@ import { getViewInfo } from 'react-native-reanimated/src/createAnimatedComponent
 import { CSSManager, markNodeAsRemovable } from 'react-native-reanimated/src/css/native/index';
 import { getShadowNodeWrapperFromRef } from 'react-native-reanimated/src/fabricUtils';
 
-// `View` is this, inside a component that translates `aria-` props.
-export { unstable_NativeView as PlainView } from 'react-native';
-
 export type CssDriver = { readonly update: (style: ViewStyle) => void; readonly stop: () => void };
 
 /** Runs CSS animations and transitions on a view that is mounted already. */

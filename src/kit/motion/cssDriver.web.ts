@@ -3,8 +3,6 @@ import { CSSManager } from 'react-native-reanimated/lib/module/css/web/index';
 
 import type { CssDriver } from './cssDriver';
 
-export { View as PlainView } from 'react-native';
-
 function cssTransform(steps: readonly object[]): string {
   return steps
     .flatMap(Object.entries)

@@ -1,7 +1,8 @@
 import { createContext, type ReactElement, type ReactNode, type Ref, use, useMemo } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type View, type ViewStyle } from 'react-native';
 
 import { Drawing } from '@/components/Drawing';
+import { PlainView } from '@/components/PlainView';
 import type { Art } from '@/utils/art';
 import { type Box, fitInside, placeAt, type Point } from '@/utils/geometry';
 
@@ -36,9 +37,9 @@ export function Puppet({ box, bounds, ref, style, children }: PuppetProps): Reac
   const unit = fitted.width / bounds.width;
   const space = useMemo(() => ({ bounds, unit }), [bounds, unit]);
   return (
-    <View ref={ref} style={[placeAt(fitted), styles.untouchable, style]}>
+    <PlainView ref={ref} style={[placeAt(fitted), styles.untouchable, style]}>
       <PuppetSpace value={space}>{children}</PuppetSpace>
-    </View>
+    </PlainView>
   );
 }
 

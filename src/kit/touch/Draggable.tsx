@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type View } from 'react-native';
 
+import { PlainView } from '@/components/PlainView';
 import { type Box, distance, placeAt, type Point } from '@/utils/geometry';
 
 import type { Label } from '../i18n/strings';
@@ -94,7 +95,7 @@ export function Draggable(props: DraggableProps): ReactElement {
   const button = useButtonRole(label, () => enabled && onTap(), selected);
 
   return (
-    <View
+    <PlainView
       ref={view}
       testID={testID}
       collapsable={false}
@@ -105,7 +106,7 @@ export function Draggable(props: DraggableProps): ReactElement {
       <Following offset={offset} scale={held ? HELD_SCALE : 1}>
         {children}
       </Following>
-    </View>
+    </PlainView>
   );
 }
 

@@ -1,7 +1,8 @@
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type View, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 
+import { PlainView } from '@/components/PlainView';
 import { type Box, placeAt } from '@/utils/geometry';
 
 import type { DragOffset } from './dragOffset';
@@ -33,14 +34,14 @@ export function Following({
   const place = box ? placeAt(box) : StyleSheet.absoluteFill;
   return (
     <>
-      <View
+      <PlainView
         ref={view}
         testID={testID}
         collapsable={false}
         style={[place, styles.passive, followed ?? { transform: [{ scale }] }]}
       >
         {children}
-      </View>
+      </PlainView>
       {shared && (
         <OffsetAnimator view={view} shared={shared} lagMs={lagMs} scale={scale} onStyle={setFollowed} />
       )}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, type View, type ViewStyle } from 'react-native';
 
+import { PlainView } from '@/components/PlainView';
 import { type Box, placeAt } from '@/utils/geometry';
 
 import type { Label } from '../i18n/strings';
@@ -74,13 +75,13 @@ export function Tappable(props: TappableProps): ReactElement {
   const button = useButtonRole(label, press, selected);
 
   return (
-    <View ref={view} testID={testID} collapsable={false} style={[placeAt(box), style]} {...button}>
+    <PlainView ref={view} testID={testID} collapsable={false} style={[placeAt(box), style]} {...button}>
       {typeof children === 'function' ? (
         children(pressed)
       ) : (
-        <View style={[StyleSheet.absoluteFill, pressed && styles.pressed]}>{children}</View>
+        <PlainView style={[StyleSheet.absoluteFill, pressed && styles.pressed]}>{children}</PlainView>
       )}
-    </View>
+    </PlainView>
   );
 }
 

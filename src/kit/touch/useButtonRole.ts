@@ -5,12 +5,14 @@ import { useCurrentLanguage } from '../stores/settings';
 
 /** Props that let a screen reader or a keyboard press a touch target. */
 export function useButtonRole(label: Label, press: () => void, selected?: boolean): ViewProps {
-  const button: ViewProps = { role: 'button', 'aria-label': labelText(label, useCurrentLanguage()) };
+  const name = labelText(label, useCurrentLanguage());
   if (Platform.OS !== 'web') {
+    // No `aria-` props, which a `PlainView` would drop.
     return {
-      ...button,
+      role: 'button',
       accessible: true,
-      'aria-selected': selected,
+      accessibilityLabel: name,
+      accessibilityState: selected === undefined ? undefined : { selected },
       accessibilityActions: [{ name: 'activate' }],
       onAccessibilityAction: press,
       // VoiceOver's double tap comes here, and never as the action above.
@@ -22,5 +24,5 @@ export function useButtonRole(label: Label, press: () => void, selected?: boolea
     // A click with no click count came from a key or a screen reader; a finger's has already been routed.
     onClick: (event: { detail: number }) => event.detail === 0 && press(),
   };
-  return { ...button, ...inBrowser };
+  return { role: 'button', 'aria-label': name, ...inBrowser };
 }
