@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useLayoutEffect, useState } from 'react';
 
-import { IsShowingNow, Showing } from '@/kit/screen/showing';
+import { ShowingScope } from '@/kit/screen/ShowingScope';
 import { director } from '@/kit/sound/sound';
 import { touches } from '@/kit/touch/touches';
 
@@ -26,11 +26,9 @@ export function ScreenScope({ children }: { readonly children: ReactNode }): Rea
   const [isShowingNow] = useState(() => () => navigation.isFocused() && !isDuskFalling());
   const focused = useIsFocused();
   return (
-    <IsShowingNow value={isShowingNow}>
-      <Showing value={focused}>
-        <FreshStart focused={focused} />
-        <CrashGuard>{children}</CrashGuard>
-      </Showing>
-    </IsShowingNow>
+    <ShowingScope showing={focused} isShowingNow={isShowingNow}>
+      <FreshStart focused={focused} />
+      <CrashGuard>{children}</CrashGuard>
+    </ShowingScope>
   );
 }

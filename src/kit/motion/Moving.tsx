@@ -4,7 +4,7 @@ import { StyleSheet, type ViewStyle } from 'react-native';
 import { PlainView } from '@/components/PlainView';
 import { type Box, placeAt, type Point } from '@/utils/geometry';
 
-import { Showing } from '../screen/showing';
+import { ShowingStore } from '../screen/showing';
 import { createAnimator, type Nudge } from './animator';
 import { stanceStyle, type Transition } from './motionStyle';
 import type { Move, Stance } from './moves';
@@ -30,9 +30,9 @@ export type MovingProps = Transition & {
 /** A view that eases to a stance or plays a move. It runs off the JavaScript thread, with no render for each frame. */
 export function Moving(props: MovingProps): ReactElement {
   const { box, to, ms, delayMs, easing, move, pivot, unit = 1, style, testID, children } = props;
-  const plays = !move?.loop || use(Showing);
-  const motion = { to, ms, delayMs, easing, unit, move: plays ? move : undefined };
-  const [{ attach, show }] = useState(() => createAnimator(motion, props.nudge));
+  const showing = use(ShowingStore);
+  const motion = { to, ms, delayMs, easing, unit, move };
+  const [{ attach, show }] = useState(() => createAnimator(motion, showing, props.nudge));
   // Before React commits the new stance, or a phone could show it for a frame and only then ease to it.
   useInsertionEffect(() => show(motion));
 

@@ -43,20 +43,29 @@ type Animator = {
   readonly attach: (view: View) => () => void;
 };
 
-/** Hands a view's motion to Reanimated: nothing until it first moves, and then each change once. */
-export function createAnimator(first: Motion, nudge?: Nudge): Animator {
-  let wanted = first;
+/** Hands a view's motion to Reanimated: nothing until it first moves, then each change once. Loops wait while covered. */
+export function createAnimator(first: Motion, showing: StoreApi<boolean>, nudge?: Nudge): Animator {
+  let asked = first;
   let refresh: (() => void) | undefined;
 
+  function wanted(): Motion {
+    const { to, move } = asked;
+    const by = nudge?.getState();
+    return {
+      ...asked,
+      to: by ? movedBy(to, by) : to,
+      move: move?.loop && !showing.getState() ? undefined : move,
+    };
+  }
+
   function attach(view: View): () => void {
-    let shown: Motion = { ...wanted, move: undefined };
+    let shown: Motion = { ...asked, move: undefined };
     let driver: CssDriver | undefined;
     refresh = () => {
-      const by = nudge?.getState();
       const before = shown;
-      shown = by ? { ...wanted, to: movedBy(wanted.to, by) } : wanted;
+      shown = wanted();
       const eases = !isEqual(before.to, shown.to);
-      if (!eases && isEqual(before.move, shown.move) && (!driver || before.unit === shown.unit)) return;
+      if (driver ? isEqual(before, shown) : !eases && !shown.move) return;
       if (!driver) {
         driver = driveCss(view);
         // Reanimated eases only from a stance that it has seen.
@@ -66,8 +75,9 @@ export function createAnimator(first: Motion, nudge?: Nudge): Animator {
     };
     refresh();
     const stops = [
-      useReduceMotion.subscribe(() => driver?.update(styleOf(shown))),
+      showing.subscribe(refresh),
       nudge?.subscribe(refresh),
+      useReduceMotion.subscribe(() => driver?.update(styleOf(shown))),
     ];
     return () => {
       refresh = undefined;
@@ -79,7 +89,7 @@ export function createAnimator(first: Motion, nudge?: Nudge): Animator {
   return {
     attach,
     show(motion) {
-      wanted = motion;
+      asked = motion;
       refresh?.();
     },
   };

@@ -2,7 +2,8 @@ import { type ReactElement, type ReactNode, use, useEffect, useState } from 'rea
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
-import { IsShowingNow, Showing, useShowing } from './showing';
+import { IsShowingNow, useShowing } from './showing';
+import { ShowingScope } from './ShowingScope';
 import { SpeakerNow } from './useAnnouncement';
 
 const nobody = (): null => null;
@@ -29,13 +30,11 @@ export function Coverable({ covered, ms, children }: CoverableProps): ReactEleme
   }, [covered, ms]);
 
   return (
-    <IsShowingNow value={isShowingNow}>
-      <Showing value={showing}>
-        <View collapsable={false} aria-hidden={covered} style={[styles.filling, hidden && HIDDEN]}>
-          <SpeakerNow value={covered ? nobody : speakerNow}>{children}</SpeakerNow>
-        </View>
-      </Showing>
-    </IsShowingNow>
+    <ShowingScope showing={showing} isShowingNow={isShowingNow}>
+      <View collapsable={false} aria-hidden={covered} style={[styles.filling, hidden && HIDDEN]}>
+        <SpeakerNow value={covered ? nobody : speakerNow}>{children}</SpeakerNow>
+      </View>
+    </ShowingScope>
   );
 }
 

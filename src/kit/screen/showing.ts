@@ -1,11 +1,15 @@
 import { createContext, use, useEffect } from 'react';
 import useLatestCallback from 'use-latest-callback';
+import { createStore } from 'zustand';
 
 /** Answers at the very moment of a touch or a timer, before React has drawn a change of screen. */
 export const IsShowingNow = createContext<() => boolean>(() => false);
 
 /** False for a screen that another covers. */
 export const Showing = createContext(false);
+
+/** The same, for what follows it with no render. */
+export const ShowingStore = createContext(createStore<boolean>(() => true));
 
 export function useShowing(): boolean {
   return use(Showing);

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { createStore } from 'zustand';
 
 import { motionStyles } from '../../../../jest/fakeCssDriver';
-import { Showing } from '../../screen/showing';
+import { ShowingScope } from '../../screen/ShowingScope';
 import { HOP } from '../moves';
 import { Moving } from '../Moving';
 import { useReduceMotion } from '../reduceMotion';
@@ -18,11 +18,11 @@ function Child() {
 }
 
 const piece = (props, showing = true) => (
-  <Showing value={showing}>
+  <ShowingScope showing={showing} isShowingNow={() => showing}>
     <Moving testID="piece" {...props}>
       <Child />
     </Moving>
-  </Showing>
+  </ShowingScope>
 );
 
 const across = () => styles().map(({ transform }) => transform[0].translateX);
