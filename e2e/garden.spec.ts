@@ -136,6 +136,25 @@ test('a guide’s very first walk is a glide, not a jump', async ({ app, page, f
   await expect(page.locator('body')).toHaveAttribute('data-glided', 'yes');
 });
 
+test('a guide’s head and eyes turn to a finger, and back', async ({ app, page, fingers }) => {
+  await app.launch();
+  await fingers.tap('sound');
+  await app.go('hotspot-tent', 'screen-tent');
+  const stances = () =>
+    app
+      .see('guide-girl')
+      .locator('div')
+      .evaluateAll((joints) => joints.map(({ style }) => style.transform));
+  // Until she has looked away from the touch on the door.
+  await page.waitForTimeout(1500);
+  const ahead = await stances();
+  const turned = async () => (await stances()).filter((stance, place) => stance !== ahead[place]).length;
+  await fingers.down({ x: 800, y: 150 });
+  await expect.poll(turned).toBe(2);
+  await fingers.up();
+  await expect.poll(turned).toBe(0);
+});
+
 test('reduce motion is followed live: nothing travels', async ({ app, page, fingers }) => {
   const travelling = () =>
     page.evaluate(

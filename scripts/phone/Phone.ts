@@ -104,6 +104,10 @@ export class Phone extends Runtime {
     this.emit('hardwareBackPress', { timeStamp: this.clock.now });
   }
 
+  reduceMotion(): void {
+    this.emit(this.options.platform === 'android' ? 'reduceMotionDidChange' : 'reduceMotionChanged', true);
+  }
+
   textOf(handle: string): string {
     const read = ({ props, children }: NativeView): string =>
       typeof props.text === 'string' ? props.text : children.map(read).join('');

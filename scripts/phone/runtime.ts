@@ -25,7 +25,7 @@ export type PhoneOptions = {
 
 type AppGlobal = typeof globalThis & {
   readonly RN$AppRegistry: { runApplication: (name: string, parameters: object) => void };
-  readonly __rctDeviceEventEmitter: { emit: (event: string, payload: object) => void };
+  readonly __rctDeviceEventEmitter: { emit: (event: string, payload: unknown) => void };
 };
 
 /** Levels below this are not warnings or errors. */
@@ -117,7 +117,7 @@ export class Runtime {
     this.global.RN$AppRegistry.runApplication('main', { rootTag: 1, initialProps: {}, fabric: true });
   }
 
-  protected emit(event: string, payload: object): void {
+  protected emit(event: string, payload: unknown): void {
     this.global.__rctDeviceEventEmitter.emit(event, payload);
   }
 }

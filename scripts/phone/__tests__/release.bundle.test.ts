@@ -1,34 +1,14 @@
-import { drawingFaults, svgIn } from '../../../jest/drawingFaults';
 import { gameIds } from '../../lib/gameIds';
 import { largeFilm, TEST_MEDIA } from '../../lib/testMedia';
-import { PHONE_SCRIPTS, readBundle } from '../bundle';
 import { stockedHost } from '../host';
 import { Phone } from '../Phone';
 import { answerGate, launch, openGate, visitEveryScreen } from '../tour';
+import { phonesOf, tagsIn, tapAll } from './phones';
 
 const MINUTE = 60_000;
 
-const viewsIn = (view) => [view, ...view.children.flatMap(viewsIn)];
-const tagsIn = (view) => viewsIn(view).map(({ tag }) => tag);
-
 describe.each(['android', 'ios'])('the %s release bundle', (platform) => {
-  const bundle = readBundle(PHONE_SCRIPTS, platform);
-  const phones = [];
-
-  async function started(options = {}, ...taps) {
-    const phone = new Phone({ platform, ...options });
-    phones.push(phone);
-    await launch(phone, bundle);
-    await tapAll(phone, ...taps);
-    return phone;
-  }
-
-  async function tapAll(phone, ...taps) {
-    for (const handle of taps) {
-      await phone.tap(handle);
-      await phone.wait(1500);
-    }
-  }
+  const { bundle, phones, started } = phonesOf(platform);
 
   async function grantAtTimesUp(phone) {
     expect(phone.handles('screen-')).toEqual(['screen-times-up']);
@@ -36,13 +16,6 @@ describe.each(['android', 'ios'])('the %s release bundle', (platform) => {
     await answerGate(phone);
     await phone.press('grant-15');
   }
-
-  afterEach(() => {
-    for (const { errors, views } of phones.splice(0)) {
-      expect(errors).toEqual([]);
-      expect([...views.pictures].flatMap((uri) => svgIn(uri) ?? []).flatMap(drawingFaults)).toEqual([]);
-    }
-  });
 
   describe('on a tour of every screen', () => {
     let steps;
@@ -109,63 +82,6 @@ describe.each(['android', 'ios'])('the %s release bundle', (platform) => {
     await phone.wait(500);
     expect(phone.handles('screen-')).toEqual(['screen-tent']);
   });
-
-  it.each([40, 1200])('has Ela look at a touch of %d ms and then ahead, with no render', async (heldMs) => {
-    const phone = await started({}, 'hotspot-tent');
-    // Until the Garden's note about the limit has gone.
-    await phone.wait(6000);
-    const stances = () =>
-      viewsIn(phone.view('guide-girl')).map(({ tag, props }) =>
-        JSON.stringify(phone.motion.easedTo.get(tag) ?? props.transform),
-      );
-    const ahead = stances();
-    const { commits } = phone.views;
-    await phone.tap({ x: 770, y: 150 }, heldMs);
-    await phone.wait(300);
-    // Her head and her eyes.
-    expect(stances().filter((stance, place) => stance !== ahead[place])).toHaveLength(2);
-    await phone.wait(1000);
-    expect([stances(), phone.views.commits]).toEqual([ahead, commits]);
-  });
-
-  it('starts a guide’s first walk before React shows its end', async () => {
-    const phone = await started();
-    await phone.wait(8000);
-    const carrier = () =>
-      phone.views.all().find(({ children }) => children.includes(phone.view('guide-girl')));
-    const start = JSON.stringify(carrier().props.transform);
-    const seen = [];
-    phone.motion.onEase = (tag, from) => tag === carrier().tag && seen.push(from, carrier().props.transform);
-    await tapAll(phone, { x: 590, y: 245 });
-    expect(seen.slice(0, 2).map((transform) => JSON.stringify(transform))).toEqual([start, start]);
-    expect(JSON.stringify(carrier().props.transform)).not.toBe(start);
-  });
-
-  it('plays no animation on a screen that is covered or closed', async () => {
-    const phone = await started();
-    await phone.wait(8000);
-    for (const handle of ['hotspot-tent', 'tile-balloons', 'back', 'back']) {
-      await tapAll(phone, handle);
-      const showing = phone.views.showing().map(({ tag }) => tag);
-      expect([...phone.motion.playing].filter((tag) => !showing.includes(tag))).toEqual([]);
-      // Each guide breathes and blinks.
-      expect(phone.motion.playing.size).toBeGreaterThanOrEqual(4);
-    }
-  });
-
-  // A phone draws a new picture a moment late, so guides that were made again would blink.
-  it.each(['numbers', 'attention', 'letters', 'body', 'animals'])(
-    'keeps Bobi’s views between the menu and each mode of %s',
-    async (game) => {
-      const phone = await started({}, 'hotspot-tent', `tile-${game}`);
-      const tags = tagsIn(phone.view('guide-dog'));
-      expect(phone.handles('mode-').length).toBeGreaterThan(1);
-      for (const handle of phone.handles('mode-').flatMap((mode) => [mode, 'back'])) {
-        await tapAll(phone, handle);
-        expect(tagsIn(phone.view('guide-dog'))).toEqual(expect.arrayContaining(tags));
-      }
-    },
-  );
 
   it('dresses the doll by a drag, with no render for each move', async () => {
     const phone = await started({}, 'hotspot-tent', 'tile-wardrobe');

@@ -16,7 +16,7 @@ export type Gaze = Readonly<Record<'head' | 'gaze', Nudge>>;
 
 const createNudge = (): Nudge => createStore<Stance | null>(() => null);
 
-/** Turns a guide's head and eyes to the watched finger, with no render. `facing` is `null` while the eyes are shut. */
+/** Turns a guide's head and eyes to the watched finger, with no render. With no `facing`, they stay ahead. */
 export function useGaze(view: RefObject<View | null>, facing: Facing | null): Gaze {
   const isShowingNow = use(IsShowingNow);
   const [bones] = useState(() => ({ head: createNudge(), gaze: createNudge() }));

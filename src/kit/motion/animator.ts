@@ -39,58 +39,58 @@ export type Nudge = StoreApi<Stance | null>;
 
 type Animator = {
   readonly show: (motion: Motion) => void;
-  /** The view's ref. */
-  readonly attach: (view: View) => () => void;
+  /** The view's ref. It returns no clean-up, since react-native-web would drop it. */
+  readonly attach: (view: View | null) => void;
 };
 
 /** Hands a view's motion to Reanimated: nothing until it first moves, then each change once. Loops wait while covered. */
 export function createAnimator(first: Motion, showing: StoreApi<boolean>, nudge?: Nudge): Animator {
   let asked = first;
-  let refresh: (() => void) | undefined;
+  let shown = first;
+  let view: View | null = null;
+  let driver: CssDriver | undefined;
+  let stops: (() => void)[] = [];
 
   function wanted(): Motion {
     const { to, move } = asked;
     const by = nudge?.getState();
-    return {
-      ...asked,
-      to: by ? movedBy(to, by) : to,
-      move: move?.loop && !showing.getState() ? undefined : move,
-    };
+    const waits = move?.loop && !showing.getState();
+    return { ...asked, to: by ? movedBy(to, by) : to, move: waits ? undefined : move };
   }
 
-  function attach(view: View): () => void {
-    let shown: Motion = { ...asked, move: undefined };
-    let driver: CssDriver | undefined;
-    refresh = () => {
-      const before = shown;
-      shown = wanted();
+  function refresh(): void {
+    if (!view) return;
+    const before = shown;
+    shown = wanted();
+    if (!driver) {
       const eases = !isEqual(before.to, shown.to);
-      if (driver ? isEqual(before, shown) : !eases && !shown.move) return;
-      if (!driver) {
-        driver = driveCss(view);
-        // Reanimated eases only from a stance that it has seen.
-        if (eases && before.to) driver.update(styleOf(before));
-      }
-      driver.update(styleOf(shown));
-    };
-    refresh();
-    const stops = [
-      showing.subscribe(refresh),
-      nudge?.subscribe(refresh),
-      useReduceMotion.subscribe(() => driver?.update(styleOf(shown))),
-    ];
-    return () => {
-      refresh = undefined;
-      stops.forEach((stop) => stop?.());
-      driver?.stop();
-    };
+      if (!eases && !shown.move) return;
+      driver = driveCss(view);
+      stops.push(driver.stop, useReduceMotion.subscribe(onReduceMotion));
+      // Reanimated eases only from a stance that it has seen.
+      if (eases && before.to) driver.update(styleOf(before));
+    }
+    if (!isEqual(before, shown)) driver.update(styleOf(shown));
+  }
+
+  function onReduceMotion(): void {
+    // No duration ends the transition. A phone would otherwise hold the view where it last eased to.
+    driver?.update(styleOf({ ...shown, ms: 0, delayMs: 0 }));
+    driver?.update(styleOf(shown));
   }
 
   return {
-    attach,
     show(motion) {
       asked = motion;
-      refresh?.();
+      refresh();
+    },
+    attach(mounted) {
+      stops.forEach((stop) => stop());
+      stops = mounted ? [showing, nudge].flatMap((store) => store?.subscribe(refresh) ?? []) : [];
+      view = mounted;
+      driver = undefined;
+      shown = { ...asked, move: undefined };
+      refresh();
     },
   };
 }

@@ -8,7 +8,7 @@ export const IsShowingNow = createContext<() => boolean>(() => false);
 /** False for a screen that another covers. */
 export const Showing = createContext(false);
 
-/** The same, for what follows it with no render. */
+/** For what follows `Showing` with no render. Outside any screen, nothing covers it. */
 export const ShowingStore = createContext(createStore<boolean>(() => true));
 
 export function useShowing(): boolean {

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { StyleSheet, type View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { PlainView } from '@/components/PlainView';
 import { type Box, distance, placeAt, type Point } from '@/utils/geometry';
