@@ -19,7 +19,7 @@ export type Game = {
   readonly family: Family;
   /** Said as the game opens, and its tile's label. */
   readonly name: Line;
-  /** A function, so that the game's code runs when it is first opened: Metro inlines each import where it is used. */
+  /** A function, so that the game's code runs when it is first opened: every import is lazy. */
   readonly getComponent: () => ComponentType<GameProps>;
 };
 

@@ -16,7 +16,7 @@ import { Bubble, type Wanted } from './Bubble';
 import { Pair, type PairLook } from './Pair';
 import { bubbleBoxIn } from './pairLayout';
 
-type Direction = { readonly look: PairLook; readonly onTap?: () => void };
+type Direction = { readonly look?: PairLook; readonly onTap?: () => void };
 
 const DirectSharedPair = createContext<((direction: Direction) => void) | null>(null);
 
@@ -24,7 +24,7 @@ type SharedCompanionsProps = { readonly box: Box; readonly children: ReactNode }
 
 /** One pair, beneath its children, for each `Companions` among them in turn. On a phone a new pair would blink. */
 export function SharedCompanions({ box, children }: SharedCompanionsProps): ReactElement {
-  const [look, setLook] = useState<PairLook>({ box });
+  const [look, setLook] = useState<PairLook | undefined>({ box });
   const latest = useRef<Direction>({ look });
   const direct = useCallback((direction: Direction) => {
     if (!isEqual(direction.look, latest.current.look)) setLook(direction.look);
@@ -32,7 +32,7 @@ export function SharedCompanions({ box, children }: SharedCompanionsProps): Reac
   }, []);
   return (
     <>
-      <Pair {...look} onTap={(answer) => (latest.current.onTap ?? answer)()} />
+      {look && <Pair {...look} onTap={(answer) => (latest.current.onTap ?? answer)()} />}
       <DirectSharedPair value={direct}>{children}</DirectSharedPair>
     </>
   );
@@ -49,6 +49,7 @@ export type CompanionsProps = PairLook & {
 export function Companions({ wanted, bubbleBox, onTap, ...look }: CompanionsProps): ReactElement {
   const direct = use(DirectSharedPair);
   useLayoutEffect(() => direct?.({ look, onTap }));
+  useLayoutEffect(() => () => direct?.({}), [direct]);
   return (
     <>
       {!direct && <Pair {...look} onTap={(answer) => (onTap ?? answer)()} />}

@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { art, dot } from '@/utils/art';
 
 import { Showing } from '../../screen/showing';
-import { Companions } from '../Companions';
+import { Companions, SharedCompanions } from '../Companions';
 
 const BOX = { x: 0, y: 0, width: 80, height: 140 };
 
@@ -26,4 +26,15 @@ test('a small pair is still large enough to touch, and shows what is wanted', as
     nativeEvent: { actionName: 'activate' },
   });
   expect(onTap).toHaveBeenCalledTimes(1);
+});
+
+test('a shared pair answers for the latest `Companions`, and leaves when there is none', () => {
+  const [inMenu, inMode] = [jest.fn(), jest.fn()];
+  const shared = (children) => <SharedCompanions box={BOX}>{children}</SharedCompanions>;
+  render(shared(<Companions key="menu" box={BOX} onTap={inMenu} />));
+  screen.rerender(shared(<Companions key="mode" box={BOX} onTap={inMode} />));
+  fireEvent(screen.getByTestId('guide-dog'), 'accessibilityAction');
+  expect([inMenu.mock.calls.length, inMode.mock.calls.length]).toEqual([0, 1]);
+  screen.rerender(shared(null));
+  expect(screen.queryByTestId('guide-dog')).toBeNull();
 });
