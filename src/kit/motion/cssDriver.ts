@@ -1,4 +1,4 @@
-// Reanimated's own component makes these same calls, but needs four more React components for each view, and a render
+// Reanimated's own component makes these same calls, but needs more React components for each view, and a render
 // for each change. They are not public API: tsconfig.json finds their types, and the phone bundle tests run them.
 import type { View, ViewStyle } from 'react-native';
 import { getViewInfo } from 'react-native-reanimated/src/createAnimatedComponent/getViewInfo';
