@@ -108,8 +108,7 @@ describe('with a phone’s own components', () => {
       expect.objectContaining({ source: 'assets/voice/en/garden-elaIntroduces.m4a', playing: true }),
     );
     expect(expectDrawingsFit(screen.root)).toBeGreaterThan(10);
-    // Two breaths, two blinks, a wave and a mouth.
-    expect(expectMotionFits()).toBeGreaterThanOrEqual(6);
+    expect(expectMotionFits()).toBeGreaterThanOrEqual(8);
     fireEvent(screen.getByRole('button', { name: 'Play Tent' }), 'accessibilityAction');
     await wait(200);
     expect(screen.getByTestId('screen-tent')).toBeTruthy();

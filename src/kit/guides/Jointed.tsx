@@ -42,7 +42,7 @@ function createDrawer(speaker: Speaker, space: Space, gaze: Gaze): (layers: Laye
         to={to}
         ms={name === 'gaze' ? GAZE_MS : POSE_MS}
         move={move}
-        nudge={name === 'head' || name === 'gaze' ? gaze[name] : undefined}
+        nudge={gaze[name]}
       >
         {draw(layer.layers)}
       </Moving>
@@ -75,7 +75,7 @@ function Limbs({ character, posture, extras, gaze }: JointedProps): ReactNode {
   const draw = useMemo(() => createDrawer(character.speaker, space, gaze), [character, space, gaze]);
   const [firstPosture, setFirstPosture] = useState<Posture | null>(posture);
   if (firstPosture && firstPosture !== posture) setFirstPosture(null);
-  const swingDelayMs = firstPosture === posture || !posture.swing ? 0 : POSE_MS;
+  const swingDelayMs = firstPosture === posture ? 0 : POSE_MS;
   return draw(layersFor(character, posture, { extras, swingDelayMs }));
 }
 

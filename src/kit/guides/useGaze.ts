@@ -12,7 +12,7 @@ import type { Facing } from './poses';
 import { watchedFinger } from './watchedFinger';
 
 /** By the name of the bone that each turns. */
-export type Gaze = Readonly<Record<'head' | 'gaze', Nudge>>;
+export type Gaze = Readonly<Record<string, Nudge>>;
 
 const createNudge = (): Nudge => createStore<Stance | null>(() => null);
 
